@@ -1,0 +1,6 @@
+declare namespace NodeJS {
+  interface ProcessEnv {
+    /** Compiled into the app at build time. See `.env.example`. */
+    [name: `EXPO_PUBLIC_${string}`]: string | undefined;
+  }
+}

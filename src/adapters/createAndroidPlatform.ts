@@ -1,0 +1,28 @@
+import type { DevicePlatform } from '../platform/DevicePlatform';
+
+import { createAndroidAppLauncher } from './createAndroidAppLauncher';
+import { createAndroidAppLifecycle } from './createAndroidAppLifecycle';
+import { createAndroidDeviceInfo } from './createAndroidDeviceInfo';
+import { createAndroidHomeScreen } from './createAndroidHomeScreen';
+import { createAndroidKeepAwake } from './createAndroidKeepAwake';
+import { createAndroidLocationSource } from './createAndroidLocationSource';
+import { createAndroidScheduler } from './createAndroidScheduler';
+import { createAndroidSqlDriver } from './createAndroidSqlDriver';
+import { createAndroidMonitor } from './monitor/createAndroidMonitor';
+import { createAndroidPermissions } from './permissions/createAndroidPermissions';
+
+/** Never throws: each adapter defers whatever can fail to its methods, whose errors the app can show. */
+export function createAndroidPlatform(): DevicePlatform {
+  return {
+    appLauncher: createAndroidAppLauncher(),
+    appLifecycle: createAndroidAppLifecycle(),
+    deviceInfo: createAndroidDeviceInfo(),
+    homeScreen: createAndroidHomeScreen(),
+    keepAwake: createAndroidKeepAwake(),
+    locationSource: createAndroidLocationSource(),
+    monitor: createAndroidMonitor(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    permissions: createAndroidPermissions(),
+    scheduler: createAndroidScheduler(),
+    sqlDriver: createAndroidSqlDriver(),
+  };
+}
