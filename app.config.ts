@@ -1,0 +1,47 @@
+import type { ExpoConfig } from 'expo/config';
+
+/** Google's sample app id, which serves test ads only. The ads SDK crashes at start without an id. */
+const TEST_ADMOB_APP_ID = 'ca-app-pub-3940256099942544~3347511713';
+
+/** Added by Expo's template or by a library. The app's own are in the manifest of `modules/car-dock`. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.ACTIVITY_RECOGNITION',
+  'android.permission.CAMERA',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.WRITE_SETTINGS',
+];
+
+const config: ExpoConfig = {
+  name: 'Car Dock',
+  slug: 'car-dock-launcher',
+  version: '1.0.0',
+  platforms: ['android'],
+  android: {
+    package: 'app.cardock.launcher',
+    adaptiveIcon: {
+      backgroundColor: '#0B4FC2',
+      foregroundImage: './assets/icon.png',
+      monochromeImage: './assets/icon.png',
+    },
+    allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS,
+    intentFilters: [{ action: 'MAIN', category: ['HOME', 'DEFAULT'] }],
+  },
+  plugins: [
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['expo-localization', { supportedLocales: ['en', 'de'], supportsRTL: false }],
+    [
+      'react-native-google-mobile-ads',
+      // The plugin prints a warning without `iosAppId`, even in an Android-only project.
+      { androidAppId: TEST_ADMOB_APP_ID, iosAppId: TEST_ADMOB_APP_ID, delayAppMeasurementInit: true },
+    ],
+    './plugins/withBlackWindowBackground.ts',
+    './plugins/withoutDeviceTransfer.ts',
+    './plugins/withSensorOrientation.ts',
+  ],
+};
+
+export default config;
