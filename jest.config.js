@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'expo',
   '@expo',
   '@lingui',
+  '@sentry',
   '@messageformat',
   '@formatjs',
   'ark',
