@@ -1,5 +1,6 @@
 import type { AppLauncher } from './AppLauncher';
 import type { AppLifecycle } from './AppLifecycle';
+import type { BackButton } from './BackButton';
 import type { DeviceInfo } from './DeviceInfo';
 import type { HomeScreen } from './HomeScreen';
 import type { KeepAwake } from './KeepAwake';
@@ -13,6 +14,7 @@ import type { SqlDriver } from './SqlDriver';
 export interface DevicePlatform {
   appLauncher: AppLauncher;
   appLifecycle: AppLifecycle;
+  backButton: BackButton;
   deviceInfo: DeviceInfo;
   homeScreen: HomeScreen;
   keepAwake: KeepAwake;

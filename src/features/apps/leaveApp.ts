@@ -1,0 +1,19 @@
+import type { HomeScreen } from '../../platform/HomeScreen';
+import type { PermissionService } from '../permissions/createPermissionService';
+
+interface Dependencies {
+  homeScreen: HomeScreen;
+  permissions: PermissionService;
+}
+
+/** Nothing lies behind the home app, so it leaves by opening another launcher, or the settings page to choose one. */
+export async function leaveApp({ homeScreen, permissions }: Dependencies): Promise<void> {
+  if (!permissions.isGranted('homeRole')) {
+    await homeScreen.moveTaskToBack();
+    return;
+  }
+  const hasOpenedLauncher = await homeScreen.openOtherLauncher();
+  if (!hasOpenedLauncher) {
+    await permissions.openSettings('homeRole');
+  }
+}

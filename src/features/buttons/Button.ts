@@ -1,0 +1,39 @@
+import { nanoid } from 'nanoid/non-secure';
+
+import type { DisplayFormats } from '../settings/Settings';
+
+import type { ButtonAction } from './ButtonAction';
+
+/** Both indexes start at 0. */
+export interface SlotPosition {
+  pageIndex: number;
+  slotIndex: number;
+}
+
+export type ButtonImage =
+  // The app's icon, or the built-in icon of the action type.
+  { kind: 'default' } | { kind: 'icon'; iconName: string } | { kind: 'gallery'; imageId: string };
+
+export interface Button extends SlotPosition {
+  id: string;
+  action: ButtonAction;
+  /** Null stands for the action's default label, which follows the interface language. */
+  label: string | null;
+  image: ButtonImage;
+  formatOverrides: Partial<DisplayFormats>;
+  updatedAtMs: number;
+}
+
+/** Returns a new button with the default label and image. */
+export function createButton(action: ButtonAction, { pageIndex, slotIndex }: SlotPosition): Button {
+  return {
+    id: nanoid(),
+    pageIndex,
+    slotIndex,
+    action,
+    label: null,
+    image: { kind: 'default' },
+    formatOverrides: {},
+    updatedAtMs: Date.now(),
+  };
+}

@@ -1,0 +1,12 @@
+export type NoticeCode = 'actionFailed' | 'appNotInstalled' | 'buttonCountCapped' | 'pageCountCapped' | 'saveFailed';
+
+/** A short message to the user. Features raise a code; `NoticeBanner` translates it. */
+export interface Notice {
+  code: NoticeCode;
+  /** Values for the placeholders in the message. */
+  values?: Record<string, string | number>;
+  /** Adds a button, such as Undo, whose label `NOTICE_MESSAGES` defines. */
+  onAction?: () => void;
+  /** Called once when the notice expires, is dismissed or is replaced, unless `onAction` was called. */
+  onExpire?: () => void;
+}

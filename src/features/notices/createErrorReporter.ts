@@ -1,0 +1,38 @@
+import type { Monitor } from '../../platform/Monitor';
+
+import type { NoticeService } from './createNoticeService';
+import type { NoticeCode } from './Notice';
+
+/** The one path for failures. A crash can cost a home app its role, so no error may stay unhandled. */
+export interface ErrorReporter {
+  /** Records `error` and, if `noticeCode` is given, tells the user. */
+  reportError: (error: unknown, noticeCode?: NoticeCode) => void;
+  /** Never rejects: if `task` throws or rejects, reports the error and resolves to undefined. */
+  runGuarded: <Result>(task: () => Result | Promise<Result>, noticeCode?: NoticeCode) => Promise<Result | undefined>;
+}
+
+interface Dependencies {
+  monitor: Monitor;
+  notices: NoticeService;
+}
+
+export function createErrorReporter({ monitor, notices }: Dependencies): ErrorReporter {
+  function reportError(error: unknown, noticeCode?: NoticeCode): void {
+    monitor.captureError(error);
+    if (noticeCode) {
+      notices.showNotice({ code: noticeCode });
+    }
+  }
+
+  return {
+    reportError,
+    async runGuarded(task, noticeCode) {
+      try {
+        return await task();
+      } catch (error) {
+        reportError(error, noticeCode);
+        return undefined;
+      }
+    },
+  };
+}

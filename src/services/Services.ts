@@ -1,0 +1,43 @@
+import type { I18n } from '@lingui/core';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { AppService } from '../features/apps/createAppService';
+import type { ButtonActionService } from '../features/button-actions/createButtonActionService';
+import type { ButtonService } from '../features/buttons/createButtonService';
+import type { ClockService } from '../features/clock/createClockService';
+import type { LifecycleService } from '../features/lifecycle/createLifecycleService';
+import type { LocationAccessService } from '../features/location/createLocationAccessService';
+import type { LocationService } from '../features/location/createLocationService';
+import type { NavigationService } from '../features/navigation/createNavigationService';
+import type { ErrorReporter } from '../features/notices/createErrorReporter';
+import type { NoticeService } from '../features/notices/createNoticeService';
+import type { PermissionService } from '../features/permissions/createPermissionService';
+import type { SettingsService } from '../features/settings/createSettingsService';
+import type { StorageService } from '../features/storage/createStorageService';
+import type { ColorService } from '../features/theme/createColorService';
+import type { DevicePlatform } from '../platform/DevicePlatform';
+
+export interface StartupState {
+  status: 'starting' | 'ready' | 'failed';
+}
+
+/** Created once for each process, outside React, because some services work while no screen is mounted. */
+export interface Services {
+  platform: DevicePlatform;
+  startupStore: StoreApi<StartupState>;
+  i18n: I18n;
+  apps: AppService;
+  buttonActions: ButtonActionService;
+  buttons: ButtonService;
+  clock: ClockService;
+  colors: ColorService;
+  errors: ErrorReporter;
+  lifecycle: LifecycleService;
+  location: LocationService;
+  locationAccess: LocationAccessService;
+  navigation: NavigationService;
+  notices: NoticeService;
+  permissions: PermissionService;
+  settings: SettingsService;
+  storage: StorageService;
+}

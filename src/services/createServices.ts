@@ -1,0 +1,66 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createAppService } from '../features/apps/createAppService';
+import { createButtonActionService } from '../features/button-actions/createButtonActionService';
+import { createButtonService } from '../features/buttons/createButtonService';
+import { createClockService } from '../features/clock/createClockService';
+import { createLifecycleService } from '../features/lifecycle/createLifecycleService';
+import { createLocationAccessService } from '../features/location/createLocationAccessService';
+import { createLocationService } from '../features/location/createLocationService';
+import { createNavigationService } from '../features/navigation/createNavigationService';
+import { createErrorReporter } from '../features/notices/createErrorReporter';
+import { createNoticeService } from '../features/notices/createNoticeService';
+import { createPermissionService } from '../features/permissions/createPermissionService';
+import { createSettingsService } from '../features/settings/createSettingsService';
+import { createStorageService } from '../features/storage/createStorageService';
+import { createColorService } from '../features/theme/createColorService';
+import { createI18n } from '../i18n/createI18n';
+import type { DevicePlatform } from '../platform/DevicePlatform';
+
+import type { Services, StartupState } from './Services';
+
+/**
+ * Connects the services in dependency order. Has no side effects: `startServices` starts them. Each factory receives
+ * the whole platform, and its `Dependencies` type names the capabilities that it may use.
+ */
+export function createServices(platform: DevicePlatform): Services {
+  const notices = createNoticeService(platform);
+  const errors = createErrorReporter({ ...platform, notices });
+  const storage = createStorageService({ ...platform, errors });
+  const lifecycle = createLifecycleService(platform);
+  const clock = createClockService({ ...platform, lifecycle });
+  const permissions = createPermissionService({ systemPermissions: platform.permissions, errors, lifecycle });
+  const settings = createSettingsService({ ...platform, errors, notices, storage });
+  const navigation = createNavigationService({ ...platform, settings });
+
+  const apps = createAppService({ ...platform, errors, notices });
+
+  const buttons = createButtonService({ storage });
+
+  const locationAccess = createLocationAccessService({ permissions, storage });
+  const location = createLocationService({ ...platform, errors, lifecycle, navigation, permissions, settings });
+
+  const colors = createColorService({ storage });
+
+  const buttonActions = createButtonActionService({ ...platform, apps, errors, navigation, permissions });
+
+  return {
+    platform,
+    startupStore: createStore<StartupState>(() => ({ status: 'starting' })),
+    i18n: createI18n(),
+    apps,
+    buttonActions,
+    buttons,
+    clock,
+    colors,
+    errors,
+    lifecycle,
+    location,
+    locationAccess,
+    navigation,
+    notices,
+    permissions,
+    settings,
+    storage,
+  };
+}

@@ -1,0 +1,61 @@
+import { migrateDatabase } from '../database/migrateDatabase';
+import { getDefaultSettings } from '../features/settings/defaultSettings';
+import { runStoreEffect } from '../features/state/runStoreEffect';
+
+import type { Services } from './Services';
+
+async function loadStoredState(services: Services): Promise<void> {
+  await migrateDatabase(services.platform.sqlDriver);
+  const statefulServices = [
+    services.buttons,
+    services.colors,
+    services.locationAccess,
+    services.permissions,
+    services.settings,
+  ];
+  await Promise.all(statefulServices.map((service) => service.loadState()));
+}
+
+function followLanguageSetting({ i18n, settings }: Services): void {
+  runStoreEffect(
+    [settings.store],
+    () => settings.store.getState().language,
+    (language) => {
+      i18n.activate(language);
+    },
+  );
+}
+
+/** A service that fails to start is reported and does not stop the others. */
+function startSubscriptions(services: Services): void {
+  // In dependency order.
+  const subscribingServices = [
+    services.lifecycle,
+    services.permissions,
+    services.navigation,
+    services.apps,
+    services.location,
+  ];
+  subscribingServices.forEach((service) => void services.errors.runGuarded(service.startService));
+}
+
+/**
+ * Migrates the database, loads the stored state and subscribes to the device. Never rejects: the outcome is in
+ * `startupStore`. After a failure it can be called again.
+ */
+export async function startServices(services: Services): Promise<void> {
+  const { errors, i18n, platform, startupStore } = services;
+  startupStore.setState({ status: 'starting' });
+  try {
+    await loadStoredState(services);
+  } catch (error) {
+    errors.reportError(error);
+    // The language setting may be unreadable, so the recovery screen uses the phone's language.
+    await errors.runGuarded(() => i18n.activate(getDefaultSettings(platform.deviceInfo.getLocale()).language));
+    startupStore.setState({ status: 'failed' });
+    return;
+  }
+  followLanguageSetting(services);
+  startSubscriptions(services);
+  startupStore.setState({ status: 'ready' });
+}
