@@ -1,0 +1,39 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+
+import { usePalette } from './components/theme/PaletteProvider';
+import { AppPickerScreen } from './screens/assign/AppPickerScreen';
+import { AssignScreen } from './screens/assign/AssignScreen';
+import { CockpitScreen } from './screens/cockpit/CockpitScreen';
+import { DockScreen } from './screens/dock/DockScreen';
+import type { RouteParams } from './screens/routes';
+import { SettingsScreen } from './screens/settings/SettingsScreen';
+import { UnitSettingsScreen } from './screens/settings/UnitSettingsScreen';
+import { useNavigationBridge } from './useNavigationBridge';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export function RootNavigator(): ReactNode {
+  const containerProps = useNavigationBridge();
+  const { background } = usePalette();
+  const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }), [background]);
+
+  return (
+    <NavigationContainer {...containerProps} theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Group screenOptions={{ animation: 'none' }}>
+          <Stack.Screen name="Dock" component={DockScreen} />
+          <Stack.Screen name="Cockpit" component={CockpitScreen} />
+        </Stack.Group>
+        <Stack.Group>
+          <Stack.Screen name="Assign" component={AssignScreen} options={{ animation: 'slide_from_bottom' }} />
+          <Stack.Screen name="AppPicker" component={AppPickerScreen} />
+
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="UnitSettings" component={UnitSettingsScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

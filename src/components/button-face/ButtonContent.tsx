@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import type { Button } from '../../features/buttons/Button';
+import { isDisplayType } from '../../features/displays/DisplayType';
+import { DisplayValue } from '../displays/DisplayValue';
+import { usePalette } from '../theme/PaletteProvider';
+
+import { ACTION_ICONS } from './actionIcons';
+import { AppIcon } from './AppIcon';
+import type { FaceLayout } from './faceLayout';
+
+interface Props {
+  button: Button;
+  layout: FaceLayout;
+}
+
+/** What a button shows above its label: a live value or an image. */
+export function ButtonContent({ button, layout }: Props): ReactNode {
+  const palette = usePalette();
+  const { action } = button;
+
+  if (isDisplayType(action.type)) {
+    return <DisplayValue type={action.type} formatOverrides={button.formatOverrides} maxSize={layout.maxValueSize} />;
+  }
+
+  if ('packageName' in action) {
+    return <AppIcon packageName={action.packageName} size={layout.imageSize} />;
+  }
+
+  const Icon = ACTION_ICONS[action.type];
+  return <Icon color={palette.label} size={layout.imageSize} strokeWidth={1.6} />;
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Button } from '../../features/buttons/Button';
+import type { Size } from '../../features/buttons/gridLayout';
+import { useSetting } from '../../services/useSetting';
+import { AppText } from '../text/AppText';
+
+import { ButtonContent } from './ButtonContent';
+import { calculateFaceLayout, FACE_PADDING, LABEL_GAP } from './faceLayout';
+import { useButtonLabel } from './useButtonLabel';
+
+interface Props {
+  button: Button;
+  tileSize: Size;
+}
+
+/** A button's value or image and its label, fitted to `tileSize`. It draws no background and handles no touches. */
+export function ButtonFace({ button, tileSize }: Props): ReactNode {
+  const label = useButtonLabel(button);
+  const [buttonsPerPage] = useSetting('buttonsPerPage');
+  const [imageScale] = useSetting('imageScale');
+  const { fontScale } = useWindowDimensions();
+  const layout = calculateFaceLayout({ tileSize, label, buttonsPerPage, imageScale, fontScale });
+
+  return (
+    <View style={styles.face}>
+      {/* Values and images get the same height, so that the labels of one row share a baseline. */}
+      <View style={[styles.content, { height: Math.max(layout.imageSize, layout.maxValueSize.height) }]}>
+        <ButtonContent button={button} layout={layout} />
+      </View>
+      {layout.labelLineCount > 0 && (
+        <AppText
+          variant="driving"
+          allowFontScaling={false}
+          numberOfLines={layout.labelLineCount}
+          style={[styles.label, { fontSize: layout.labelFontSize, lineHeight: layout.labelLineHeight }]}
+        >
+          {label}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { flex: 1, justifyContent: 'center', gap: LABEL_GAP, padding: FACE_PADDING, pointerEvents: 'none' },
+  content: { alignItems: 'center', justifyContent: 'center' },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,23 @@
+import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { isGpsDisplayType, type DisplayType } from '../../features/displays/DisplayType';
+import { formatDisplayValue } from '../../features/displays/formatDisplayValue';
+import type { DisplayFormats } from '../../features/settings/Settings';
+import { useServices } from '../../services/ServicesContext';
+
+function selectDisplayFormats(settings: DisplayFormats): DisplayFormats {
+  const { speedUnit, altitudeUnit, directionLanguage, clockFormat, dateStyle } = settings;
+  return { speedUnit, altitudeUnit, directionLanguage, clockFormat, dateStyle };
+}
+
+/** Returns the display's current text. A fix or a new minute causes a render only if it changes that text. */
+export function useDisplayValue(type: DisplayType, formatOverrides?: Partial<DisplayFormats>): string {
+  const { clock, location, settings } = useServices();
+  const formats = { ...useStore(settings.store, useShallow(selectDisplayFormats)), ...formatOverrides };
+
+  return useSyncExternalStore(isGpsDisplayType(type) ? location.store.subscribe : clock.subscribeToMinutes, () =>
+    formatDisplayValue(type, { gpsValues: location.store.getState().reading, now: new Date(), formats }),
+  );
+}

@@ -1,0 +1,81 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../controls/IconButton';
+import { AppText } from '../text/AppText';
+import { usePalette } from '../theme/PaletteProvider';
+import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+
+import { TOP_BAR_MAX_FONT_SCALE, TopBarFrame } from './TopBarFrame';
+
+interface FrameProps extends PropsWithChildren {
+  /** Fills the top bar beside the Back button. */
+  header: ReactNode;
+}
+
+/** A top bar with Back, above content that stays clear of the system bars and the keyboard. It does not scroll. */
+export function SetupScreenFrame({ header, children }: FrameProps): ReactNode {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const palette = usePalette();
+  const { bottom, left, right } = useSafeAreaInsets();
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.background }]}>
+      <TopBarFrame>
+        <IconButton icon={ArrowLeft} label={t`Back`} onPress={() => navigation.goBack()} />
+        {header}
+      </TopBarFrame>
+      <View style={[styles.fill, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+}
+
+interface Props extends PropsWithChildren {
+  title: string;
+  /** A button at the end of the top bar, where the keyboard never covers it. */
+  action?: ReactNode;
+}
+
+/** The usual set-up screen: a title above a scrolling column of sections. */
+export function SetupScreen({ title, action, children }: Props): ReactNode {
+  const header = (
+    <>
+      <AppText
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        maxFontSizeMultiplier={TOP_BAR_MAX_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {action}
+    </>
+  );
+
+  return (
+    <SetupScreenFrame header={header}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </SetupScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  title: { flex: 1, marginHorizontal: SPACING.sm },
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.lg,
+  },
+});

@@ -1,0 +1,76 @@
+import { useLingui } from '@lingui/react/macro';
+import { useMemo, useState, type ReactNode } from 'react';
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+
+import { createSearchIndex } from '../../features/search/createSearchIndex';
+import { SetupScreenFrame } from '../layout/SetupScreen';
+import { AppText } from '../text/AppText';
+import { usePalette } from '../theme/PaletteProvider';
+import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+
+import { SearchField } from './SearchField';
+import { RESULT_ICON_SIZE, RESULT_ROW_HEIGHT, SearchResultRow } from './SearchResultRow';
+
+interface SearchItem {
+  name: string;
+  description?: string;
+}
+
+interface Props<Item> {
+  searchLabel: string;
+  /** Null while loading. */
+  items: readonly Item[] | null;
+  /** Shown if `items` is empty. */
+  emptyMessage: string;
+  getKey: (item: Item) => string;
+  renderIcon: (item: Item, size: number) => ReactNode;
+  onSelect: (item: Item) => void;
+}
+
+/** A searchable list. The search field is in the top bar, so that results stay visible above a landscape keyboard. */
+export function SearchScreen<Item extends SearchItem>(props: Props<Item>): ReactNode {
+  const { searchLabel, items, emptyMessage, getKey, renderIcon, onSelect } = props;
+  const { t } = useLingui();
+  const palette = usePalette();
+  const [query, setQuery] = useState('');
+  const searchIndex = useMemo(() => createSearchIndex(items ?? []), [items]);
+  const results = useMemo(() => searchIndex.findItems(query), [searchIndex, query]);
+
+  const emptyContent = items ? (
+    <AppText color="secondaryText" style={styles.emptyMessage}>
+      {items.length === 0 ? emptyMessage : t`Nothing found for “${query}”. Try a shorter search.`}
+    </AppText>
+  ) : (
+    <ActivityIndicator aria-label={t`Loading`} size="large" color={palette.accent} style={styles.spinner} />
+  );
+
+  return (
+    <SetupScreenFrame header={<SearchField label={searchLabel} query={query} onChange={setQuery} />}>
+      <FlatList
+        data={results}
+        keyExtractor={getKey}
+        getItemLayout={(_, index) => ({ index, length: RESULT_ROW_HEIGHT, offset: index * RESULT_ROW_HEIGHT })}
+        renderItem={({ item }) => (
+          <SearchResultRow
+            icon={renderIcon(item, RESULT_ICON_SIZE)}
+            name={item.name}
+            description={item.description}
+            onPress={() => onSelect(item)}
+          />
+        )}
+        ListEmptyComponent={emptyContent}
+        initialNumToRender={12}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.list}
+      />
+    </SetupScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  emptyMessage: { padding: SPACING.xl, textAlign: 'center' },
+  spinner: { padding: SPACING.xl },
+});

@@ -1,0 +1,63 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ACTION_ICONS } from '../../components/button-face/actionIcons';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { SetupScreen } from '../../components/layout/SetupScreen';
+import { useSafeAreaSize } from '../../components/layout/useSafeAreaSize';
+import { RowContent } from '../../components/rows/RowContent';
+import { Section } from '../../components/rows/Section';
+import { MAX_CONTENT_WIDTH } from '../../components/theme/tokens';
+import { ACTION_TITLES } from '../../i18n/actionTitles';
+import type { ScreenProps } from '../routes';
+
+import { ASSIGN_GROUPS, type AssignOption } from './assignGroups';
+import { useAssignAction } from './useAssignAction';
+
+/** In dp at a font scale of 1: the screen width that a column needs for the longest word of any title. */
+const MIN_COLUMN_WIDTH = 180;
+
+function useColumnCount(): number {
+  const { width } = useSafeAreaSize();
+  const { fontScale } = useWindowDimensions();
+  return Math.max(1, Math.floor(Math.min(width, MAX_CONTENT_WIDTH) / (MIN_COLUMN_WIDTH * fontScale)));
+}
+
+export function AssignScreen({ navigation, route }: ScreenProps<'Assign'>): ReactNode {
+  const { t } = useLingui();
+  const assignAction = useAssignAction(route.params);
+  const columnCount = useColumnCount();
+
+  function selectOption(option: AssignOption): void {
+    if ('pickerRoute' in option) {
+      navigation.navigate(option.pickerRoute, route.params);
+    } else {
+      void assignAction({ type: option.type });
+    }
+  }
+
+  return (
+    <SetupScreen title={t`Assign button`}>
+      {ASSIGN_GROUPS.map(({ title, options }) => (
+        <Section key={title.id} title={t(title)}>
+          <View style={styles.options}>
+            {options.map((option) => (
+              <PressableArea
+                key={option.type}
+                onPress={() => selectOption(option)}
+                style={{ width: `${Math.floor(100 / columnCount)}%` }}
+              >
+                <RowContent icon={ACTION_ICONS[option.type]} title={t(ACTION_TITLES[option.type])} />
+              </PressableArea>
+            ))}
+          </View>
+        </Section>
+      ))}
+    </SetupScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -1,0 +1,28 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+
+import type { ActionType, SimpleActionType } from '../../features/buttons/ButtonAction';
+import type { PickerRouteName } from '../routes';
+
+/** An action that is assigned at once, or one whose target is chosen on `pickerRoute` first. */
+export type AssignOption = { type: SimpleActionType } | { type: ActionType; pickerRoute: PickerRouteName };
+
+interface AssignGroup {
+  title: MessageDescriptor;
+  options: readonly AssignOption[];
+}
+
+export const ASSIGN_GROUPS: readonly AssignGroup[] = [
+  {
+    title: msg`Apps and shortcuts`,
+    options: [{ type: 'app', pickerRoute: 'AppPicker' }],
+  },
+  {
+    title: msg`Driving displays`,
+    options: [{ type: 'speed' }, { type: 'altitude' }, { type: 'direction' }, { type: 'time' }, { type: 'date' }],
+  },
+  {
+    title: msg`System`,
+    options: [{ type: 'exit' }],
+  },
+];

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CONTROL_SIZE, SPACING } from '../../components/theme/tokens';
+import type { Size } from '../../features/buttons/gridLayout';
+import type { CockpitParams } from '../../features/navigation/createNavigationService';
+
+import { CAPTION_HEIGHT } from './CockpitCaption';
+import { CockpitDisplay } from './CockpitDisplay';
+import { GpsStatus } from './GpsStatus';
+
+interface Props extends CockpitParams {
+  size: Size;
+}
+
+/** The main display. The lines above and below it have fixed heights, so that it never moves when they change. */
+export function CockpitCenter({ displayType, formatOverrides, size }: Props): ReactNode {
+  const maxValueSize = { width: size.width - 2 * SPACING.sm, height: size.height - 2 * CAPTION_HEIGHT - CONTROL_SIZE };
+
+  return (
+    <View style={[styles.center, size]}>
+      <View style={styles.placeName} />
+      <CockpitDisplay
+        testID="cockpit-center"
+        type={displayType}
+        formatOverrides={formatOverrides}
+        maxValueSize={maxValueSize}
+      />
+      <View style={styles.status}>
+        <GpsStatus />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { justifyContent: 'center', pointerEvents: 'box-none' },
+  placeName: {
+    height: CONTROL_SIZE,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'none',
+  },
+  status: { height: CONTROL_SIZE, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+});

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TopBarFrame } from '../../../components/layout/TopBarFrame';
+
+import { DockMenu } from './DockMenu';
+import { LocationStatus } from './LocationStatus';
+import { PageDots } from './PageDots';
+
+export function TopBar(): ReactNode {
+  return (
+    <TopBarFrame>
+      <View style={styles.status}>
+        <LocationStatus />
+      </View>
+      <PageDots />
+      <DockMenu />
+    </TopBarFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flex: 1, alignItems: 'flex-start' },
+});

@@ -1,0 +1,20 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { SlotPosition } from '../features/buttons/Button';
+import type { CockpitParams } from '../features/navigation/createNavigationService';
+
+/** The routes on which the user chooses the target of a new button. */
+export type PickerRouteName = 'AppPicker';
+
+/** The parameters of each route. */
+export type RouteParams = Record<PickerRouteName, SlotPosition> & {
+  Dock: undefined;
+  Cockpit: CockpitParams;
+
+  Assign: SlotPosition;
+
+  Settings: undefined;
+  UnitSettings: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

@@ -1,0 +1,45 @@
+import { useLingui } from '@lingui/react/macro';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Languages from 'lucide-react-native/icons/languages';
+import type { ReactNode } from 'react';
+
+import { ChoiceRow } from '../../components/rows/ChoiceRow';
+import { LinkRow } from '../../components/rows/LinkRow';
+import type { Choice } from '../../components/rows/RadioGroup';
+import { Section } from '../../components/rows/Section';
+import { SPEED_UNIT_SYMBOLS } from '../../features/displays/units';
+import type { Language } from '../../features/settings/Settings';
+import { useSetting } from '../../services/useSetting';
+import { useStackNavigation } from '../useStackNavigation';
+
+/** Each language has its own name, so that it can be found from the other one. */
+const LANGUAGE_CHOICES: Choice<Language>[] = [
+  { value: 'en', label: 'English' },
+  { value: 'de', label: 'Deutsch' },
+];
+
+export function DisplaySection(): ReactNode {
+  const { t } = useLingui();
+  const navigation = useStackNavigation();
+  const [language, setLanguage] = useSetting('language');
+  const [speedUnit] = useSetting('speedUnit');
+  const [altitudeUnit] = useSetting('altitudeUnit');
+
+  return (
+    <Section title={t`Display`}>
+      <LinkRow
+        icon={Gauge}
+        title={t`Units`}
+        valueText={`${SPEED_UNIT_SYMBOLS[speedUnit]}, ${altitudeUnit}`}
+        onPress={() => navigation.navigate('UnitSettings')}
+      />
+      <ChoiceRow
+        icon={Languages}
+        title={t`Language`}
+        choices={LANGUAGE_CHOICES}
+        value={language}
+        onChange={setLanguage}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,15 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import { Section } from '../../components/rows/Section';
+
+import { HomeAppRow } from './HomeAppRow';
+
+export function GeneralSection(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Section title={t`General`}>
+      <HomeAppRow />
+    </Section>
+  );
+}

@@ -1,0 +1,26 @@
+import { useLingui } from '@lingui/react/macro';
+import House from 'lucide-react-native/icons/house';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { SwitchRow } from '../../components/rows/SwitchRow';
+import { useServices } from '../../services/ServicesContext';
+
+export function HomeAppRow(): ReactNode {
+  const { t } = useLingui();
+  const { permissions } = useServices();
+  const isHomeApp = useStore(permissions.store, (statuses) => statuses.homeRole === 'granted');
+
+  return (
+    <SwitchRow
+      icon={House}
+      title={t`Use as home app`}
+      description={t`The Home button then opens Car Dock.`}
+      value={isHomeApp}
+      // An app cannot give up the role: the user has to choose another home app.
+      onChange={(isOn) =>
+        void (isOn ? permissions.requestPermission('homeRole') : permissions.openSettings('homeRole'))
+      }
+    />
+  );
+}

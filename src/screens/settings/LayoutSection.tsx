@@ -1,0 +1,28 @@
+import { useLingui } from '@lingui/react/macro';
+import Files from 'lucide-react-native/icons/files';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import type { ReactNode } from 'react';
+
+import { CountRow } from '../../components/rows/CountRow';
+import { Section } from '../../components/rows/Section';
+import { MAX_BUTTONS_PER_PAGE, MAX_PAGE_COUNT } from '../../features/settings/Settings';
+import { useSetting } from '../../services/useSetting';
+
+export function LayoutSection(): ReactNode {
+  const { t } = useLingui();
+  const [pageCount, setPageCount] = useSetting('pageCount');
+  const [buttonsPerPage, setButtonsPerPage] = useSetting('buttonsPerPage');
+
+  return (
+    <Section title={t`Buttons`}>
+      <CountRow icon={Files} title={t`Pages`} count={pageCount} maxCount={MAX_PAGE_COUNT} onChange={setPageCount} />
+      <CountRow
+        icon={LayoutGrid}
+        title={t`Buttons per page`}
+        count={buttonsPerPage}
+        maxCount={MAX_BUTTONS_PER_PAGE}
+        onChange={setButtonsPerPage}
+      />
+    </Section>
+  );
+}

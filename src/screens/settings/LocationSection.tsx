@@ -1,0 +1,48 @@
+import { useLingui } from '@lingui/react/macro';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { LOCATION_REMEDIES } from '../../components/displays/LocationPrompt';
+import { ChoiceRow } from '../../components/rows/ChoiceRow';
+import { LinkRow } from '../../components/rows/LinkRow';
+import type { Choice } from '../../components/rows/RadioGroup';
+import { Section } from '../../components/rows/Section';
+import { getLocationAccess } from '../../features/location/createLocationAccessService';
+import type { LocationAccuracy } from '../../platform/LocationSource';
+import { useServices } from '../../services/ServicesContext';
+import { useSetting } from '../../services/useSetting';
+
+export function LocationSection(): ReactNode {
+  const { t } = useLingui();
+  const { locationAccess, permissions } = useServices();
+  const access = useStore(permissions.store, getLocationAccess);
+  const [accuracy, setAccuracy] = useSetting('locationAccuracy');
+
+  const accuracyChoices: Choice<LocationAccuracy>[] = [
+    { value: 'high', label: t`High`, description: t`GPS, every second. Needed for speed and direction.` },
+    { value: 'balanced', label: t`Balanced`, description: t`Saves battery. Speed is often missing.` },
+    { value: 'low', label: t`Low`, description: t`Only enough for the place name.` },
+  ];
+
+  return (
+    <Section title={t`Location`}>
+      {access !== 'available' && (
+        <LinkRow
+          icon={MapPinOff}
+          title={t(LOCATION_REMEDIES[access])}
+          onPress={() => void locationAccess.requestAccess()}
+        />
+      )}
+      <ChoiceRow
+        icon={LocateFixed}
+        title={t`Accuracy`}
+        description={t`Speed needs high accuracy.`}
+        choices={accuracyChoices}
+        value={accuracy}
+        onChange={setAccuracy}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,21 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import { SetupScreen } from '../../components/layout/SetupScreen';
+
+import { DisplaySection } from './DisplaySection';
+import { GeneralSection } from './GeneralSection';
+import { LayoutSection } from './LayoutSection';
+import { LocationSection } from './LocationSection';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <SetupScreen title={t`Settings`}>
+      <LayoutSection />
+      <DisplaySection />
+      <LocationSection />
+      <GeneralSection />
+    </SetupScreen>
+  );
+}

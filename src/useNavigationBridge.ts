@@ -1,0 +1,62 @@
+import {
+  CommonActions,
+  StackActions,
+  useNavigationContainerRef,
+  type NavigationContainerRefWithCurrent,
+} from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+
+import type { RouteRequest, ScreenKind } from './features/navigation/createNavigationService';
+import type { RouteParams } from './screens/routes';
+import { useServices } from './services/ServicesContext';
+
+type ContainerRef = NavigationContainerRefWithCurrent<RouteParams>;
+
+const DRIVING_SCREEN_KINDS: Partial<Record<string, ScreenKind>> = { Dock: 'dock', Cockpit: 'cockpit' };
+
+interface ContainerProps {
+  ref: ContainerRef;
+  onReady: () => void;
+  onStateChange: () => void;
+}
+
+function showRoute(containerRef: ContainerRef, request: RouteRequest): void {
+  containerRef.dispatch(
+    request.name === 'Dock' ? StackActions.popTo('Dock') : CommonActions.navigate(request.name, request.params),
+  );
+}
+
+/** Returns `NavigationContainer` props that report the current screen to the services and show the routes they request. */
+export function useNavigationBridge(): ContainerProps {
+  const { navigation } = useServices();
+  const containerRef = useNavigationContainerRef<RouteParams>();
+
+  const showRequestedRoute = useCallback(() => {
+    const { routeRequest } = navigation.store.getState();
+    if (routeRequest && containerRef.isReady()) {
+      navigation.clearRouteRequest();
+      showRoute(containerRef, routeRequest);
+    }
+  }, [containerRef, navigation]);
+
+  useEffect(() => {
+    const unsubscribe = navigation.store.subscribe(showRequestedRoute);
+    return () => {
+      unsubscribe();
+      navigation.setScreenKind(null);
+    };
+  }, [navigation, showRequestedRoute]);
+
+  function reportScreenKind(): void {
+    navigation.setScreenKind(DRIVING_SCREEN_KINDS[containerRef.getCurrentRoute()?.name ?? 'Dock'] ?? 'setup');
+  }
+
+  return {
+    ref: containerRef,
+    onReady: () => {
+      reportScreenKind();
+      showRequestedRoute();
+    },
+    onStateChange: reportScreenKind,
+  };
+}
