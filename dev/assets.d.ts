@@ -1,0 +1,7 @@
+/** In a browser bundle, Metro resolves an asset import to the asset's URL. */
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}
+
+declare module '*.css';

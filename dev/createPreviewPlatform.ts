@@ -1,0 +1,29 @@
+import initSqlJs from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { SqlDriver } from '../src/platform/SqlDriver';
+
+import { createFakePlatform, type FakePlatform } from './fakes/createFakePlatform';
+import { createSqlJsDriver } from './fakes/createSqlJsDriver';
+
+const DATABASE_KEY = 'database';
+
+async function openPersistedDatabase(): Promise<SqlDriver> {
+  const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
+  const database = new Database(Uint8Array.fromBase64(localStorage.getItem(DATABASE_KEY) ?? ''));
+  return createSqlJsDriver(database, () => localStorage.setItem(DATABASE_KEY, database.export().toBase64()));
+}
+
+function persistStore<State>(key: string, store: StoreApi<State>): void {
+  store.setState(JSON.parse(localStorage.getItem(key) ?? '{}') as Partial<State>);
+  store.subscribe((state) => localStorage.setItem(key, JSON.stringify(state)));
+}
+
+/** Returns the fake device, with the state that a phone keeps across restarts kept across reloads. */
+export async function createPreviewPlatform(): Promise<FakePlatform> {
+  const platform = createFakePlatform(await openPersistedDatabase());
+  persistStore('deviceInfo', platform.deviceInfo.store);
+  persistStore('permissions', platform.permissions.store);
+  return platform;
+}

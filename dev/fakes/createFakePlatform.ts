@@ -1,0 +1,47 @@
+import type { DevicePlatform } from '../../src/platform/DevicePlatform';
+import type { SqlDriver } from '../../src/platform/SqlDriver';
+
+import { createFakeAppLauncher, type FakeAppLauncher } from './createFakeAppLauncher';
+import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
+import { createFakeBackButton, type FakeBackButton } from './createFakeBackButton';
+import { createFakeDeviceInfo, type FakeDeviceInfo } from './createFakeDeviceInfo';
+import { createFakeHomeScreen, type FakeHomeScreen } from './createFakeHomeScreen';
+import { createFakeKeepAwake, type FakeKeepAwake } from './createFakeKeepAwake';
+import { createFakeLocationSource, type FakeLocationSource } from './createFakeLocationSource';
+import { createFakeMonitor, type FakeMonitor } from './createFakeMonitor';
+import { createFakePermissions, type FakePermissions } from './createFakePermissions';
+import { createFakeScheduler, type FakeScheduler } from './createFakeScheduler';
+
+/** A `DevicePlatform` with the controls that tests and the simulator panel use. */
+export interface FakePlatform extends DevicePlatform {
+  appLauncher: FakeAppLauncher;
+  appLifecycle: FakeAppLifecycle;
+  backButton: FakeBackButton;
+  deviceInfo: FakeDeviceInfo;
+  homeScreen: FakeHomeScreen;
+  keepAwake: FakeKeepAwake;
+  locationSource: FakeLocationSource;
+  monitor: FakeMonitor;
+  permissions: FakePermissions;
+  scheduler: FakeScheduler;
+}
+
+/** Returns a phone on which the app has just been installed and opened. */
+export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
+  const appLifecycle = createFakeAppLifecycle();
+  const permissions = createFakePermissions(appLifecycle);
+
+  return {
+    appLauncher: createFakeAppLauncher(appLifecycle),
+    appLifecycle,
+    backButton: createFakeBackButton(),
+    deviceInfo: createFakeDeviceInfo(),
+    homeScreen: createFakeHomeScreen(appLifecycle),
+    keepAwake: createFakeKeepAwake(),
+    locationSource: createFakeLocationSource(),
+    monitor: createFakeMonitor(),
+    permissions,
+    scheduler: createFakeScheduler(),
+    sqlDriver,
+  };
+}

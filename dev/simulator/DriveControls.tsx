@@ -1,0 +1,49 @@
+import { useEffect, useState, type ReactNode } from 'react';
+
+import type { FakePlatform } from '../fakes/createFakePlatform';
+import { replayDrive, type DriveSample } from '../fakes/replayDrive';
+
+const PLAYBACK_RATES = [1, 5, 20];
+
+export function DriveControls({ platform }: { platform: FakePlatform }): ReactNode {
+  const [samples, setSamples] = useState<DriveSample[]>([]);
+  const [playbackRate, setPlaybackRate] = useState(1);
+  const [errorMessage, setErrorMessage] = useState('');
+
+  useEffect(() => replayDrive(platform.locationSource, samples, playbackRate), [platform, playbackRate, samples]);
+
+  async function loadDriveFile(file: File | undefined): Promise<void> {
+    try {
+      const content: unknown = JSON.parse((await file?.text()) ?? '[]');
+      if (!Array.isArray(content)) {
+        throw new TypeError('A drive file must hold a JSON array of samples');
+      }
+      setSamples(content as DriveSample[]);
+      setErrorMessage('');
+    } catch (error) {
+      setErrorMessage(String(error));
+    }
+  }
+
+  return (
+    <details>
+      <summary>Recorded drive</summary>
+      <label>
+        Playback rate
+        <select value={playbackRate} onChange={(event) => setPlaybackRate(Number(event.target.value))}>
+          {PLAYBACK_RATES.map((rate) => (
+            <option key={rate}>{rate}</option>
+          ))}
+        </select>
+      </label>
+      <form onReset={() => setSamples([])}>
+        <label>
+          Drive file
+          <input type="file" accept=".json" onChange={(event) => void loadDriveFile(event.target.files?.[0])} />
+        </label>
+        <button type="reset">Stop replay</button>
+      </form>
+      <output>{errorMessage}</output>
+    </details>
+  );
+}

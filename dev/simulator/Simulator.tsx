@@ -1,0 +1,53 @@
+import './simulator.css';
+
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import type { FakePlatform } from '../fakes/createFakePlatform';
+
+import { DeviceControls } from './DeviceControls';
+import { DriveControls } from './DriveControls';
+import { LocationControls } from './LocationControls';
+import { PermissionControls } from './PermissionControls';
+
+/** With `?panel=off` the app fills the window, for browser tests and screenshots. */
+const IS_PANEL_HIDDEN = new URLSearchParams(location.search).get('panel') === 'off';
+
+/** Covers the app while another one is in front, and names it. */
+function OtherApp({ platform }: { platform: FakePlatform }): ReactNode {
+  const otherAppName = useStore(platform.appLifecycle.store, (state) => state.otherAppName);
+  return (
+    otherAppName !== null && (
+      <div className="other-app">
+        <h2>{otherAppName}</h2>
+        <button onClick={platform.appLifecycle.resumeApp}>Return to Car Dock</button>
+      </div>
+    )
+  );
+}
+
+export function Simulator({ platform, children }: PropsWithChildren<{ platform: FakePlatform }>): ReactNode {
+  const [isLandscape, setIsLandscape] = useState(false);
+  const screenContent = (
+    <>
+      {children}
+      <OtherApp platform={platform} />
+    </>
+  );
+
+  if (IS_PANEL_HIDDEN) {
+    return <div className="phone full-window">{screenContent}</div>;
+  }
+
+  return (
+    <div className="simulator">
+      <div className={isLandscape ? 'phone landscape' : 'phone'}>{screenContent}</div>
+      <aside className="panel" aria-label="Simulator">
+        <DeviceControls platform={platform} onRotate={() => setIsLandscape(!isLandscape)} />
+        <LocationControls platform={platform} />
+        <DriveControls platform={platform} />
+        <PermissionControls platform={platform} />
+      </aside>
+    </div>
+  );
+}
