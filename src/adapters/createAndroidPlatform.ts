@@ -2,6 +2,7 @@ import type { DevicePlatform } from '../platform/DevicePlatform';
 
 import { createAndroidAppLauncher } from './createAndroidAppLauncher';
 import { createAndroidAppLifecycle } from './createAndroidAppLifecycle';
+import { createAndroidBackButton } from './createAndroidBackButton';
 import { createAndroidDeviceInfo } from './createAndroidDeviceInfo';
 import { createAndroidHomeScreen } from './createAndroidHomeScreen';
 import { createAndroidKeepAwake } from './createAndroidKeepAwake';
@@ -16,6 +17,7 @@ export function createAndroidPlatform(): DevicePlatform {
   return {
     appLauncher: createAndroidAppLauncher(),
     appLifecycle: createAndroidAppLifecycle(),
+    backButton: createAndroidBackButton(),
     deviceInfo: createAndroidDeviceInfo(),
     homeScreen: createAndroidHomeScreen(),
     keepAwake: createAndroidKeepAwake(),
