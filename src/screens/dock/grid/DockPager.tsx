@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit/math';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, useCompetingGestures } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -10,7 +10,13 @@ import { useServices } from '../../../services/ServicesContext';
 import { useSetting } from '../../../services/useSetting';
 
 import { DockPage } from './DockPage';
+import type { SlotOverlayComponent } from './DockSlot';
 import { usePageSwipe } from './usePageSwipe';
+import { useVerticalSwipe, type VerticalSwipeHandlers } from './useVerticalSwipe';
+
+interface Props extends Size, VerticalSwipeHandlers {
+  slotOverlay?: SlotOverlayComponent;
+}
 
 /** Returns the current page, and its neighbours one deferred render later, so that a frame costs one page at most. */
 function useMountedPageIndexes(pageIndex: number, pageCount: number): number[] {
@@ -20,7 +26,7 @@ function useMountedPageIndexes(pageIndex: number, pageCount: number): number[] {
   );
 }
 
-export function DockPager({ width, height }: Size): ReactNode {
+export function DockPager({ width, height, slotOverlay, onSwipeDown, onSwipeUp }: Props): ReactNode {
   const pageIndex = useStore(useServices().navigation.store, (state) => state.pageIndex);
   const [pageCount] = useSetting('pageCount');
   const [buttonsPerPage] = useSetting('buttonsPerPage');
@@ -29,7 +35,9 @@ export function DockPager({ width, height }: Size): ReactNode {
     [buttonsPerPage, width, height],
   );
   const mountedPageIndexes = useMountedPageIndexes(pageIndex, pageCount);
-  const { gesture, pagePosition } = usePageSwipe({ pageIndex, pageCount, pageWidth: width });
+  const { gesture: pageSwipe, pagePosition } = usePageSwipe({ pageIndex, pageCount, pageWidth: width });
+  const verticalSwipe = useVerticalSwipe({ onSwipeDown, onSwipeUp });
+  const gesture = useCompetingGestures(pageSwipe, verticalSwipe);
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -pagePosition.get() * width }] }));
 
   return (
@@ -42,7 +50,7 @@ export function DockPager({ width, height }: Size): ReactNode {
               aria-hidden={index !== pageIndex}
               style={[styles.page, { left: index * width, width, height }]}
             >
-              <DockPage pageIndex={index} slotFrames={slotFrames} />
+              <DockPage pageIndex={index} slotFrames={slotFrames} slotOverlay={slotOverlay} />
             </View>
           ))}
         </Animated.View>

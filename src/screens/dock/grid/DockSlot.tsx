@@ -1,29 +1,46 @@
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { SlotPosition } from '../../../features/buttons/Button';
+import type { Button, SlotPosition } from '../../../features/buttons/Button';
 import { findButton } from '../../../features/buttons/buttonLayout';
-import type { Frame } from '../../../features/buttons/gridLayout';
+import type { Frame, Size } from '../../../features/buttons/gridLayout';
 import { useServices } from '../../../services/ServicesContext';
 
 import { AssignedTile } from './AssignedTile';
 import { EmptyTile } from './EmptyTile';
 
+export interface SlotOverlayProps {
+  position: SlotPosition;
+  tileSize: Size;
+  /** Undefined for an empty slot. */
+  button: Button | undefined;
+}
+
+/** Drawn over each slot, where it receives no touches. It subscribes to its own state, so no tile renders with it. */
+export type SlotOverlayComponent = ComponentType<SlotOverlayProps>;
+
 interface Props {
   position: SlotPosition;
   frame: Frame;
+  overlay?: SlotOverlayComponent;
 }
 
-export function DockSlot({ position, frame }: Props): ReactNode {
+export function DockSlot({ position, frame, overlay: Overlay }: Props): ReactNode {
   const button = useStore(useServices().buttons.store, (state) => findButton(state.buttons, position));
   return (
     <View style={[styles.slot, frame]}>
       {button ? <AssignedTile button={button} tileSize={frame} /> : <EmptyTile position={position} />}
+      {Overlay && (
+        <View style={styles.overlay}>
+          <Overlay position={position} tileSize={frame} button={button} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   slot: { position: 'absolute' },
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -5,10 +5,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useServices } from '../../../services/ServicesContext';
 
+import { SWIPE_ACTIVATION_DISTANCE } from './gestureThresholds';
 import { getSwipeTargetPageIndex } from './getSwipeTargetPageIndex';
-
-/** In dp. Larger than Android's touch slop, so that a finger that slips on a bumpy road still taps. */
-const SWIPE_ACTIVATION_DISTANCE = 24;
 
 const PAGE_ANIMATION = { duration: 200, easing: Easing.out(Easing.cubic) };
 
