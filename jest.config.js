@@ -15,6 +15,8 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'ark',
   '@ark',
   'd3-',
+  'fast-check',
+  'pure-rand',
   'internmap',
   'lucide-react-native',
   'nanoid',
