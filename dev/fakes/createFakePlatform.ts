@@ -3,6 +3,7 @@ import type { SqlDriver } from '../../src/platform/SqlDriver';
 
 import { createFakeAppLauncher, type FakeAppLauncher } from './createFakeAppLauncher';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
+import { createFakeAudioModeSource, type FakeAudioModeSource } from './createFakeAudioModeSource';
 import { createFakeBackButton, type FakeBackButton } from './createFakeBackButton';
 import { createFakeDeviceInfo, type FakeDeviceInfo } from './createFakeDeviceInfo';
 import { createFakeHomeScreen, type FakeHomeScreen } from './createFakeHomeScreen';
@@ -16,6 +17,7 @@ import { createFakeScheduler, type FakeScheduler } from './createFakeScheduler';
 export interface FakePlatform extends DevicePlatform {
   appLauncher: FakeAppLauncher;
   appLifecycle: FakeAppLifecycle;
+  audioModeSource: FakeAudioModeSource;
   backButton: FakeBackButton;
   deviceInfo: FakeDeviceInfo;
   homeScreen: FakeHomeScreen;
@@ -34,6 +36,7 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
   return {
     appLauncher: createFakeAppLauncher(appLifecycle),
     appLifecycle,
+    audioModeSource: createFakeAudioModeSource(),
     backButton: createFakeBackButton(),
     deviceInfo: createFakeDeviceInfo(),
     homeScreen: createFakeHomeScreen(appLifecycle),

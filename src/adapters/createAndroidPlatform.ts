@@ -2,6 +2,7 @@ import type { DevicePlatform } from '../platform/DevicePlatform';
 
 import { createAndroidAppLauncher } from './createAndroidAppLauncher';
 import { createAndroidAppLifecycle } from './createAndroidAppLifecycle';
+import { createAndroidAudioModeSource } from './createAndroidAudioModeSource';
 import { createAndroidBackButton } from './createAndroidBackButton';
 import { createAndroidDeviceInfo } from './createAndroidDeviceInfo';
 import { createAndroidHomeScreen } from './createAndroidHomeScreen';
@@ -14,9 +15,12 @@ import { createAndroidPermissions } from './permissions/createAndroidPermissions
 
 /** Never throws: each adapter defers whatever can fail to its methods, whose errors the app can show. */
 export function createAndroidPlatform(): DevicePlatform {
+  const scheduler = createAndroidScheduler();
+
   return {
     appLauncher: createAndroidAppLauncher(),
     appLifecycle: createAndroidAppLifecycle(),
+    audioModeSource: createAndroidAudioModeSource(scheduler),
     backButton: createAndroidBackButton(),
     deviceInfo: createAndroidDeviceInfo(),
     homeScreen: createAndroidHomeScreen(),
@@ -24,7 +28,7 @@ export function createAndroidPlatform(): DevicePlatform {
     locationSource: createAndroidLocationSource(),
     monitor: createAndroidMonitor(process.env.EXPO_PUBLIC_SENTRY_DSN),
     permissions: createAndroidPermissions(),
-    scheduler: createAndroidScheduler(),
+    scheduler,
     sqlDriver: createAndroidSqlDriver(),
   };
 }

@@ -1,5 +1,6 @@
 import type { AppLauncher } from './AppLauncher';
 import type { AppLifecycle } from './AppLifecycle';
+import type { AudioModeSource } from './AudioModeSource';
 import type { BackButton } from './BackButton';
 import type { DeviceInfo } from './DeviceInfo';
 import type { HomeScreen } from './HomeScreen';
@@ -14,6 +15,7 @@ import type { SqlDriver } from './SqlDriver';
 export interface DevicePlatform {
   appLauncher: AppLauncher;
   appLifecycle: AppLifecycle;
+  audioModeSource: AudioModeSource;
   backButton: BackButton;
   deviceInfo: DeviceInfo;
   homeScreen: HomeScreen;

@@ -4,6 +4,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { AppService } from '../features/apps/createAppService';
 import type { ButtonActionService } from '../features/button-actions/createButtonActionService';
 import type { ButtonService } from '../features/buttons/createButtonService';
+import type { CallService } from '../features/calls/createCallService';
 import type { ClockService } from '../features/clock/createClockService';
 import type { LifecycleService } from '../features/lifecycle/createLifecycleService';
 import type { LocationAccessService } from '../features/location/createLocationAccessService';
@@ -29,6 +30,7 @@ export interface Services {
   apps: AppService;
   buttonActions: ButtonActionService;
   buttons: ButtonService;
+  calls: CallService;
   clock: ClockService;
   colors: ColorService;
   errors: ErrorReporter;

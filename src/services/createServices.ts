@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createAppService } from '../features/apps/createAppService';
 import { createButtonActionService } from '../features/button-actions/createButtonActionService';
 import { createButtonService } from '../features/buttons/createButtonService';
+import { createCallService } from '../features/calls/createCallService';
 import { createClockService } from '../features/clock/createClockService';
 import { createLifecycleService } from '../features/lifecycle/createLifecycleService';
 import { createLocationAccessService } from '../features/location/createLocationAccessService';
@@ -35,6 +36,8 @@ export function createServices(platform: DevicePlatform): Services {
 
   const apps = createAppService({ ...platform, errors, notices });
 
+  const calls = createCallService(platform);
+
   const buttons = createButtonService({ storage });
 
   const locationAccess = createLocationAccessService({ permissions, storage });
@@ -51,6 +54,7 @@ export function createServices(platform: DevicePlatform): Services {
     apps,
     buttonActions,
     buttons,
+    calls,
     clock,
     colors,
     errors,
