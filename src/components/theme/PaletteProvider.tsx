@@ -10,7 +10,9 @@ import { createPalette, type Palette } from './createPalette';
 const PaletteContext = createContext(createPalette(DEFAULT_COLORS.night));
 
 export function PaletteProvider({ children }: PropsWithChildren): ReactNode {
-  const colors = useStore(useServices().colors.store, (state) => state.day);
+  const services = useServices();
+  const themeName = useStore(services.theme.store, (state) => state.themeName);
+  const colors = useStore(services.colors.store, (state) => state[themeName]);
   const palette = useMemo(() => createPalette(colors), [colors]);
   return <PaletteContext value={palette}>{children}</PaletteContext>;
 }

@@ -1,0 +1,125 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { LightSensor } from '../../platform/LightSensor';
+import type { Scheduler } from '../../platform/Scheduler';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
+import type { ClockService } from '../clock/createClockService';
+import type { LifecycleService } from '../lifecycle/createLifecycleService';
+import type { ErrorReporter } from '../notices/createErrorReporter';
+import type { SettingsService } from '../settings/createSettingsService';
+import type { ThemeMode } from '../settings/Settings';
+import type { ReadonlyStore } from '../state/ReadonlyStore';
+import { runStoreEffect } from '../state/runStoreEffect';
+
+import type { CoarsePositionService } from './createCoarsePositionService';
+import { createLightHysteresis } from './createLightHysteresis';
+import { getThemeBySun, type Coordinates } from './daylight';
+import { getThemeByHours, type SwitchHours } from './switchHours';
+import type { ThemeName } from './ThemeColors';
+
+/** If the sensor has reported nothing by then, the switch hours apply until it does. */
+const FIRST_READING_TIMEOUT_MS = 2_000;
+
+interface AutomaticThemeState {
+  /** Null in the background and until the light sensor's first reading. */
+  themeName: ThemeName | null;
+  hasLightSensor: boolean;
+  /** Null while the sensor is not running. */
+  illuminanceLux: number | null;
+}
+
+/** The theme that the light, the time or the sun calls for. Its sensor and timers run only in the foreground. */
+export interface AutomaticThemeService {
+  store: ReadonlyStore<AutomaticThemeState>;
+  loadState: () => Promise<void>;
+  startService: () => void;
+}
+
+interface Dependencies {
+  lightSensor: LightSensor;
+  scheduler: Scheduler;
+  clock: ClockService;
+  coarsePosition: CoarsePositionService;
+  errors: ErrorReporter;
+  lifecycle: LifecycleService;
+  settings: SettingsService;
+}
+
+interface WatchOptions extends SwitchHours {
+  mode: ThemeMode;
+  luxThreshold: number;
+  position: Coordinates | null;
+}
+
+export function getEffectiveThemeMode(themeMode: ThemeMode, hasLightSensor: boolean): ThemeMode {
+  return themeMode === 'sensor' && !hasLightSensor ? 'time' : themeMode;
+}
+
+export function createAutomaticThemeService(dependencies: Dependencies): AutomaticThemeService {
+  const { lightSensor, scheduler, clock, coarsePosition, errors, lifecycle, settings } = dependencies;
+  const store = createStore<AutomaticThemeState>(() => ({
+    themeName: null,
+    hasLightSensor: false,
+    illuminanceLux: null,
+  }));
+
+  function setThemeName(themeName: ThemeName | null): void {
+    store.setState({ themeName });
+  }
+
+  function watchLight(options: WatchOptions): Unsubscribe {
+    const { luxThreshold } = options;
+    const hysteresis = createLightHysteresis({ scheduler, luxThreshold, onThemeChange: setThemeName });
+    const cancelFallback = scheduler.scheduleTimeout(
+      () => setThemeName(getThemeByHours(new Date(), options)),
+      FIRST_READING_TIMEOUT_MS,
+    );
+    const unsubscribe = lightSensor.subscribeToIlluminance((illuminanceLux) => {
+      cancelFallback();
+      store.setState({ illuminanceLux });
+      hysteresis.handleIlluminance(illuminanceLux);
+    });
+
+    return () => {
+      unsubscribe();
+      cancelFallback();
+      hysteresis.cancelPendingChange();
+      store.setState({ illuminanceLux: null });
+    };
+  }
+
+  function watchClock({ mode, position, ...switchHours }: WatchOptions): Unsubscribe {
+    return clock.subscribeToMinutes(() => {
+      const now = new Date();
+      setThemeName(mode === 'sun' && position ? getThemeBySun(now, position) : getThemeByHours(now, switchHours));
+    });
+  }
+
+  /** Returns null in the background. */
+  function selectWatchOptions(): WatchOptions | null {
+    if (!lifecycle.store.getState().isForeground) {
+      return null;
+    }
+    const { themeMode, luxThreshold, dayStart, nightStart } = settings.store.getState();
+    const mode = getEffectiveThemeMode(themeMode, store.getState().hasLightSensor);
+    return { mode, luxThreshold, dayStart, nightStart, position: coarsePosition.store.getState() };
+  }
+
+  function startWatch(options: WatchOptions | null): Unsubscribe | undefined {
+    if (!options || options.mode === 'off') {
+      setThemeName(options ? 'day' : null);
+      return undefined;
+    }
+    return options.mode === 'sensor' ? watchLight(options) : watchClock(options);
+  }
+
+  return {
+    store,
+    async loadState() {
+      store.setState({ hasLightSensor: (await errors.runGuarded(lightSensor.isAvailable)) ?? false });
+    },
+    startService() {
+      runStoreEffect([coarsePosition.store, lifecycle.store, settings.store], selectWatchOptions, startWatch);
+    },
+  };
+}
