@@ -8,6 +8,7 @@ import { createFakeBackButton, type FakeBackButton } from './createFakeBackButto
 import { createFakeDeviceInfo, type FakeDeviceInfo } from './createFakeDeviceInfo';
 import { createFakeHomeScreen, type FakeHomeScreen } from './createFakeHomeScreen';
 import { createFakeKeepAwake, type FakeKeepAwake } from './createFakeKeepAwake';
+import { createFakeLightSensor, type FakeLightSensor } from './createFakeLightSensor';
 import { createFakeLocationSource, type FakeLocationSource } from './createFakeLocationSource';
 import { createFakeMonitor, type FakeMonitor } from './createFakeMonitor';
 import { createFakePermissions, type FakePermissions } from './createFakePermissions';
@@ -22,6 +23,7 @@ export interface FakePlatform extends DevicePlatform {
   deviceInfo: FakeDeviceInfo;
   homeScreen: FakeHomeScreen;
   keepAwake: FakeKeepAwake;
+  lightSensor: FakeLightSensor;
   locationSource: FakeLocationSource;
   monitor: FakeMonitor;
   permissions: FakePermissions;
@@ -41,6 +43,7 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
     deviceInfo: createFakeDeviceInfo(),
     homeScreen: createFakeHomeScreen(appLifecycle),
     keepAwake: createFakeKeepAwake(),
+    lightSensor: createFakeLightSensor(),
     locationSource: createFakeLocationSource(),
     monitor: createFakeMonitor(),
     permissions,

@@ -7,6 +7,7 @@ import { createAndroidBackButton } from './createAndroidBackButton';
 import { createAndroidDeviceInfo } from './createAndroidDeviceInfo';
 import { createAndroidHomeScreen } from './createAndroidHomeScreen';
 import { createAndroidKeepAwake } from './createAndroidKeepAwake';
+import { createAndroidLightSensor } from './createAndroidLightSensor';
 import { createAndroidLocationSource } from './createAndroidLocationSource';
 import { createAndroidScheduler } from './createAndroidScheduler';
 import { createAndroidSqlDriver } from './createAndroidSqlDriver';
@@ -25,6 +26,7 @@ export function createAndroidPlatform(): DevicePlatform {
     deviceInfo: createAndroidDeviceInfo(),
     homeScreen: createAndroidHomeScreen(),
     keepAwake: createAndroidKeepAwake(),
+    lightSensor: createAndroidLightSensor(),
     locationSource: createAndroidLocationSource(),
     monitor: createAndroidMonitor(process.env.EXPO_PUBLIC_SENTRY_DSN),
     permissions: createAndroidPermissions(),

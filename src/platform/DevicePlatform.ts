@@ -5,6 +5,7 @@ import type { BackButton } from './BackButton';
 import type { DeviceInfo } from './DeviceInfo';
 import type { HomeScreen } from './HomeScreen';
 import type { KeepAwake } from './KeepAwake';
+import type { LightSensor } from './LightSensor';
 import type { LocationSource } from './LocationSource';
 import type { Monitor } from './Monitor';
 import type { Permissions } from './Permissions';
@@ -20,6 +21,7 @@ export interface DevicePlatform {
   deviceInfo: DeviceInfo;
   homeScreen: HomeScreen;
   keepAwake: KeepAwake;
+  lightSensor: LightSensor;
   locationSource: LocationSource;
   monitor: Monitor;
   permissions: Permissions;

@@ -15,7 +15,10 @@ import type { NoticeService } from '../features/notices/createNoticeService';
 import type { PermissionService } from '../features/permissions/createPermissionService';
 import type { SettingsService } from '../features/settings/createSettingsService';
 import type { StorageService } from '../features/storage/createStorageService';
+import type { AutomaticThemeService } from '../features/theme/createAutomaticThemeService';
+import type { CoarsePositionService } from '../features/theme/createCoarsePositionService';
 import type { ColorService } from '../features/theme/createColorService';
+import type { ThemeService } from '../features/theme/createThemeService';
 import type { DevicePlatform } from '../platform/DevicePlatform';
 
 export interface StartupState {
@@ -28,10 +31,12 @@ export interface Services {
   startupStore: StoreApi<StartupState>;
   i18n: I18n;
   apps: AppService;
+  automaticTheme: AutomaticThemeService;
   buttonActions: ButtonActionService;
   buttons: ButtonService;
   calls: CallService;
   clock: ClockService;
+  coarsePosition: CoarsePositionService;
   colors: ColorService;
   errors: ErrorReporter;
   lifecycle: LifecycleService;
@@ -42,4 +47,5 @@ export interface Services {
   permissions: PermissionService;
   settings: SettingsService;
   storage: StorageService;
+  theme: ThemeService;
 }

@@ -14,7 +14,10 @@ import { createNoticeService } from '../features/notices/createNoticeService';
 import { createPermissionService } from '../features/permissions/createPermissionService';
 import { createSettingsService } from '../features/settings/createSettingsService';
 import { createStorageService } from '../features/storage/createStorageService';
+import { createAutomaticThemeService } from '../features/theme/createAutomaticThemeService';
+import { createCoarsePositionService } from '../features/theme/createCoarsePositionService';
 import { createColorService } from '../features/theme/createColorService';
+import { createThemeService } from '../features/theme/createThemeService';
 import { createI18n } from '../i18n/createI18n';
 import type { DevicePlatform } from '../platform/DevicePlatform';
 
@@ -44,6 +47,16 @@ export function createServices(platform: DevicePlatform): Services {
   const location = createLocationService({ ...platform, errors, lifecycle, navigation, permissions, settings });
 
   const colors = createColorService({ storage });
+  const coarsePosition = createCoarsePositionService({ location, settings, storage });
+  const automaticTheme = createAutomaticThemeService({
+    ...platform,
+    clock,
+    coarsePosition,
+    errors,
+    lifecycle,
+    settings,
+  });
+  const theme = createThemeService({ ...platform, automaticTheme, lifecycle, settings, storage });
 
   const buttonActions = createButtonActionService({ ...platform, apps, errors, navigation, permissions });
 
@@ -52,10 +65,12 @@ export function createServices(platform: DevicePlatform): Services {
     startupStore: createStore<StartupState>(() => ({ status: 'starting' })),
     i18n: createI18n(),
     apps,
+    automaticTheme,
     buttonActions,
     buttons,
     calls,
     clock,
+    coarsePosition,
     colors,
     errors,
     lifecycle,
@@ -66,5 +81,6 @@ export function createServices(platform: DevicePlatform): Services {
     permissions,
     settings,
     storage,
+    theme,
   };
 }

@@ -7,11 +7,14 @@ import type { Services } from './Services';
 async function loadStoredState(services: Services): Promise<void> {
   await migrateDatabase(services.platform.sqlDriver);
   const statefulServices = [
+    services.automaticTheme,
     services.buttons,
+    services.coarsePosition,
     services.colors,
     services.locationAccess,
     services.permissions,
     services.settings,
+    services.theme,
   ];
   await Promise.all(statefulServices.map((service) => service.loadState()));
 }
@@ -35,6 +38,9 @@ function startSubscriptions(services: Services): void {
     services.navigation,
     services.apps,
     services.location,
+    services.coarsePosition,
+    services.automaticTheme,
+    services.theme,
   ];
   subscribingServices.forEach((service) => void services.errors.runGuarded(service.startService));
 }
