@@ -40,4 +40,10 @@ const appProject = {
   restoreMocks: true,
 };
 
-module.exports = { projects: [appProject], testTimeout: 60_000 };
+const androidProject = {
+  displayName: 'android',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/{tests/android,plugins}/**/*.test.ts'],
+};
+
+module.exports = { projects: [appProject, androidProject], testTimeout: 60_000 };
