@@ -1,52 +1,71 @@
 import type { HomeScreen } from '../../platform/HomeScreen';
-import type { AppService } from '../apps/createAppService';
+import type { PressFeedback } from '../../platform/PressFeedback';
+import type { Scheduler } from '../../platform/Scheduler';
 import { leaveApp } from '../apps/leaveApp';
 import type { Button } from '../buttons/Button';
-import type { NavigationService } from '../navigation/createNavigationService';
 import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { PermissionService } from '../permissions/createPermissionService';
 
+import { createDoubleTapFilter } from './createDoubleTapFilter';
+import { executeAction, type ActionDependencies } from './executeAction';
+import { watchWhileVisible, type VisibilityDependencies } from './watchWhileVisible';
+
+type ExitListener = () => void | Promise<void>;
+
 /** No method rejects: a failure shows a notice. */
 export interface ButtonActionService {
+  /** Watches the device state that a button displays whenever such a button is visible. */
+  startService: () => void;
   /** Executes the button's action, for a tap and for a spoken press alike. */
   pressButton: (button: Button) => Promise<void>;
   exitApp: () => Promise<void>;
+  /** Calls `listener` on each exit, for the life of the process. The app leaves once all listeners have settled. */
+  addExitListener: (listener: ExitListener) => void;
 }
 
-interface Dependencies {
+interface Dependencies extends Omit<ActionDependencies, 'exitApp'>, VisibilityDependencies {
   homeScreen: HomeScreen;
-  apps: AppService;
+  pressFeedback: PressFeedback;
+  scheduler: Scheduler;
   errors: ErrorReporter;
-  navigation: NavigationService;
   permissions: PermissionService;
 }
 
 export function createButtonActionService(dependencies: Dependencies): ButtonActionService {
-  const { homeScreen, apps, errors, navigation, permissions } = dependencies;
+  const { pressFeedback, scheduler, audio, errors, media, settings } = dependencies;
+  const acceptPress = createDoubleTapFilter(scheduler);
+  const exitListeners: ExitListener[] = [];
 
-  async function exitApp(): Promise<void> {
-    await errors.runGuarded(() => leaveApp({ homeScreen, permissions }), 'actionFailed');
+  function startService(): void {
+    watchWhileVisible(dependencies, ['mute', 'speaker'], audio.watchState);
+    watchWhileVisible(dependencies, ['playPause', 'nowPlaying'], media.watchSession);
   }
 
-  async function executeAction({ action, formatOverrides }: Button): Promise<void> {
-    switch (action.type) {
-      case 'app':
-        await apps.launchApp(action.packageName);
-        break;
-      case 'speed':
-      case 'direction':
-      case 'altitude':
-      case 'time':
-      case 'date':
-        navigation.requestRoute({ name: 'Cockpit', params: { displayType: action.type, formatOverrides } });
-        break;
-      case 'exit':
-        await exitApp();
-        break;
-      default:
-        throw new RangeError(`action.type has no handler, received ${action.type}`);
+  function playFeedback(): void {
+    const { clickSound, clickVibration } = settings.store.getState();
+    if (clickSound) {
+      void errors.runGuarded(() => pressFeedback.playClick());
+    }
+    if (clickVibration) {
+      void errors.runGuarded(() => pressFeedback.playVibration());
     }
   }
 
-  return { pressButton: (button) => errors.runGuarded(() => executeAction(button), 'actionFailed'), exitApp };
+  async function pressButton(button: Button): Promise<void> {
+    if (acceptPress(button)) {
+      playFeedback();
+      await errors.runGuarded(() => executeAction(button, { ...dependencies, exitApp }), 'actionFailed');
+    }
+  }
+
+  async function exitApp(): Promise<void> {
+    await Promise.all(exitListeners.map((listener) => errors.runGuarded(listener)));
+    await errors.runGuarded(() => leaveApp(dependencies), 'actionFailed');
+  }
+
+  function addExitListener(listener: ExitListener): void {
+    exitListeners.push(listener);
+  }
+
+  return { startService, pressButton, exitApp, addExitListener };
 }
