@@ -4,14 +4,17 @@ import type { SqlDriver } from '../../src/platform/SqlDriver';
 import { createFakeAppLauncher, type FakeAppLauncher } from './createFakeAppLauncher';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
 import { createFakeAudioModeSource, type FakeAudioModeSource } from './createFakeAudioModeSource';
+import { createFakeAudioOutput, type FakeAudioOutput } from './createFakeAudioOutput';
 import { createFakeBackButton, type FakeBackButton } from './createFakeBackButton';
 import { createFakeDeviceInfo, type FakeDeviceInfo } from './createFakeDeviceInfo';
 import { createFakeHomeScreen, type FakeHomeScreen } from './createFakeHomeScreen';
 import { createFakeKeepAwake, type FakeKeepAwake } from './createFakeKeepAwake';
 import { createFakeLightSensor, type FakeLightSensor } from './createFakeLightSensor';
 import { createFakeLocationSource, type FakeLocationSource } from './createFakeLocationSource';
+import { createFakeMediaPlayers, type FakeMediaPlayers } from './createFakeMediaPlayers';
 import { createFakeMonitor, type FakeMonitor } from './createFakeMonitor';
 import { createFakePermissions, type FakePermissions } from './createFakePermissions';
+import { createFakePressFeedback, type FakePressFeedback } from './createFakePressFeedback';
 import { createFakeScheduler, type FakeScheduler } from './createFakeScheduler';
 
 /** A `DevicePlatform` with the controls that tests and the simulator panel use. */
@@ -19,14 +22,17 @@ export interface FakePlatform extends DevicePlatform {
   appLauncher: FakeAppLauncher;
   appLifecycle: FakeAppLifecycle;
   audioModeSource: FakeAudioModeSource;
+  audioOutput: FakeAudioOutput;
   backButton: FakeBackButton;
   deviceInfo: FakeDeviceInfo;
   homeScreen: FakeHomeScreen;
   keepAwake: FakeKeepAwake;
   lightSensor: FakeLightSensor;
   locationSource: FakeLocationSource;
+  mediaPlayers: FakeMediaPlayers;
   monitor: FakeMonitor;
   permissions: FakePermissions;
+  pressFeedback: FakePressFeedback;
   scheduler: FakeScheduler;
 }
 
@@ -39,14 +45,17 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
     appLauncher: createFakeAppLauncher(appLifecycle),
     appLifecycle,
     audioModeSource: createFakeAudioModeSource(),
+    audioOutput: createFakeAudioOutput(),
     backButton: createFakeBackButton(),
     deviceInfo: createFakeDeviceInfo(),
     homeScreen: createFakeHomeScreen(appLifecycle),
     keepAwake: createFakeKeepAwake(),
     lightSensor: createFakeLightSensor(),
     locationSource: createFakeLocationSource(),
+    mediaPlayers: createFakeMediaPlayers(permissions),
     monitor: createFakeMonitor(),
     permissions,
+    pressFeedback: createFakePressFeedback(),
     scheduler: createFakeScheduler(),
     sqlDriver,
   };

@@ -3,12 +3,15 @@ import type { DevicePlatform } from '../platform/DevicePlatform';
 import { createAndroidAppLauncher } from './createAndroidAppLauncher';
 import { createAndroidAppLifecycle } from './createAndroidAppLifecycle';
 import { createAndroidAudioModeSource } from './createAndroidAudioModeSource';
+import { createAndroidAudioOutput } from './createAndroidAudioOutput';
 import { createAndroidBackButton } from './createAndroidBackButton';
 import { createAndroidDeviceInfo } from './createAndroidDeviceInfo';
 import { createAndroidHomeScreen } from './createAndroidHomeScreen';
 import { createAndroidKeepAwake } from './createAndroidKeepAwake';
 import { createAndroidLightSensor } from './createAndroidLightSensor';
 import { createAndroidLocationSource } from './createAndroidLocationSource';
+import { createAndroidMediaPlayers } from './createAndroidMediaPlayers';
+import { createAndroidPressFeedback } from './createAndroidPressFeedback';
 import { createAndroidScheduler } from './createAndroidScheduler';
 import { createAndroidSqlDriver } from './createAndroidSqlDriver';
 import { createAndroidMonitor } from './monitor/createAndroidMonitor';
@@ -22,15 +25,18 @@ export function createAndroidPlatform(): DevicePlatform {
     appLauncher: createAndroidAppLauncher(),
     appLifecycle: createAndroidAppLifecycle(),
     audioModeSource: createAndroidAudioModeSource(scheduler),
+    audioOutput: createAndroidAudioOutput(),
     backButton: createAndroidBackButton(),
     deviceInfo: createAndroidDeviceInfo(),
     homeScreen: createAndroidHomeScreen(),
     keepAwake: createAndroidKeepAwake(),
     lightSensor: createAndroidLightSensor(),
     locationSource: createAndroidLocationSource(),
+    mediaPlayers: createAndroidMediaPlayers(),
     monitor: createAndroidMonitor(process.env.EXPO_PUBLIC_SENTRY_DSN),
     permissions: createAndroidPermissions(),
     scheduler,
+    pressFeedback: createAndroidPressFeedback(),
     sqlDriver: createAndroidSqlDriver(),
   };
 }

@@ -1,14 +1,17 @@
 import type { AppLauncher } from './AppLauncher';
 import type { AppLifecycle } from './AppLifecycle';
 import type { AudioModeSource } from './AudioModeSource';
+import type { AudioOutput } from './AudioOutput';
 import type { BackButton } from './BackButton';
 import type { DeviceInfo } from './DeviceInfo';
 import type { HomeScreen } from './HomeScreen';
 import type { KeepAwake } from './KeepAwake';
 import type { LightSensor } from './LightSensor';
 import type { LocationSource } from './LocationSource';
+import type { MediaPlayers } from './MediaPlayers';
 import type { Monitor } from './Monitor';
 import type { Permissions } from './Permissions';
+import type { PressFeedback } from './PressFeedback';
 import type { Scheduler } from './Scheduler';
 import type { SqlDriver } from './SqlDriver';
 
@@ -17,14 +20,17 @@ export interface DevicePlatform {
   appLauncher: AppLauncher;
   appLifecycle: AppLifecycle;
   audioModeSource: AudioModeSource;
+  audioOutput: AudioOutput;
   backButton: BackButton;
   deviceInfo: DeviceInfo;
   homeScreen: HomeScreen;
   keepAwake: KeepAwake;
   lightSensor: LightSensor;
   locationSource: LocationSource;
+  mediaPlayers: MediaPlayers;
   monitor: Monitor;
   permissions: Permissions;
+  pressFeedback: PressFeedback;
   scheduler: Scheduler;
   sqlDriver: SqlDriver;
 }

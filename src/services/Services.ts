@@ -9,6 +9,8 @@ import type { ClockService } from '../features/clock/createClockService';
 import type { LifecycleService } from '../features/lifecycle/createLifecycleService';
 import type { LocationAccessService } from '../features/location/createLocationAccessService';
 import type { LocationService } from '../features/location/createLocationService';
+import type { AudioService } from '../features/media/createAudioService';
+import type { MediaService } from '../features/media/createMediaService';
 import type { NavigationService } from '../features/navigation/createNavigationService';
 import type { ErrorReporter } from '../features/notices/createErrorReporter';
 import type { NoticeService } from '../features/notices/createNoticeService';
@@ -31,6 +33,7 @@ export interface Services {
   startupStore: StoreApi<StartupState>;
   i18n: I18n;
   apps: AppService;
+  audio: AudioService;
   automaticTheme: AutomaticThemeService;
   buttonActions: ButtonActionService;
   buttons: ButtonService;
@@ -42,6 +45,7 @@ export interface Services {
   lifecycle: LifecycleService;
   location: LocationService;
   locationAccess: LocationAccessService;
+  media: MediaService;
   navigation: NavigationService;
   notices: NoticeService;
   permissions: PermissionService;

@@ -8,6 +8,8 @@ import { createClockService } from '../features/clock/createClockService';
 import { createLifecycleService } from '../features/lifecycle/createLifecycleService';
 import { createLocationAccessService } from '../features/location/createLocationAccessService';
 import { createLocationService } from '../features/location/createLocationService';
+import { createAudioService } from '../features/media/createAudioService';
+import { createMediaService } from '../features/media/createMediaService';
 import { createNavigationService } from '../features/navigation/createNavigationService';
 import { createErrorReporter } from '../features/notices/createErrorReporter';
 import { createNoticeService } from '../features/notices/createNoticeService';
@@ -38,6 +40,8 @@ export function createServices(platform: DevicePlatform): Services {
   const navigation = createNavigationService({ ...platform, settings });
 
   const apps = createAppService({ ...platform, errors, notices });
+  const audio = createAudioService({ ...platform, errors, notices });
+  const media = createMediaService({ ...platform, errors, permissions });
 
   const calls = createCallService(platform);
 
@@ -58,13 +62,25 @@ export function createServices(platform: DevicePlatform): Services {
   });
   const theme = createThemeService({ ...platform, automaticTheme, lifecycle, settings, storage });
 
-  const buttonActions = createButtonActionService({ ...platform, apps, errors, navigation, permissions });
+  const buttonActions = createButtonActionService({
+    ...platform,
+    apps,
+    audio,
+    buttons,
+    errors,
+    lifecycle,
+    media,
+    navigation,
+    permissions,
+    settings,
+  });
 
   return {
     platform,
     startupStore: createStore<StartupState>(() => ({ status: 'starting' })),
     i18n: createI18n(),
     apps,
+    audio,
     automaticTheme,
     buttonActions,
     buttons,
@@ -76,6 +92,7 @@ export function createServices(platform: DevicePlatform): Services {
     lifecycle,
     location,
     locationAccess,
+    media,
     navigation,
     notices,
     permissions,

@@ -38,6 +38,7 @@ function startSubscriptions(services: Services): void {
     services.navigation,
     services.apps,
     services.location,
+    services.buttonActions,
     services.coarsePosition,
     services.automaticTheme,
     services.theme,

@@ -16,4 +16,5 @@ export const NOTICE_MESSAGES: Record<NoticeCode, NoticeMessage> = {
   buttonCountCapped: { text: msg`This phone’s memory allows up to {maxButtonsPerPage} buttons per page.` },
   pageCountCapped: { text: msg`This phone’s memory allows up to {maxPageCount} pages.` },
   saveFailed: { text: msg`Couldn’t save. Free up storage space and try again.` },
+  speakerRefused: { text: msg`Android didn’t switch the speaker. Use the call screen.` },
 };

@@ -1,4 +1,5 @@
-export type NoticeCode = 'actionFailed' | 'appNotInstalled' | 'buttonCountCapped' | 'pageCountCapped' | 'saveFailed';
+export type NoticeCode =
+  'actionFailed' | 'appNotInstalled' | 'buttonCountCapped' | 'pageCountCapped' | 'saveFailed' | 'speakerRefused';
 
 /** A short message to the user. Features raise a code; `NoticeBanner` translates it. */
 export interface Notice {

@@ -22,6 +22,14 @@ export const ASSIGN_GROUPS: readonly AssignGroup[] = [
     options: [{ type: 'speed' }, { type: 'altitude' }, { type: 'direction' }, { type: 'time' }, { type: 'date' }],
   },
   {
+    title: msg`Media`,
+    options: [{ type: 'playPause' }, { type: 'stopPlayback' }, { type: 'previousTrack' }, { type: 'nextTrack' }],
+  },
+  {
+    title: msg`Sound`,
+    options: [{ type: 'volumeDown' }, { type: 'volumeUp' }, { type: 'mute' }, { type: 'speaker' }],
+  },
+  {
     title: msg`System`,
     options: [{ type: 'exit' }],
   },
