@@ -1,0 +1,78 @@
+import { uniq } from 'es-toolkit/array';
+
+import { parseNumberWords, parseRomanNumeral, removeLeadingKeyword, removeTrailingKeyword } from './lexicon';
+import { tokenizeText, transliterateUmlauts } from './tokenizeText';
+
+/** Emoji, flags and marks such as ™ are not spoken. */
+const PICTOGRAPHS = /[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}]/gu;
+
+const SYMBOLS_BY_WORD = new Map([
+  ['plus', '+'],
+  ['and', '&'],
+  ['und', '&'],
+]);
+
+/** A text matches a label if they agree with umlauts reduced to vowels, or with umlauts transliterated. */
+const TOKENIZERS = [
+  (text: string) => tokenizeText(text.replace(PICTOGRAPHS, ' ')),
+  (text: string) => tokenizeText(transliterateUmlauts(text.replace(PICTOGRAPHS, ' '))),
+];
+
+/** A single letter is not read as a Roman numeral, so that "ten" does not open an app named X. */
+function convertToWrittenForm(token: string): string {
+  const value = parseNumberWords([token]) ?? (token.length > 1 ? parseRomanNumeral(token) : undefined);
+  return value?.toString() ?? SYMBOLS_BY_WORD.get(token) ?? token;
+}
+
+/** Replaces each number word by digits and each spoken symbol by its character. */
+function convertToWrittenForms(tokens: readonly string[]): string[] {
+  const writtenForms: string[] = [];
+  tokens.forEach((token, index) => {
+    const compoundValue = parseNumberWords([tokens[index - 1] ?? '', token]);
+    if (compoundValue === undefined) {
+      writtenForms.push(convertToWrittenForm(token));
+    } else {
+      writtenForms.splice(-1, 1, String(compoundValue));
+    }
+  });
+  return writtenForms;
+}
+
+/** Keeps a space only between digits, so that "you tube" equals "YouTube" but "1 2" differs from "12". */
+function joinTokens(tokens: readonly string[]): string {
+  return tokens.join(' ').replace(/(\d (?=\d))| /g, '$1');
+}
+
+/** The literal key lets "one drive" match "OneDrive"; the written key lets "radio one" match "Radio 1". */
+function buildMatchKeys(tokens: readonly string[]): { literal: string; written: string } {
+  return { literal: joinTokens(tokens), written: joinTokens(convertToWrittenForms(tokens)) };
+}
+
+/** Returns the parts of `tokens` that can be a label, most complete first: a label may itself start with "open". */
+function listLabelCandidates(tokens: readonly string[]): (readonly string[])[] {
+  const tokensAfterPlease = removeLeadingKeyword(tokens, 'please');
+  return [tokens, tokensAfterPlease, removeLeadingKeyword(tokensAfterPlease, 'open')].flatMap((candidate) => [
+    candidate,
+    removeTrailingKeyword(candidate, 'please'),
+  ]);
+}
+
+/** Returns the indexes of the labels that equal the first candidate with any match. */
+function listMatchingIndexes(transcriptTokens: readonly string[], labelTokens: readonly string[][]): number[] {
+  const labelKeys = labelTokens.map(buildMatchKeys);
+  const indexesByCandidate = listLabelCandidates(transcriptTokens)
+    .filter((candidate) => candidate.length > 0)
+    .map(buildMatchKeys)
+    .map(({ literal, written }) =>
+      labelKeys.flatMap((keys, index) => (keys.literal === literal || keys.written === written ? [index] : [])),
+    );
+  return indexesByCandidate.find((indexes) => indexes.length > 0) ?? [];
+}
+
+/** Returns the index of the one label that `transcript` names, or null if it names none or several. */
+export function findLabelIndex(transcript: string, labels: readonly string[]): number | null {
+  const [labelIndex = null, ...otherIndexes] = uniq(
+    TOKENIZERS.flatMap((tokenize) => listMatchingIndexes(tokenize(transcript), labels.map(tokenize))),
+  );
+  return otherIndexes.length === 0 ? labelIndex : null;
+}
