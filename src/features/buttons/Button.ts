@@ -37,3 +37,8 @@ export function createButton(action: ButtonAction, { pageIndex, slotIndex }: Slo
     updatedAtMs: Date.now(),
   };
 }
+
+/** Returns null unless the button shows a gallery image. */
+export function getImageId({ image }: Button): string | null {
+  return image.kind === 'gallery' ? image.imageId : null;
+}

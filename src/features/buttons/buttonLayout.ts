@@ -1,16 +1,17 @@
+import { range } from 'es-toolkit/math';
+
 import type { Settings } from '../settings/Settings';
 
 import type { Button, SlotPosition } from './Button';
+
+export type SlotCounts = Pick<Settings, 'pageCount' | 'buttonsPerPage'>;
 
 export function isSamePosition(left: SlotPosition, right: SlotPosition): boolean {
   return left.pageIndex === right.pageIndex && left.slotIndex === right.slotIndex;
 }
 
 /** A button beyond the current counts is hidden but stays stored. */
-export function isVisiblePosition(
-  position: SlotPosition,
-  { pageCount, buttonsPerPage }: Pick<Settings, 'pageCount' | 'buttonsPerPage'>,
-): boolean {
+export function isVisiblePosition(position: SlotPosition, { pageCount, buttonsPerPage }: SlotCounts): boolean {
   return position.pageIndex < pageCount && position.slotIndex < buttonsPerPage;
 }
 
@@ -21,4 +22,15 @@ export function findButton(buttons: readonly Button[], position: SlotPosition): 
 /** Returns `buttons` with `button` added, replacing the button at its position. */
 export function putButton(buttons: readonly Button[], button: Button): Button[] {
   return [...buttons.filter((otherButton) => !isSamePosition(otherButton, button)), button];
+}
+
+/** Returns `preferredPosition` if it is empty, or else the first empty slot of the same page, if there is one. */
+export function findFreePosition(
+  buttons: readonly Button[],
+  preferredPosition: SlotPosition,
+  { buttonsPerPage }: SlotCounts,
+): SlotPosition | undefined {
+  return [preferredPosition.slotIndex, ...range(buttonsPerPage)]
+    .map((slotIndex) => ({ pageIndex: preferredPosition.pageIndex, slotIndex }))
+    .find((position) => !findButton(buttons, position));
 }

@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit/array';
 import { createStore } from 'zustand/vanilla';
 
 import type { ReadonlyStore } from '../state/ReadonlyStore';
@@ -13,19 +14,37 @@ interface ButtonState {
   buttons: readonly Button[];
 }
 
+interface RetentionState {
+  /** One list for each `retainButtons` call that is not yet released. */
+  buttonLists: readonly (readonly Button[])[];
+}
+
+/** Has no effect when called again. */
+export type ReleaseButtons = () => void;
+
+/** Returns null to write nothing. An unchanged button must keep its identity. */
+type ButtonUpdater = (buttons: readonly Button[]) => readonly Button[] | null;
+
 /** Each write resolves to whether it was committed. */
 export interface ButtonService {
   store: ReadonlyStore<ButtonState>;
+  retentionStore: ReadonlyStore<RetentionState>;
   loadState: () => Promise<void>;
-  /** Commits the result of `getNextButtons` in one transaction. An unchanged button must keep its identity. */
-  updateButtons: (getNextButtons: (buttons: readonly Button[]) => readonly Button[]) => Promise<boolean>;
+  /** Commits the result of `getNextButtons` in one transaction. */
+  updateButtons: (getNextButtons: ButtonUpdater) => Promise<boolean>;
   assignButton: (position: SlotPosition, action: ButtonAction) => Promise<boolean>;
   /** Prepares replacing all buttons as part of a larger transaction. */
   prepareWrite: (buttons: readonly Button[]) => PendingWrite;
+  /**
+   * Keeps `startResourceCleanup` from deleting what `buttons` refer to, for a draft or an undo. Retain a button before
+   * creating its resource. An undo that survives a restart retains its buttons again in its `loadState`.
+   */
+  retainButtons: (buttons: readonly Button[]) => ReleaseButtons;
 }
 
 export function createButtonService({ storage }: { storage: StorageService }): ButtonService {
   const store = createStore<ButtonState>(() => ({ buttons: [] }));
+  const retentionStore = createStore<RetentionState>(() => ({ buttonLists: [] }));
 
   async function loadState(): Promise<void> {
     store.setState({ buttons: await storage.readRows(SELECT_BUTTONS, parseButtonRow) });
@@ -38,13 +57,23 @@ export function createButtonService({ storage }: { storage: StorageService }): B
     };
   }
 
-  function updateButtons(getNextButtons: (buttons: readonly Button[]) => readonly Button[]): Promise<boolean> {
-    return storage.commitWrite(() => prepareWrite(getNextButtons(store.getState().buttons)));
+  function updateButtons(getNextButtons: ButtonUpdater): Promise<boolean> {
+    return storage.commitWrite(() => {
+      const nextButtons = getNextButtons(store.getState().buttons);
+      return nextButtons && prepareWrite(nextButtons);
+    });
   }
 
   function assignButton(position: SlotPosition, action: ButtonAction): Promise<boolean> {
     return updateButtons((buttons) => putButton(buttons, createButton(action, position)));
   }
 
-  return { store, loadState, updateButtons, assignButton, prepareWrite };
+  function retainButtons(buttons: readonly Button[]): ReleaseButtons {
+    // A copy, so that two calls with the same array are released separately.
+    const buttonList = [...buttons];
+    retentionStore.setState(({ buttonLists }) => ({ buttonLists: [...buttonLists, buttonList] }));
+    return () => retentionStore.setState(({ buttonLists }) => ({ buttonLists: without(buttonLists, buttonList) }));
+  }
+
+  return { store, retentionStore, loadState, updateButtons, assignButton, prepareWrite, retainButtons };
 }

@@ -1,0 +1,52 @@
+import { difference } from 'es-toolkit/array';
+
+import type { ErrorReporter } from '../notices/createErrorReporter';
+
+import type { Button } from './Button';
+import type { ButtonService } from './createButtonService';
+
+/** A kind of resource outside the database to which buttons refer by id, such as image files. */
+interface ButtonResources<Id> {
+  /** Returns null if `button` has no resource of this kind. */
+  getResourceId: (button: Button) => Id | null;
+  listResourceIds: () => Promise<Id[]>;
+  deleteResource: (id: Id) => Promise<void>;
+}
+
+interface Dependencies {
+  buttons: ButtonService;
+  errors: ErrorReporter;
+}
+
+/**
+ * Deletes each resource once no stored or retained button refers to it, and those that an earlier process left behind.
+ * Call it after every `loadState`, so that a stored undo has retained its buttons.
+ */
+export async function startResourceCleanup<Id>(
+  { getResourceId, listResourceIds, deleteResource }: ButtonResources<Id>,
+  { buttons, errors }: Dependencies,
+): Promise<void> {
+  const trackedIds = new Set<Id>();
+
+  function getReferencedIds(): Id[] {
+    const allButtons = [...buttons.store.getState().buttons, ...buttons.retentionStore.getState().buttonLists.flat()];
+    return allButtons.map(getResourceId).filter((id) => id !== null);
+  }
+
+  function deleteUnreferencedResources(): void {
+    for (const id of difference([...trackedIds], getReferencedIds())) {
+      trackedIds.delete(id);
+      void errors.runGuarded(() => deleteResource(id));
+    }
+  }
+
+  function trackIds(ids: Id[]): void {
+    ids.forEach((id) => trackedIds.add(id));
+    // Deferred, so that a resource survives being released and retained again in one synchronous step.
+    queueMicrotask(deleteUnreferencedResources);
+  }
+
+  buttons.store.subscribe(() => trackIds(getReferencedIds()));
+  buttons.retentionStore.subscribe(() => trackIds(getReferencedIds()));
+  trackIds(await listResourceIds());
+}
