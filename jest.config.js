@@ -17,6 +17,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'd3-',
   'fast-check',
   'pure-rand',
+  'image-dimensions',
   'internmap',
   'lucide-react-native',
   'nanoid',

@@ -24,6 +24,7 @@ function persistStore<State>(key: string, store: StoreApi<State>): void {
 export async function createPreviewPlatform(): Promise<FakePlatform> {
   const platform = createFakePlatform(await openPersistedDatabase());
   persistStore('deviceInfo', platform.deviceInfo.store);
+  persistStore('imageStore', platform.imageStore.store);
   persistStore('permissions', platform.permissions.store);
   return platform;
 }

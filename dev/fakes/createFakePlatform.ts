@@ -8,6 +8,7 @@ import { createFakeAudioOutput, type FakeAudioOutput } from './createFakeAudioOu
 import { createFakeBackButton, type FakeBackButton } from './createFakeBackButton';
 import { createFakeDeviceInfo, type FakeDeviceInfo } from './createFakeDeviceInfo';
 import { createFakeHomeScreen, type FakeHomeScreen } from './createFakeHomeScreen';
+import { createFakeImageStore, type FakeImageStore } from './createFakeImageStore';
 import { createFakeKeepAwake, type FakeKeepAwake } from './createFakeKeepAwake';
 import { createFakeLightSensor, type FakeLightSensor } from './createFakeLightSensor';
 import { createFakeLocationSource, type FakeLocationSource } from './createFakeLocationSource';
@@ -26,6 +27,7 @@ export interface FakePlatform extends DevicePlatform {
   backButton: FakeBackButton;
   deviceInfo: FakeDeviceInfo;
   homeScreen: FakeHomeScreen;
+  imageStore: FakeImageStore;
   keepAwake: FakeKeepAwake;
   lightSensor: FakeLightSensor;
   locationSource: FakeLocationSource;
@@ -49,6 +51,7 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
     backButton: createFakeBackButton(),
     deviceInfo: createFakeDeviceInfo(),
     homeScreen: createFakeHomeScreen(appLifecycle),
+    imageStore: createFakeImageStore(),
     keepAwake: createFakeKeepAwake(),
     lightSensor: createFakeLightSensor(),
     locationSource: createFakeLocationSource(),

@@ -7,6 +7,7 @@ import type { FakePlatform } from '../fakes/createFakePlatform';
 
 import { DeviceControls } from './DeviceControls';
 import { DriveControls } from './DriveControls';
+import { GalleryControls } from './GalleryControls';
 import { LocationControls } from './LocationControls';
 import { PermissionControls } from './PermissionControls';
 
@@ -46,6 +47,7 @@ export function Simulator({ platform, children }: PropsWithChildren<{ platform: 
         <DeviceControls platform={platform} onRotate={() => setIsLandscape(!isLandscape)} />
         <LocationControls platform={platform} />
         <DriveControls platform={platform} />
+        <GalleryControls platform={platform} />
         <PermissionControls platform={platform} />
       </aside>
     </div>

@@ -14,6 +14,7 @@ import { createAndroidMediaPlayers } from './createAndroidMediaPlayers';
 import { createAndroidPressFeedback } from './createAndroidPressFeedback';
 import { createAndroidScheduler } from './createAndroidScheduler';
 import { createAndroidSqlDriver } from './createAndroidSqlDriver';
+import { createAndroidImageStore } from './image-store/createAndroidImageStore';
 import { createAndroidMonitor } from './monitor/createAndroidMonitor';
 import { createAndroidPermissions } from './permissions/createAndroidPermissions';
 
@@ -29,6 +30,7 @@ export function createAndroidPlatform(): DevicePlatform {
     backButton: createAndroidBackButton(),
     deviceInfo: createAndroidDeviceInfo(),
     homeScreen: createAndroidHomeScreen(),
+    imageStore: createAndroidImageStore(),
     keepAwake: createAndroidKeepAwake(),
     lightSensor: createAndroidLightSensor(),
     locationSource: createAndroidLocationSource(),

@@ -5,6 +5,7 @@ import type { AudioOutput } from './AudioOutput';
 import type { BackButton } from './BackButton';
 import type { DeviceInfo } from './DeviceInfo';
 import type { HomeScreen } from './HomeScreen';
+import type { ImageStore } from './ImageStore';
 import type { KeepAwake } from './KeepAwake';
 import type { LightSensor } from './LightSensor';
 import type { LocationSource } from './LocationSource';
@@ -24,6 +25,7 @@ export interface DevicePlatform {
   backButton: BackButton;
   deviceInfo: DeviceInfo;
   homeScreen: HomeScreen;
+  imageStore: ImageStore;
   keepAwake: KeepAwake;
   lightSensor: LightSensor;
   locationSource: LocationSource;

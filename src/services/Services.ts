@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { AppService } from '../features/apps/createAppService';
 import type { ButtonActionService } from '../features/button-actions/createButtonActionService';
+import type { ButtonEditorService } from '../features/buttons/createButtonEditorService';
 import type { ButtonService } from '../features/buttons/createButtonService';
 import type { CallService } from '../features/calls/createCallService';
 import type { ClockService } from '../features/clock/createClockService';
@@ -36,6 +37,7 @@ export interface Services {
   audio: AudioService;
   automaticTheme: AutomaticThemeService;
   buttonActions: ButtonActionService;
+  buttonEditor: ButtonEditorService;
   buttons: ButtonService;
   calls: CallService;
   clock: ClockService;

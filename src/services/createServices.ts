@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createAppService } from '../features/apps/createAppService';
 import { createButtonActionService } from '../features/button-actions/createButtonActionService';
+import { createButtonEditorService } from '../features/buttons/createButtonEditorService';
 import { createButtonService } from '../features/buttons/createButtonService';
 import { createCallService } from '../features/calls/createCallService';
 import { createClockService } from '../features/clock/createClockService';
@@ -46,6 +47,7 @@ export function createServices(platform: DevicePlatform): Services {
   const calls = createCallService(platform);
 
   const buttons = createButtonService({ storage });
+  const buttonEditor = createButtonEditorService({ ...platform, buttons, errors, notices, settings });
 
   const locationAccess = createLocationAccessService({ permissions, storage });
   const location = createLocationService({ ...platform, errors, lifecycle, navigation, permissions, settings });
@@ -83,6 +85,7 @@ export function createServices(platform: DevicePlatform): Services {
     audio,
     automaticTheme,
     buttonActions,
+    buttonEditor,
     buttons,
     calls,
     clock,

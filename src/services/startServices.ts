@@ -37,6 +37,7 @@ function startSubscriptions(services: Services): void {
     services.permissions,
     services.navigation,
     services.apps,
+    services.buttonEditor,
     services.location,
     services.buttonActions,
     services.coarsePosition,

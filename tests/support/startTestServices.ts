@@ -48,10 +48,11 @@ export async function startTestServices(setup: TestSetup = {}) {
   return { platform, services };
 }
 
-/** Returns the same phone for a new process: it keeps the database and the permissions, but no listener or timer. */
+/** Returns the same phone for a new process: it keeps the database, images and permissions, but no listener or timer. */
 export function createRestartedPlatform(platform: FakePlatform) {
   jest.clearAllTimers();
   const restartedPlatform = createFakePlatform(platform.sqlDriver);
   restartedPlatform.permissions.store.setState(platform.permissions.store.getState());
+  restartedPlatform.imageStore.store.setState(platform.imageStore.store.getState());
   return restartedPlatform;
 }

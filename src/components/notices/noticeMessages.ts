@@ -13,8 +13,11 @@ interface NoticeMessage {
 export const NOTICE_MESSAGES: Record<NoticeCode, NoticeMessage> = {
   actionFailed: { text: msg`That didn’t work. Please try again.` },
   appNotInstalled: { text: msg`App not installed` },
+  buttonCleared: { text: msg`Button cleared`, actionLabel: msg`Undo` },
   buttonCountCapped: { text: msg`This phone’s memory allows up to {maxButtonsPerPage} buttons per page.` },
+  imageUnreadable: { text: msg`Couldn’t read this image. Choose another one.` },
   pageCountCapped: { text: msg`This phone’s memory allows up to {maxPageCount} pages.` },
   saveFailed: { text: msg`Couldn’t save. Free up storage space and try again.` },
+  undoPageFull: { text: msg`Couldn’t undo: the page has no empty button left.` },
   speakerRefused: { text: msg`Android didn’t switch the speaker. Use the call screen.` },
 };

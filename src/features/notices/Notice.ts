@@ -1,5 +1,13 @@
 export type NoticeCode =
-  'actionFailed' | 'appNotInstalled' | 'buttonCountCapped' | 'pageCountCapped' | 'saveFailed' | 'speakerRefused';
+  | 'actionFailed'
+  | 'appNotInstalled'
+  | 'buttonCleared'
+  | 'buttonCountCapped'
+  | 'imageUnreadable'
+  | 'pageCountCapped'
+  | 'saveFailed'
+  | 'undoPageFull'
+  | 'speakerRefused';
 
 /** A short message to the user. Features raise a code; `NoticeBanner` translates it. */
 export interface Notice {
