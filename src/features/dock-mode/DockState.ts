@@ -1,0 +1,88 @@
+import { difference } from 'es-toolkit/array';
+
+import { TRIGGERS, type StartCause, type TimeoutCause, type Trigger } from './DockEvent';
+
+export const GRACE_PERIOD_MS = 15_000;
+export const SCREEN_OFF_TIMEOUT_MS = 10 * 60_000;
+export const MAGNET_HOLD_MS = 2_000;
+export const MAGNET_THRESHOLD_MICROTESLA = 300;
+
+export interface IgnoredTrigger {
+  trigger: Trigger;
+  /** When it counts again, or null while it is still present. */
+  deadlineMs: number | null;
+}
+
+/** Every deadline is a time on the `Scheduler.getElapsedMs` clock. */
+export interface DockState {
+  /** Null while dock mode is inactive. */
+  startCause: StartCause | null;
+  presentTriggers: readonly Trigger[];
+  /** The triggers that were present when the user ended dock mode. */
+  ignoredTriggers: readonly IgnoredTrigger[];
+  /** Regardless of whether the power trigger is switched on. */
+  isPowerConnected: boolean;
+  isScreenOn: boolean;
+  /** When a detected magnet becomes a present trigger. */
+  magnetDeadlineMs: number | null;
+  /** Dock mode ends at the earliest of these. */
+  endDeadlinesMs: Partial<Record<TimeoutCause, number>>;
+}
+
+/** The part of `DockState` that survives a process restart. */
+export interface StoredDockState {
+  startCause: StartCause | null;
+  ignoredTriggers: readonly Trigger[];
+}
+
+export const INITIAL_DOCK_STATE: DockState = {
+  startCause: null,
+  presentTriggers: [],
+  ignoredTriggers: [],
+  isPowerConnected: false,
+  isScreenOn: true,
+  magnetDeadlineMs: null,
+  endDeadlinesMs: {},
+};
+
+export function isTrigger(cause: string | null): cause is Trigger {
+  return TRIGGERS.some((trigger) => trigger === cause);
+}
+
+export function getIgnoredTriggers(state: DockState): Trigger[] {
+  return state.ignoredTriggers.map(({ trigger }) => trigger);
+}
+
+export function getHoldingTriggers(state: DockState): Trigger[] {
+  return difference(state.presentTriggers, getIgnoredTriggers(state));
+}
+
+/** Returns false while dock mode is inactive or in a grace period. */
+export function isHeld({ startCause, endDeadlinesMs }: DockState): boolean {
+  const graceDeadlineMs = endDeadlinesMs.triggerTimeout ?? endDeadlinesMs.powerTimeout ?? endDeadlinesMs.restartTimeout;
+  return startCause !== null && graceDeadlineMs === undefined;
+}
+
+/** Returns null if the state cannot change without an input. */
+export function getNextDeadlineMs(state: DockState): number | null {
+  const deadlinesMs = [
+    state.magnetDeadlineMs,
+    ...state.ignoredTriggers.map(({ deadlineMs }) => deadlineMs),
+    ...Object.values(state.endDeadlinesMs),
+  ].filter((deadlineMs) => typeof deadlineMs === 'number');
+  return deadlinesMs.length > 0 ? Math.min(...deadlinesMs) : null;
+}
+
+/**
+ * The process may have been dead for hours, so a stored run resumes in a grace period: it goes on only if a trigger
+ * turns out to be present. An ignored trigger counts as present until the first signals arrive.
+ */
+export function restoreDockState({ startCause, ignoredTriggers }: StoredDockState, nowMs: number): DockState {
+  return {
+    ...INITIAL_DOCK_STATE,
+    startCause,
+    presentTriggers: ignoredTriggers,
+    ignoredTriggers: ignoredTriggers.map((trigger) => ({ trigger, deadlineMs: null })),
+    endDeadlinesMs: startCause ? { restartTimeout: nowMs + GRACE_PERIOD_MS } : {},
+  };
+}

@@ -1,0 +1,93 @@
+import type { DockSignals, DockWatcher, DockWatchOptions } from '../../platform/DockWatcher';
+import type { LifecycleService } from '../lifecycle/createLifecycleService';
+import type { ErrorReporter } from '../notices/createErrorReporter';
+import type { PermissionService } from '../permissions/createPermissionService';
+import type { SettingsService } from '../settings/createSettingsService';
+import { runStoreEffect } from '../state/runStoreEffect';
+
+import type { DockStateMachine } from './createDockStateMachine';
+import type { DockNotificationTexts } from './DockNotificationTexts';
+import { getHoldingTriggers, isHeld, MAGNET_THRESHOLD_MICROTESLA, type DockState } from './DockState';
+import { detectTriggers, getEnabledTriggers } from './triggerSettings';
+
+/** Replaces the last signals once nothing watches them, so that a stale value cannot start or end a later run. */
+const UNWATCHED_SIGNALS: DockSignals = {
+  isPowerConnected: false,
+  connectedBluetoothIds: [],
+  isMagnetAboveThreshold: false,
+  isScreenOn: true,
+};
+
+export interface DockWatcherDependencies {
+  dockWatcher: DockWatcher;
+  errors: ErrorReporter;
+  lifecycle: LifecycleService;
+  notificationTexts: DockNotificationTexts;
+  permissions: PermissionService;
+  settings: SettingsService;
+}
+
+/** With the screen off the sensor runs only while the magnet holds dock mode or could still prevent its end. */
+function getMagnetSampling(state: DockState): DockWatchOptions['magnetSampling'] {
+  const isInGracePeriod = state.startCause !== null && !isHeld(state);
+  return isInGracePeriod || getHoldingTriggers(state).includes('magnet') ? 'always' : 'whileScreenOn';
+}
+
+/** Runs the foreground service while a trigger is switched on or dock mode is active, and feeds `machine` from it. */
+export function runDockWatcher(machine: DockStateMachine, dependencies: DockWatcherDependencies): void {
+  const { dockWatcher, errors, lifecycle, notificationTexts, permissions, settings } = dependencies;
+  let lastSignals: DockSignals | null = null;
+
+  function dispatchSignals(signals: DockSignals): void {
+    lastSignals = signals;
+    const { isPowerConnected, isScreenOn } = signals;
+    const detectedTriggers = detectTriggers(
+      signals,
+      settings.store.getState(),
+      machine.store.getState().presentTriggers,
+    );
+    machine.dispatchInput({ type: 'signals', detectedTriggers, isPowerConnected, isScreenOn });
+  }
+
+  /** Returns null while the service should not run. */
+  function selectOptions(): DockWatchOptions | null {
+    const state = machine.store.getState();
+    const { autoAnswer, smsReply } = settings.store.getState();
+    const enabledTriggers = getEnabledTriggers(settings.store.getState());
+    const isActive = state.startCause !== null;
+    if (!isActive && enabledTriggers.length === 0) {
+      return null;
+    }
+    return {
+      ...notificationTexts.getStatusText({
+        isActive,
+        answersCalls: autoAnswer && permissions.isGranted('answerCalls'),
+        repliesToSms: smsReply && permissions.isGranted('sms'),
+      }),
+      stopLabel: isActive ? notificationTexts.getStopLabel() : null,
+      watchesBluetooth: enabledTriggers.includes('bluetooth') && permissions.isGranted('bluetooth'),
+      magnetSampling: enabledTriggers.includes('magnet') ? getMagnetSampling(state) : 'never',
+      magnetThresholdMicrotesla: MAGNET_THRESHOLD_MICROTESLA,
+    };
+  }
+
+  function applyOptions(options: DockWatchOptions | null): undefined {
+    if (options) {
+      void errors.runGuarded(() => dockWatcher.startWatching(options));
+    } else {
+      void errors.runGuarded(dockWatcher.stopWatching);
+      dispatchSignals(UNWATCHED_SIGNALS);
+    }
+  }
+
+  dockWatcher.subscribeToSignals((signals) => dispatchSignals(selectOptions() ? signals : UNWATCHED_SIGNALS));
+  dockWatcher.subscribeToStopPresses(() => machine.dispatchInput({ type: 'end', cause: 'manualStop' }));
+  settings.store.subscribe(() => {
+    if (lastSignals) {
+      dispatchSignals(lastSignals);
+    }
+  });
+  runStoreEffect([machine.store, permissions.store, settings.store], selectOptions, applyOptions);
+  // Android can refuse to start the service from the background, and some phones stop it.
+  lifecycle.addResumeListener(() => applyOptions(selectOptions()));
+}

@@ -1,0 +1,10 @@
+/** Opens this app's own activity, and tells how it was opened. */
+export interface AppActivity {
+  /**
+   * Works from the background only for the home app or with the `overlay` permission. Android blocks it silently
+   * otherwise, so only `AppLifecycle` tells whether it worked.
+   */
+  bringToFront: () => Promise<void>;
+  /** Resolves to true once for each launch by the app's icon. A Home press, a boot and `bringToFront` do not count. */
+  consumeIconLaunch: () => Promise<boolean>;
+}

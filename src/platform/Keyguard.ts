@@ -1,0 +1,18 @@
+import type { Unsubscribe } from './Unsubscribe';
+
+/**
+ * - `dismissible`: the lock screen is up, but has no PIN or is in a trusted state.
+ * - `secured`: unlocking needs the PIN, pattern, password or a biometric.
+ */
+export type KeyguardStatus = 'unlocked' | 'dismissible' | 'secured';
+
+/** The system's lock screen. */
+export interface Keyguard {
+  getStatus: () => KeyguardStatus;
+  /** Reports that the status may have changed. */
+  subscribeToChanges: (listener: () => void) => Unsubscribe;
+  /** Dismisses a `dismissible` lock and asks for the credential of a `secured` one. Has no effect without an activity. */
+  requestDismissal: () => Promise<void>;
+  /** Lets the activity turn the screen on and cover the lock screen. Has no effect without an activity. */
+  setShowWhenLocked: (isEnabled: boolean) => Promise<void>;
+}
