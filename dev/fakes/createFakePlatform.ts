@@ -1,17 +1,22 @@
 import type { DevicePlatform } from '../../src/platform/DevicePlatform';
 import type { SqlDriver } from '../../src/platform/SqlDriver';
 
+import { createFakeAppActivity, type FakeAppActivity } from './createFakeAppActivity';
 import { createFakeAppLauncher, type FakeAppLauncher } from './createFakeAppLauncher';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
 import { createFakeAudioModeSource, type FakeAudioModeSource } from './createFakeAudioModeSource';
 import { createFakeAudioOutput, type FakeAudioOutput } from './createFakeAudioOutput';
 import { createFakeBackButton, type FakeBackButton } from './createFakeBackButton';
+import { createFakeBluetoothDevices, type FakeBluetoothDevices } from './createFakeBluetoothDevices';
 import { createFakeDeviceInfo, type FakeDeviceInfo } from './createFakeDeviceInfo';
+import { createFakeDockWatcher, type FakeDockWatcher } from './createFakeDockWatcher';
 import { createFakeHomeScreen, type FakeHomeScreen } from './createFakeHomeScreen';
 import { createFakeImageStore, type FakeImageStore } from './createFakeImageStore';
 import { createFakeKeepAwake, type FakeKeepAwake } from './createFakeKeepAwake';
+import { createFakeKeyguard, type FakeKeyguard } from './createFakeKeyguard';
 import { createFakeLightSensor, type FakeLightSensor } from './createFakeLightSensor';
 import { createFakeLocationSource, type FakeLocationSource } from './createFakeLocationSource';
+import { createFakeMagnetometer, type FakeMagnetometer } from './createFakeMagnetometer';
 import { createFakeMediaPlayers, type FakeMediaPlayers } from './createFakeMediaPlayers';
 import { createFakeMonitor, type FakeMonitor } from './createFakeMonitor';
 import { createFakePermissions, type FakePermissions } from './createFakePermissions';
@@ -20,17 +25,22 @@ import { createFakeScheduler, type FakeScheduler } from './createFakeScheduler';
 
 /** A `DevicePlatform` with the controls that tests and the simulator panel use. */
 export interface FakePlatform extends DevicePlatform {
+  appActivity: FakeAppActivity;
   appLauncher: FakeAppLauncher;
   appLifecycle: FakeAppLifecycle;
   audioModeSource: FakeAudioModeSource;
   audioOutput: FakeAudioOutput;
   backButton: FakeBackButton;
+  bluetoothDevices: FakeBluetoothDevices;
   deviceInfo: FakeDeviceInfo;
+  dockWatcher: FakeDockWatcher;
   homeScreen: FakeHomeScreen;
   imageStore: FakeImageStore;
   keepAwake: FakeKeepAwake;
+  keyguard: FakeKeyguard;
   lightSensor: FakeLightSensor;
   locationSource: FakeLocationSource;
+  magnetometer: FakeMagnetometer;
   mediaPlayers: FakeMediaPlayers;
   monitor: FakeMonitor;
   permissions: FakePermissions;
@@ -42,19 +52,26 @@ export interface FakePlatform extends DevicePlatform {
 export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
   const appLifecycle = createFakeAppLifecycle();
   const permissions = createFakePermissions(appLifecycle);
+  const bluetoothDevices = createFakeBluetoothDevices(appLifecycle, permissions);
+  const magnetometer = createFakeMagnetometer();
 
   return {
+    appActivity: createFakeAppActivity(appLifecycle, permissions),
     appLauncher: createFakeAppLauncher(appLifecycle),
     appLifecycle,
     audioModeSource: createFakeAudioModeSource(),
     audioOutput: createFakeAudioOutput(),
     backButton: createFakeBackButton(),
+    bluetoothDevices,
     deviceInfo: createFakeDeviceInfo(),
+    dockWatcher: createFakeDockWatcher(bluetoothDevices, magnetometer),
     homeScreen: createFakeHomeScreen(appLifecycle),
     imageStore: createFakeImageStore(),
     keepAwake: createFakeKeepAwake(),
+    keyguard: createFakeKeyguard(),
     lightSensor: createFakeLightSensor(),
     locationSource: createFakeLocationSource(),
+    magnetometer,
     mediaPlayers: createFakeMediaPlayers(permissions),
     monitor: createFakeMonitor(),
     permissions,

@@ -1,15 +1,20 @@
 import type { DevicePlatform } from '../platform/DevicePlatform';
 
+import { createAndroidAppActivity } from './createAndroidAppActivity';
 import { createAndroidAppLauncher } from './createAndroidAppLauncher';
 import { createAndroidAppLifecycle } from './createAndroidAppLifecycle';
 import { createAndroidAudioModeSource } from './createAndroidAudioModeSource';
 import { createAndroidAudioOutput } from './createAndroidAudioOutput';
 import { createAndroidBackButton } from './createAndroidBackButton';
+import { createAndroidBluetoothDevices } from './createAndroidBluetoothDevices';
 import { createAndroidDeviceInfo } from './createAndroidDeviceInfo';
+import { createAndroidDockWatcher } from './createAndroidDockWatcher';
 import { createAndroidHomeScreen } from './createAndroidHomeScreen';
 import { createAndroidKeepAwake } from './createAndroidKeepAwake';
+import { createAndroidKeyguard } from './createAndroidKeyguard';
 import { createAndroidLightSensor } from './createAndroidLightSensor';
 import { createAndroidLocationSource } from './createAndroidLocationSource';
+import { createAndroidMagnetometer } from './createAndroidMagnetometer';
 import { createAndroidMediaPlayers } from './createAndroidMediaPlayers';
 import { createAndroidPressFeedback } from './createAndroidPressFeedback';
 import { createAndroidScheduler } from './createAndroidScheduler';
@@ -23,17 +28,22 @@ export function createAndroidPlatform(): DevicePlatform {
   const scheduler = createAndroidScheduler();
 
   return {
+    appActivity: createAndroidAppActivity(),
     appLauncher: createAndroidAppLauncher(),
     appLifecycle: createAndroidAppLifecycle(),
     audioModeSource: createAndroidAudioModeSource(scheduler),
     audioOutput: createAndroidAudioOutput(),
     backButton: createAndroidBackButton(),
+    bluetoothDevices: createAndroidBluetoothDevices(),
     deviceInfo: createAndroidDeviceInfo(),
+    dockWatcher: createAndroidDockWatcher(),
     homeScreen: createAndroidHomeScreen(),
     imageStore: createAndroidImageStore(),
     keepAwake: createAndroidKeepAwake(),
+    keyguard: createAndroidKeyguard(),
     lightSensor: createAndroidLightSensor(),
     locationSource: createAndroidLocationSource(),
+    magnetometer: createAndroidMagnetometer(),
     mediaPlayers: createAndroidMediaPlayers(),
     monitor: createAndroidMonitor(process.env.EXPO_PUBLIC_SENTRY_DSN),
     permissions: createAndroidPermissions(),

@@ -7,9 +7,12 @@ import type { ButtonEditorService } from '../features/buttons/createButtonEditor
 import type { ButtonService } from '../features/buttons/createButtonService';
 import type { CallService } from '../features/calls/createCallService';
 import type { ClockService } from '../features/clock/createClockService';
+import type { DockEventLog } from '../features/dock-mode/createDockEventLog';
+import type { DockModeService } from '../features/dock-mode/createDockModeService';
 import type { LifecycleService } from '../features/lifecycle/createLifecycleService';
 import type { LocationAccessService } from '../features/location/createLocationAccessService';
 import type { LocationService } from '../features/location/createLocationService';
+import type { LockScreenService } from '../features/lock-screen/createLockScreenService';
 import type { AudioService } from '../features/media/createAudioService';
 import type { MediaService } from '../features/media/createMediaService';
 import type { NavigationService } from '../features/navigation/createNavigationService';
@@ -43,10 +46,13 @@ export interface Services {
   clock: ClockService;
   coarsePosition: CoarsePositionService;
   colors: ColorService;
+  dockEvents: DockEventLog;
+  dockMode: DockModeService;
   errors: ErrorReporter;
   lifecycle: LifecycleService;
   location: LocationService;
   locationAccess: LocationAccessService;
+  lockScreen: LockScreenService;
   media: MediaService;
   navigation: NavigationService;
   notices: NoticeService;

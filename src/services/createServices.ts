@@ -6,9 +6,12 @@ import { createButtonEditorService } from '../features/buttons/createButtonEdito
 import { createButtonService } from '../features/buttons/createButtonService';
 import { createCallService } from '../features/calls/createCallService';
 import { createClockService } from '../features/clock/createClockService';
+import { createDockEventLog } from '../features/dock-mode/createDockEventLog';
+import { createDockModeService } from '../features/dock-mode/createDockModeService';
 import { createLifecycleService } from '../features/lifecycle/createLifecycleService';
 import { createLocationAccessService } from '../features/location/createLocationAccessService';
 import { createLocationService } from '../features/location/createLocationService';
+import { createLockScreenService } from '../features/lock-screen/createLockScreenService';
 import { createAudioService } from '../features/media/createAudioService';
 import { createMediaService } from '../features/media/createMediaService';
 import { createNavigationService } from '../features/navigation/createNavigationService';
@@ -21,6 +24,7 @@ import { createAutomaticThemeService } from '../features/theme/createAutomaticTh
 import { createCoarsePositionService } from '../features/theme/createCoarsePositionService';
 import { createColorService } from '../features/theme/createColorService';
 import { createThemeService } from '../features/theme/createThemeService';
+import { createDockNotificationTexts } from '../i18n/createDockNotificationTexts';
 import { createI18n } from '../i18n/createI18n';
 import type { DevicePlatform } from '../platform/DevicePlatform';
 
@@ -31,6 +35,7 @@ import type { Services, StartupState } from './Services';
  * the whole platform, and its `Dependencies` type names the capabilities that it may use.
  */
 export function createServices(platform: DevicePlatform): Services {
+  const i18n = createI18n();
   const notices = createNoticeService(platform);
   const errors = createErrorReporter({ ...platform, notices });
   const storage = createStorageService({ ...platform, errors });
@@ -48,6 +53,20 @@ export function createServices(platform: DevicePlatform): Services {
 
   const buttons = createButtonService({ storage });
   const buttonEditor = createButtonEditorService({ ...platform, buttons, errors, notices, settings });
+
+  const lockScreen = createLockScreenService({ ...platform, errors, lifecycle });
+  const dockEvents = createDockEventLog({ ...platform, errors, storage });
+  const dockMode = createDockModeService({
+    ...platform,
+    dockEvents,
+    errors,
+    lifecycle,
+    navigation,
+    notificationTexts: createDockNotificationTexts(i18n),
+    permissions,
+    settings,
+    storage,
+  });
 
   const locationAccess = createLocationAccessService({ permissions, storage });
   const location = createLocationService({ ...platform, errors, lifecycle, navigation, permissions, settings });
@@ -80,7 +99,7 @@ export function createServices(platform: DevicePlatform): Services {
   return {
     platform,
     startupStore: createStore<StartupState>(() => ({ status: 'starting' })),
-    i18n: createI18n(),
+    i18n,
     apps,
     audio,
     automaticTheme,
@@ -91,10 +110,13 @@ export function createServices(platform: DevicePlatform): Services {
     clock,
     coarsePosition,
     colors,
+    dockEvents,
+    dockMode,
     errors,
     lifecycle,
     location,
     locationAccess,
+    lockScreen,
     media,
     navigation,
     notices,

@@ -11,6 +11,8 @@ async function loadStoredState(services: Services): Promise<void> {
     services.buttons,
     services.coarsePosition,
     services.colors,
+    services.dockEvents,
+    services.dockMode,
     services.locationAccess,
     services.permissions,
     services.settings,
@@ -38,6 +40,8 @@ function startSubscriptions(services: Services): void {
     services.navigation,
     services.apps,
     services.buttonEditor,
+    services.lockScreen,
+    services.dockMode,
     services.location,
     services.buttonActions,
     services.coarsePosition,
@@ -45,6 +49,7 @@ function startSubscriptions(services: Services): void {
     services.theme,
   ];
   subscribingServices.forEach((service) => void services.errors.runGuarded(service.startService));
+  services.buttonActions.addExitListener(() => services.dockMode.endDockMode('exit'));
 }
 
 /**

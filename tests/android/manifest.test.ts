@@ -15,7 +15,14 @@ test('requests exactly the permissions that docs/android.md explains', () => {
     'android.permission.ACCESS_FINE_LOCATION',
     'android.permission.ACCESS_NETWORK_STATE',
     'android.permission.ACCESS_WIFI_STATE',
+    'android.permission.BLUETOOTH',
+    'android.permission.BLUETOOTH_CONNECT',
+    'android.permission.FOREGROUND_SERVICE',
+    'android.permission.FOREGROUND_SERVICE_SPECIAL_USE',
     'android.permission.INTERNET',
+    'android.permission.POST_NOTIFICATIONS',
+    'android.permission.RECEIVE_BOOT_COMPLETED',
+    'android.permission.SYSTEM_ALERT_WINDOW',
     'android.permission.VIBRATE',
     'android.permission.WAKE_LOCK',
     'com.android.vending.BILLING',
@@ -45,6 +52,7 @@ test('queries exactly these intents', () => {
 
 test('declares exactly these services', () => {
   expect(project.manifest.services).toEqual([
+    'DockService',
     'LocationForegroundService', // expo-location
     'LocationTaskService', // expo-location
     'ModuleDependencies', // expo-image-picker
@@ -52,7 +60,7 @@ test('declares exactly these services', () => {
 });
 
 test('declares exactly these receivers', () => {
-  expect(project.manifest.receivers).toEqual([]);
+  expect(project.manifest.receivers).toEqual(['DockRestartReceiver']);
 });
 
 test('exports exactly these components to other apps', () => {
