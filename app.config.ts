@@ -13,6 +13,16 @@ const UNUSED_PERMISSIONS = [
   'android.permission.WRITE_SETTINGS',
 ];
 
+const SMS_PERMISSIONS = ['android.permission.RECEIVE_SMS', 'android.permission.SEND_SMS'];
+
+function isSmsAutoReplyEnabled(): boolean {
+  const value = process.env.SMS_AUTO_REPLY_ENABLED ?? 'true';
+  if (value !== 'true' && value !== 'false') {
+    throw new Error(`SMS_AUTO_REPLY_ENABLED must be "true" or "false", received "${value}"`);
+  }
+  return value === 'true';
+}
+
 const config: ExpoConfig = {
   name: 'Car Dock',
   slug: 'car-dock-launcher',
@@ -26,7 +36,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icon.png',
     },
     allowBackup: false,
-    blockedPermissions: UNUSED_PERMISSIONS,
+    blockedPermissions: [...UNUSED_PERMISSIONS, ...(isSmsAutoReplyEnabled() ? [] : SMS_PERMISSIONS)],
     intentFilters: [{ action: 'MAIN', category: ['HOME', 'DEFAULT'] }],
   },
   plugins: [

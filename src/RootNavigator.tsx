@@ -5,6 +5,8 @@ import { useMemo, type ReactNode } from 'react';
 import { usePalette } from './components/theme/PaletteProvider';
 import { AppPickerScreen } from './screens/assign/AppPickerScreen';
 import { AssignScreen } from './screens/assign/AssignScreen';
+import { AutoAnswerScreen } from './screens/auto-response/AutoAnswerScreen';
+import { SmsReplyScreen } from './screens/auto-response/SmsReplyScreen';
 import { CockpitScreen } from './screens/cockpit/CockpitScreen';
 import { DockScreen } from './screens/dock/DockScreen';
 import type { RouteParams } from './screens/routes';
@@ -31,6 +33,8 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="AppPicker" component={AppPickerScreen} />
 
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="AutoAnswerSettings" component={AutoAnswerScreen} />
+          <Stack.Screen name="SmsReplySettings" component={SmsReplyScreen} />
           <Stack.Screen name="UnitSettings" component={UnitSettingsScreen} />
         </Stack.Group>
       </Stack.Navigator>

@@ -22,6 +22,8 @@ import { createFakeMonitor, type FakeMonitor } from './createFakeMonitor';
 import { createFakePermissions, type FakePermissions } from './createFakePermissions';
 import { createFakePressFeedback, type FakePressFeedback } from './createFakePressFeedback';
 import { createFakeScheduler, type FakeScheduler } from './createFakeScheduler';
+import { createFakeSmsMessenger, type FakeSmsMessenger } from './createFakeSmsMessenger';
+import { createFakeTelephony, type FakeTelephony } from './createFakeTelephony';
 
 /** A `DevicePlatform` with the controls that tests and the simulator panel use. */
 export interface FakePlatform extends DevicePlatform {
@@ -46,11 +48,14 @@ export interface FakePlatform extends DevicePlatform {
   permissions: FakePermissions;
   pressFeedback: FakePressFeedback;
   scheduler: FakeScheduler;
+  smsMessenger: FakeSmsMessenger;
+  telephony: FakeTelephony;
 }
 
 /** Returns a phone on which the app has just been installed and opened. */
 export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
   const appLifecycle = createFakeAppLifecycle();
+  const audioModeSource = createFakeAudioModeSource();
   const permissions = createFakePermissions(appLifecycle);
   const bluetoothDevices = createFakeBluetoothDevices(appLifecycle, permissions);
   const magnetometer = createFakeMagnetometer();
@@ -59,7 +64,7 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
     appActivity: createFakeAppActivity(appLifecycle, permissions),
     appLauncher: createFakeAppLauncher(appLifecycle),
     appLifecycle,
-    audioModeSource: createFakeAudioModeSource(),
+    audioModeSource,
     audioOutput: createFakeAudioOutput(),
     backButton: createFakeBackButton(),
     bluetoothDevices,
@@ -77,6 +82,8 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
     permissions,
     pressFeedback: createFakePressFeedback(),
     scheduler: createFakeScheduler(),
+    smsMessenger: createFakeSmsMessenger(),
     sqlDriver,
+    telephony: createFakeTelephony(audioModeSource),
   };
 }

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import type { FakePlatform } from '../fakes/createFakePlatform';
 
+import { CallControls } from './CallControls';
 import { DeviceControls } from './DeviceControls';
 import { DriveControls } from './DriveControls';
 import { GalleryControls } from './GalleryControls';
@@ -47,6 +48,7 @@ export function Simulator({ platform, children }: PropsWithChildren<{ platform: 
         <DeviceControls platform={platform} onRotate={() => setIsLandscape(!isLandscape)} />
         <LocationControls platform={platform} />
         <DriveControls platform={platform} />
+        <CallControls platform={platform} />
         <GalleryControls platform={platform} />
         <PermissionControls platform={platform} />
       </aside>

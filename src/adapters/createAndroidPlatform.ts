@@ -18,7 +18,9 @@ import { createAndroidMagnetometer } from './createAndroidMagnetometer';
 import { createAndroidMediaPlayers } from './createAndroidMediaPlayers';
 import { createAndroidPressFeedback } from './createAndroidPressFeedback';
 import { createAndroidScheduler } from './createAndroidScheduler';
+import { createAndroidSmsMessenger } from './createAndroidSmsMessenger';
 import { createAndroidSqlDriver } from './createAndroidSqlDriver';
+import { createAndroidTelephony } from './createAndroidTelephony';
 import { createAndroidImageStore } from './image-store/createAndroidImageStore';
 import { createAndroidMonitor } from './monitor/createAndroidMonitor';
 import { createAndroidPermissions } from './permissions/createAndroidPermissions';
@@ -48,7 +50,9 @@ export function createAndroidPlatform(): DevicePlatform {
     monitor: createAndroidMonitor(process.env.EXPO_PUBLIC_SENTRY_DSN),
     permissions: createAndroidPermissions(),
     scheduler,
+    smsMessenger: createAndroidSmsMessenger(),
     pressFeedback: createAndroidPressFeedback(),
     sqlDriver: createAndroidSqlDriver(),
+    telephony: createAndroidTelephony(),
   };
 }

@@ -19,7 +19,9 @@ import type { Monitor } from './Monitor';
 import type { Permissions } from './Permissions';
 import type { PressFeedback } from './PressFeedback';
 import type { Scheduler } from './Scheduler';
+import type { SmsMessenger } from './SmsMessenger';
 import type { SqlDriver } from './SqlDriver';
+import type { Telephony } from './Telephony';
 
 /** Everything that the app needs from the device. An entry point creates one and hands it to `createServices`. */
 export interface DevicePlatform {
@@ -44,5 +46,7 @@ export interface DevicePlatform {
   permissions: Permissions;
   pressFeedback: PressFeedback;
   scheduler: Scheduler;
+  smsMessenger: SmsMessenger;
   sqlDriver: SqlDriver;
+  telephony: Telephony;
 }

@@ -14,6 +14,8 @@ export type RouteParams = Record<PickerRouteName, SlotPosition> & {
   Assign: SlotPosition;
 
   Settings: undefined;
+  AutoAnswerSettings: undefined;
+  SmsReplySettings: undefined;
   UnitSettings: undefined;
 };
 

@@ -18,6 +18,7 @@ export const NOTICE_MESSAGES: Record<NoticeCode, NoticeMessage> = {
   imageUnreadable: { text: msg`Couldn’t read this image. Choose another one.` },
   pageCountCapped: { text: msg`This phone’s memory allows up to {maxPageCount} pages.` },
   saveFailed: { text: msg`Couldn’t save. Free up storage space and try again.` },
+  smsReplyFailed: { text: msg`Couldn’t send the SMS reply.` },
   undoPageFull: { text: msg`Couldn’t undo: the page has no empty button left.` },
   speakerRefused: { text: msg`Android didn’t switch the speaker. Use the call screen.` },
 };

@@ -6,6 +6,7 @@ export type NoticeCode =
   | 'imageUnreadable'
   | 'pageCountCapped'
   | 'saveFailed'
+  | 'smsReplyFailed'
   | 'undoPageFull'
   | 'speakerRefused';
 
