@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { MAX_VOLUME_INDEX } from '../fakes/createFakeAudioOutput';
+import type { FakePlatform } from '../fakes/createFakePlatform';
+
+const AUDIO_SWITCHES = [
+  { key: 'isMuted', label: 'Muted' },
+  { key: 'isSpeakerOn', label: 'Speaker on' },
+  { key: 'isSpeakerLocked', label: 'Refuse speaker changes' },
+  { key: 'isHeadsetConnected', label: 'Headset connected' },
+] as const;
+
+const TRACKS = [
+  { packageName: 'com.example.music', title: 'Moonlight Sonata', artist: 'Beethoven' },
+  { packageName: 'com.example.audiobooks', title: 'Around the World in Eighty Days', artist: 'Jules Verne' },
+];
+
+export function MediaControls({ platform }: { platform: FakePlatform }): ReactNode {
+  const { audioOutput, mediaPlayers, pressFeedback } = platform;
+  const audioState = useStore(audioOutput.store);
+  const { sessions, sentKeys } = useStore(mediaPlayers.store);
+  const { clickCount, vibrationCount } = useStore(pressFeedback.store);
+
+  return (
+    <details>
+      <summary>Media and sound</summary>
+      {TRACKS.map((track) => (
+        <label key={track.packageName}>
+          Play {track.artist}
+          <input
+            type="checkbox"
+            checked={sessions.some((session) => session.packageName === track.packageName && session.isPlaying)}
+            onChange={({ target }) =>
+              mediaPlayers.updateSession(track.packageName, { ...track, isPlaying: target.checked })
+            }
+          />
+        </label>
+      ))}
+      {AUDIO_SWITCHES.map(({ key, label }) => (
+        <label key={key}>
+          {label}
+          <input
+            type="checkbox"
+            checked={audioState[key]}
+            onChange={({ target }) => audioOutput.store.setState({ [key]: target.checked })}
+          />
+        </label>
+      ))}
+      <output>
+        Volume {audioState.volumeIndex}/{MAX_VOLUME_INDEX}, last key: {sentKeys.at(-1) ?? 'none'}, clicks: {clickCount},
+        vibrations: {vibrationCount}
+      </output>
+    </details>
+  );
+}
