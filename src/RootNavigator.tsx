@@ -5,6 +5,10 @@ import { useMemo, type ReactNode } from 'react';
 import { usePalette } from './components/theme/PaletteProvider';
 import { AppPickerScreen } from './screens/assign/AppPickerScreen';
 import { AssignScreen } from './screens/assign/AssignScreen';
+import { DestinationFormScreen } from './screens/assign/DestinationFormScreen';
+import { DialFormScreen } from './screens/assign/DialFormScreen';
+import { MediaAccessScreen } from './screens/assign/MediaAccessScreen';
+import { ShortcutPickerScreen } from './screens/assign/ShortcutPickerScreen';
 import { AutoAnswerScreen } from './screens/auto-response/AutoAnswerScreen';
 import { SmsReplyScreen } from './screens/auto-response/SmsReplyScreen';
 import { CockpitScreen } from './screens/cockpit/CockpitScreen';
@@ -31,6 +35,10 @@ export function RootNavigator(): ReactNode {
         <Stack.Group>
           <Stack.Screen name="Assign" component={AssignScreen} options={{ animation: 'slide_from_bottom' }} />
           <Stack.Screen name="AppPicker" component={AppPickerScreen} />
+          <Stack.Screen name="ShortcutPicker" component={ShortcutPickerScreen} />
+          <Stack.Screen name="DialForm" component={DialFormScreen} />
+          <Stack.Screen name="DestinationForm" component={DestinationFormScreen} />
+          <Stack.Screen name="MediaAccess" component={MediaAccessScreen} />
 
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="AutoAnswerSettings" component={AutoAnswerScreen} />

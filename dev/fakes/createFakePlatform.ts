@@ -9,9 +9,11 @@ import { createFakeAudioOutput, type FakeAudioOutput } from './createFakeAudioOu
 import { createFakeBackButton, type FakeBackButton } from './createFakeBackButton';
 import { createFakeBluetoothDevices, type FakeBluetoothDevices } from './createFakeBluetoothDevices';
 import { createFakeDeviceInfo, type FakeDeviceInfo } from './createFakeDeviceInfo';
+import { createFakeDialer, type FakeDialer } from './createFakeDialer';
 import { createFakeDockWatcher, type FakeDockWatcher } from './createFakeDockWatcher';
 import { createFakeHomeScreen, type FakeHomeScreen } from './createFakeHomeScreen';
 import { createFakeImageStore, type FakeImageStore } from './createFakeImageStore';
+import { createFakeIntentLauncher, type FakeIntentLauncher } from './createFakeIntentLauncher';
 import { createFakeKeepAwake, type FakeKeepAwake } from './createFakeKeepAwake';
 import { createFakeKeyguard, type FakeKeyguard } from './createFakeKeyguard';
 import { createFakeLightSensor, type FakeLightSensor } from './createFakeLightSensor';
@@ -22,6 +24,7 @@ import { createFakeMonitor, type FakeMonitor } from './createFakeMonitor';
 import { createFakePermissions, type FakePermissions } from './createFakePermissions';
 import { createFakePressFeedback, type FakePressFeedback } from './createFakePressFeedback';
 import { createFakeScheduler, type FakeScheduler } from './createFakeScheduler';
+import { createFakeShortcutHost, type FakeShortcutHost } from './createFakeShortcutHost';
 import { createFakeSmsMessenger, type FakeSmsMessenger } from './createFakeSmsMessenger';
 import { createFakeTelephony, type FakeTelephony } from './createFakeTelephony';
 
@@ -35,9 +38,11 @@ export interface FakePlatform extends DevicePlatform {
   backButton: FakeBackButton;
   bluetoothDevices: FakeBluetoothDevices;
   deviceInfo: FakeDeviceInfo;
+  dialer: FakeDialer;
   dockWatcher: FakeDockWatcher;
   homeScreen: FakeHomeScreen;
   imageStore: FakeImageStore;
+  intentLauncher: FakeIntentLauncher;
   keepAwake: FakeKeepAwake;
   keyguard: FakeKeyguard;
   lightSensor: FakeLightSensor;
@@ -48,6 +53,7 @@ export interface FakePlatform extends DevicePlatform {
   permissions: FakePermissions;
   pressFeedback: FakePressFeedback;
   scheduler: FakeScheduler;
+  shortcutHost: FakeShortcutHost;
   smsMessenger: FakeSmsMessenger;
   telephony: FakeTelephony;
 }
@@ -55,6 +61,7 @@ export interface FakePlatform extends DevicePlatform {
 /** Returns a phone on which the app has just been installed and opened. */
 export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
   const appLifecycle = createFakeAppLifecycle();
+  const appLauncher = createFakeAppLauncher(appLifecycle);
   const audioModeSource = createFakeAudioModeSource();
   const permissions = createFakePermissions(appLifecycle);
   const bluetoothDevices = createFakeBluetoothDevices(appLifecycle, permissions);
@@ -62,16 +69,18 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
 
   return {
     appActivity: createFakeAppActivity(appLifecycle, permissions),
-    appLauncher: createFakeAppLauncher(appLifecycle),
+    appLauncher,
     appLifecycle,
     audioModeSource,
     audioOutput: createFakeAudioOutput(),
     backButton: createFakeBackButton(),
     bluetoothDevices,
     deviceInfo: createFakeDeviceInfo(),
+    dialer: createFakeDialer(appLifecycle),
     dockWatcher: createFakeDockWatcher(bluetoothDevices, magnetometer),
     homeScreen: createFakeHomeScreen(appLifecycle),
     imageStore: createFakeImageStore(),
+    intentLauncher: createFakeIntentLauncher(appLifecycle),
     keepAwake: createFakeKeepAwake(),
     keyguard: createFakeKeyguard(),
     lightSensor: createFakeLightSensor(),
@@ -82,6 +91,7 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
     permissions,
     pressFeedback: createFakePressFeedback(),
     scheduler: createFakeScheduler(),
+    shortcutHost: createFakeShortcutHost({ appLauncher, appLifecycle, permissions }),
     smsMessenger: createFakeSmsMessenger(),
     sqlDriver,
     telephony: createFakeTelephony(audioModeSource),

@@ -10,6 +10,7 @@ import { DeviceControls } from './DeviceControls';
 import { DriveControls } from './DriveControls';
 import { GalleryControls } from './GalleryControls';
 import { LocationControls } from './LocationControls';
+import { MediaControls } from './MediaControls';
 import { PermissionControls } from './PermissionControls';
 
 /** With `?panel=off` the app fills the window, for browser tests and screenshots. */
@@ -50,6 +51,7 @@ export function Simulator({ platform, children }: PropsWithChildren<{ platform: 
         <DriveControls platform={platform} />
         <CallControls platform={platform} />
         <GalleryControls platform={platform} />
+        <MediaControls platform={platform} />
         <PermissionControls platform={platform} />
       </aside>
     </div>

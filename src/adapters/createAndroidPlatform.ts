@@ -8,8 +8,10 @@ import { createAndroidAudioOutput } from './createAndroidAudioOutput';
 import { createAndroidBackButton } from './createAndroidBackButton';
 import { createAndroidBluetoothDevices } from './createAndroidBluetoothDevices';
 import { createAndroidDeviceInfo } from './createAndroidDeviceInfo';
+import { createAndroidDialer } from './createAndroidDialer';
 import { createAndroidDockWatcher } from './createAndroidDockWatcher';
 import { createAndroidHomeScreen } from './createAndroidHomeScreen';
+import { createAndroidIntentLauncher } from './createAndroidIntentLauncher';
 import { createAndroidKeepAwake } from './createAndroidKeepAwake';
 import { createAndroidKeyguard } from './createAndroidKeyguard';
 import { createAndroidLightSensor } from './createAndroidLightSensor';
@@ -18,6 +20,7 @@ import { createAndroidMagnetometer } from './createAndroidMagnetometer';
 import { createAndroidMediaPlayers } from './createAndroidMediaPlayers';
 import { createAndroidPressFeedback } from './createAndroidPressFeedback';
 import { createAndroidScheduler } from './createAndroidScheduler';
+import { createAndroidShortcutHost } from './createAndroidShortcutHost';
 import { createAndroidSmsMessenger } from './createAndroidSmsMessenger';
 import { createAndroidSqlDriver } from './createAndroidSqlDriver';
 import { createAndroidTelephony } from './createAndroidTelephony';
@@ -38,9 +41,11 @@ export function createAndroidPlatform(): DevicePlatform {
     backButton: createAndroidBackButton(),
     bluetoothDevices: createAndroidBluetoothDevices(),
     deviceInfo: createAndroidDeviceInfo(),
+    dialer: createAndroidDialer(),
     dockWatcher: createAndroidDockWatcher(),
     homeScreen: createAndroidHomeScreen(),
     imageStore: createAndroidImageStore(),
+    intentLauncher: createAndroidIntentLauncher(),
     keepAwake: createAndroidKeepAwake(),
     keyguard: createAndroidKeyguard(),
     lightSensor: createAndroidLightSensor(),
@@ -52,6 +57,7 @@ export function createAndroidPlatform(): DevicePlatform {
     scheduler,
     smsMessenger: createAndroidSmsMessenger(),
     pressFeedback: createAndroidPressFeedback(),
+    shortcutHost: createAndroidShortcutHost(),
     sqlDriver: createAndroidSqlDriver(),
     telephony: createAndroidTelephony(),
   };

@@ -4,7 +4,7 @@ import type { SlotPosition } from '../features/buttons/Button';
 import type { CockpitParams } from '../features/navigation/createNavigationService';
 
 /** The routes on which the user chooses the target of a new button. */
-export type PickerRouteName = 'AppPicker';
+export type PickerRouteName = 'AppPicker' | 'ShortcutPicker' | 'DialForm' | 'DestinationForm' | 'MediaAccess';
 
 /** The parameters of each route. */
 export type RouteParams = Record<PickerRouteName, SlotPosition> & {

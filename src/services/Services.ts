@@ -7,6 +7,7 @@ import type { ButtonEditorService } from '../features/buttons/createButtonEditor
 import type { ButtonService } from '../features/buttons/createButtonService';
 import type { CallService } from '../features/calls/createCallService';
 import type { ClockService } from '../features/clock/createClockService';
+import type { DialService } from '../features/dial/createDialService';
 import type { DockEventLog } from '../features/dock-mode/createDockEventLog';
 import type { DockModeService } from '../features/dock-mode/createDockModeService';
 import type { LifecycleService } from '../features/lifecycle/createLifecycleService';
@@ -20,6 +21,7 @@ import type { ErrorReporter } from '../features/notices/createErrorReporter';
 import type { NoticeService } from '../features/notices/createNoticeService';
 import type { PermissionService } from '../features/permissions/createPermissionService';
 import type { SettingsService } from '../features/settings/createSettingsService';
+import type { ShortcutService } from '../features/shortcuts/createShortcutService';
 import type { StorageService } from '../features/storage/createStorageService';
 import type { AutomaticThemeService } from '../features/theme/createAutomaticThemeService';
 import type { CoarsePositionService } from '../features/theme/createCoarsePositionService';
@@ -46,6 +48,7 @@ export interface Services {
   clock: ClockService;
   coarsePosition: CoarsePositionService;
   colors: ColorService;
+  dial: DialService;
   dockEvents: DockEventLog;
   dockMode: DockModeService;
   errors: ErrorReporter;
@@ -58,6 +61,7 @@ export interface Services {
   notices: NoticeService;
   permissions: PermissionService;
   settings: SettingsService;
+  shortcuts: ShortcutService;
   storage: StorageService;
   theme: ThemeService;
 }

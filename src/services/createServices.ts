@@ -6,6 +6,7 @@ import { createButtonEditorService } from '../features/buttons/createButtonEdito
 import { createButtonService } from '../features/buttons/createButtonService';
 import { createCallService } from '../features/calls/createCallService';
 import { createClockService } from '../features/clock/createClockService';
+import { createDialService } from '../features/dial/createDialService';
 import { createDockEventLog } from '../features/dock-mode/createDockEventLog';
 import { createDockModeService } from '../features/dock-mode/createDockModeService';
 import { createLifecycleService } from '../features/lifecycle/createLifecycleService';
@@ -19,6 +20,7 @@ import { createErrorReporter } from '../features/notices/createErrorReporter';
 import { createNoticeService } from '../features/notices/createNoticeService';
 import { createPermissionService } from '../features/permissions/createPermissionService';
 import { createSettingsService } from '../features/settings/createSettingsService';
+import { createShortcutService } from '../features/shortcuts/createShortcutService';
 import { createStorageService } from '../features/storage/createStorageService';
 import { createAutomaticThemeService } from '../features/theme/createAutomaticThemeService';
 import { createCoarsePositionService } from '../features/theme/createCoarsePositionService';
@@ -47,6 +49,7 @@ export function createServices(platform: DevicePlatform): Services {
 
   const apps = createAppService({ ...platform, errors, notices });
   const audio = createAudioService({ ...platform, errors, notices });
+  const dial = createDialService({ ...platform, errors, notices, permissions });
   const media = createMediaService({ ...platform, errors, permissions });
 
   const calls = createCallService(platform);
@@ -83,17 +86,22 @@ export function createServices(platform: DevicePlatform): Services {
   });
   const theme = createThemeService({ ...platform, automaticTheme, lifecycle, settings, storage });
 
+  const shortcuts = createShortcutService({ ...platform, buttons, dial, errors, notices, permissions });
   const buttonActions = createButtonActionService({
     ...platform,
     apps,
     audio,
     buttons,
+    dial,
     errors,
     lifecycle,
     media,
     navigation,
+    notices,
     permissions,
     settings,
+    shortcuts,
+    theme,
   });
 
   return {
@@ -110,6 +118,7 @@ export function createServices(platform: DevicePlatform): Services {
     clock,
     coarsePosition,
     colors,
+    dial,
     dockEvents,
     dockMode,
     errors,
@@ -122,6 +131,7 @@ export function createServices(platform: DevicePlatform): Services {
     notices,
     permissions,
     settings,
+    shortcuts,
     storage,
     theme,
   };

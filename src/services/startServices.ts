@@ -43,6 +43,7 @@ function startSubscriptions(services: Services): void {
     services.lockScreen,
     services.dockMode,
     services.location,
+    services.shortcuts,
     services.buttonActions,
     services.coarsePosition,
     services.automaticTheme,

@@ -18,9 +18,11 @@ test('requests exactly the permissions that docs/android.md explains', () => {
     'android.permission.ANSWER_PHONE_CALLS',
     'android.permission.BLUETOOTH',
     'android.permission.BLUETOOTH_CONNECT',
+    'android.permission.CALL_PHONE',
     'android.permission.FOREGROUND_SERVICE',
     'android.permission.FOREGROUND_SERVICE_SPECIAL_USE',
     'android.permission.INTERNET',
+    'android.permission.MODIFY_AUDIO_SETTINGS',
     'android.permission.POST_NOTIFICATIONS',
     'android.permission.READ_PHONE_STATE',
     'android.permission.RECEIVE_BOOT_COMPLETED',
@@ -41,6 +43,7 @@ test('blocks no permission that the module manifest declares', async () => {
 
 test('queries exactly these intents', () => {
   expect(project.manifest.queries).toEqual([
+    'android.intent.action.CREATE_SHORTCUT',
     'android.intent.action.MAIN android.intent.category.HOME',
     'android.intent.action.MAIN android.intent.category.LAUNCHER',
     'android.intent.action.OPEN_DOCUMENT android.intent.category.DEFAULT android.intent.category.OPENABLE */*',
@@ -59,6 +62,7 @@ test('declares exactly these services', () => {
     'DockService',
     'LocationForegroundService', // expo-location
     'LocationTaskService', // expo-location
+    'MediaAccessService',
     'ModuleDependencies', // expo-image-picker
   ]);
 });

@@ -8,6 +8,8 @@ import { usePalette } from '../theme/PaletteProvider';
 import { ACTION_ICONS } from './actionIcons';
 import { AppIcon } from './AppIcon';
 import type { FaceLayout } from './faceLayout';
+import { NowPlayingContent } from './NowPlayingContent';
+import { PlaybackIcon } from './PlaybackIcon';
 
 interface Props {
   button: Button;
@@ -27,6 +29,11 @@ export function ButtonContent({ button, layout }: Props): ReactNode {
     return <AppIcon packageName={action.packageName} size={layout.imageSize} />;
   }
 
+  if (action.type === 'playPause') {
+    return <PlaybackIcon size={layout.imageSize} />;
+  }
+
   const Icon = ACTION_ICONS[action.type];
-  return <Icon color={palette.label} size={layout.imageSize} strokeWidth={1.6} />;
+  const image = <Icon color={palette.label} size={layout.imageSize} strokeWidth={1.6} />;
+  return action.type === 'nowPlaying' ? <NowPlayingContent maxSize={layout.maxValueSize} fallback={image} /> : image;
 }

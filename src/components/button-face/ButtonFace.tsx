@@ -7,6 +7,7 @@ import { useSetting } from '../../services/useSetting';
 import { AppText } from '../text/AppText';
 
 import { ButtonContent } from './ButtonContent';
+import { ButtonStateIndicator } from './ButtonStateIndicator';
 import { calculateFaceLayout, FACE_PADDING, LABEL_GAP } from './faceLayout';
 import { useButtonLabel } from './useButtonLabel';
 
@@ -39,6 +40,7 @@ export function ButtonFace({ button, tileSize }: Props): ReactNode {
           {label}
         </AppText>
       )}
+      <ButtonStateIndicator actionType={button.action.type} />
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 
-import { createSearchIndex } from '../../features/search/createSearchIndex';
+import { createSearchIndex, type SearchItem } from '../../features/search/createSearchIndex';
 import { SetupScreenFrame } from '../layout/SetupScreen';
 import { AppText } from '../text/AppText';
 import { usePalette } from '../theme/PaletteProvider';
@@ -11,17 +11,14 @@ import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { SearchField } from './SearchField';
 import { RESULT_ICON_SIZE, RESULT_ROW_HEIGHT, SearchResultRow } from './SearchResultRow';
 
-interface SearchItem {
-  name: string;
-  description?: string;
-}
-
 interface Props<Item> {
   searchLabel: string;
   /** Null while loading. */
   items: readonly Item[] | null;
   /** Shown if `items` is empty. */
   emptyMessage: string;
+  /** Shown below the results. */
+  footer?: ReactElement;
   getKey: (item: Item) => string;
   renderIcon: (item: Item, size: number) => ReactNode;
   onSelect: (item: Item) => void;
@@ -29,7 +26,7 @@ interface Props<Item> {
 
 /** A searchable list. The search field is in the top bar, so that results stay visible above a landscape keyboard. */
 export function SearchScreen<Item extends SearchItem>(props: Props<Item>): ReactNode {
-  const { searchLabel, items, emptyMessage, getKey, renderIcon, onSelect } = props;
+  const { searchLabel, items, emptyMessage, footer, getKey, renderIcon, onSelect } = props;
   const { t } = useLingui();
   const palette = usePalette();
   const [query, setQuery] = useState('');
@@ -59,6 +56,7 @@ export function SearchScreen<Item extends SearchItem>(props: Props<Item>): React
           />
         )}
         ListEmptyComponent={emptyContent}
+        ListFooterComponent={footer}
         initialNumToRender={12}
         windowSize={5}
         keyboardShouldPersistTaps="handled"

@@ -3,12 +3,22 @@ export type NoticeCode =
   | 'appNotInstalled'
   | 'buttonCleared'
   | 'buttonCountCapped'
+  | 'contactPickerFailed'
+  | 'destinationInvalid'
   | 'imageUnreadable'
+  | 'mediaAccessMissing'
+  | 'navigationAppMissing'
   | 'pageCountCapped'
+  | 'phoneAppMissing'
   | 'saveFailed'
+  | 'shortcutMissing'
+  | 'shortcutNeedsHomeRole'
+  | 'shortcutUnsafe'
+  | 'shortcutUnusable'
   | 'smsReplyFailed'
+  | 'speakerRefused'
   | 'undoPageFull'
-  | 'speakerRefused';
+  | 'voiceCommandMissing';
 
 /** A short message to the user. Features raise a code; `NoticeBanner` translates it. */
 export interface Notice {

@@ -1,7 +1,12 @@
 import { deburr } from 'es-toolkit/string';
 
+export interface SearchItem {
+  name: string;
+  description?: string;
+}
+
 export interface SearchIndex<Item> {
-  /** Returns the items whose name contains every word of `query`: prefix matches first, each group sorted by name. */
+  /** Returns the items whose texts contain every word of `query`: prefix matches first, each group sorted by name. */
   findItems: (query: string) => Item[];
 }
 
@@ -10,9 +15,9 @@ function normalizeText(text: string): string {
 }
 
 /** Normalizes and sorts the names once, so that a keystroke costs one pass. Ignores case and accents. */
-export function createSearchIndex<Item extends { name: string }>(items: readonly Item[]): SearchIndex<Item> {
+export function createSearchIndex<Item extends SearchItem>(items: readonly Item[]): SearchIndex<Item> {
   const entries = items
-    .map((item) => ({ item, key: normalizeText(item.name) }))
+    .map((item) => ({ item, key: normalizeText(`${item.name} ${item.description ?? ''}`) }))
     .sort((left, right) => (left.key < right.key ? -1 : Number(left.key > right.key)));
 
   function findItems(query: string): Item[] {

@@ -10,6 +10,7 @@ import { RowContent } from '../../components/rows/RowContent';
 import { Section } from '../../components/rows/Section';
 import { MAX_CONTENT_WIDTH } from '../../components/theme/tokens';
 import { ACTION_TITLES } from '../../i18n/actionTitles';
+import { useServices } from '../../services/ServicesContext';
 import type { ScreenProps } from '../routes';
 
 import { ASSIGN_GROUPS, type AssignOption } from './assignGroups';
@@ -26,12 +27,15 @@ function useColumnCount(): number {
 
 export function AssignScreen({ navigation, route }: ScreenProps<'Assign'>): ReactNode {
   const { t } = useLingui();
+  const { permissions } = useServices();
   const assignAction = useAssignAction(route.params);
   const columnCount = useColumnCount();
 
   function selectOption(option: AssignOption): void {
     if ('pickerRoute' in option) {
       navigation.navigate(option.pickerRoute, route.params);
+    } else if (option.type === 'nowPlaying' && !permissions.isGranted('notificationAccess')) {
+      navigation.navigate('MediaAccess', route.params);
     } else {
       void assignAction({ type: option.type });
     }

@@ -15,7 +15,12 @@ interface AssignGroup {
 export const ASSIGN_GROUPS: readonly AssignGroup[] = [
   {
     title: msg`Apps and shortcuts`,
-    options: [{ type: 'app', pickerRoute: 'AppPicker' }],
+    options: [
+      { type: 'app', pickerRoute: 'AppPicker' },
+      { type: 'appShortcut', pickerRoute: 'ShortcutPicker' },
+      { type: 'dial', pickerRoute: 'DialForm' },
+      { type: 'destination', pickerRoute: 'DestinationForm' },
+    ],
   },
   {
     title: msg`Driving displays`,
@@ -23,7 +28,13 @@ export const ASSIGN_GROUPS: readonly AssignGroup[] = [
   },
   {
     title: msg`Media`,
-    options: [{ type: 'playPause' }, { type: 'stopPlayback' }, { type: 'previousTrack' }, { type: 'nextTrack' }],
+    options: [
+      { type: 'playPause' },
+      { type: 'stopPlayback' },
+      { type: 'previousTrack' },
+      { type: 'nextTrack' },
+      { type: 'nowPlaying' },
+    ],
   },
   {
     title: msg`Sound`,
@@ -31,6 +42,6 @@ export const ASSIGN_GROUPS: readonly AssignGroup[] = [
   },
   {
     title: msg`System`,
-    options: [{ type: 'exit' }],
+    options: [{ type: 'voiceCommand' }, { type: 'exit' }],
   },
 ];

@@ -8,6 +8,8 @@ import { Section } from '../../components/rows/Section';
 import { MAX_BUTTONS_PER_PAGE, MAX_PAGE_COUNT } from '../../features/settings/Settings';
 import { useSetting } from '../../services/useSetting';
 
+import { PressFeedbackRows } from './PressFeedbackRows';
+
 export function LayoutSection(): ReactNode {
   const { t } = useLingui();
   const [pageCount, setPageCount] = useSetting('pageCount');
@@ -23,6 +25,7 @@ export function LayoutSection(): ReactNode {
         maxCount={MAX_BUTTONS_PER_PAGE}
         onChange={setButtonsPerPage}
       />
+      <PressFeedbackRows />
     </Section>
   );
 }
