@@ -39,13 +39,8 @@ export function useNavigationBridge(): ContainerProps {
     }
   }, [containerRef, navigation]);
 
-  useEffect(() => {
-    const unsubscribe = navigation.store.subscribe(showRequestedRoute);
-    return () => {
-      unsubscribe();
-      navigation.setScreenKind(null);
-    };
-  }, [navigation, showRequestedRoute]);
+  useEffect(() => navigation.store.subscribe(showRequestedRoute), [navigation, showRequestedRoute]);
+  useEffect(() => navigation.registerNavigator(), [navigation]);
 
   function reportScreenKind(): void {
     navigation.setScreenKind(DRIVING_SCREEN_KINDS[containerRef.getCurrentRoute()?.name ?? 'Dock'] ?? 'setup');

@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit/math';
 import { createStore } from 'zustand/vanilla';
 
 import type { HomeScreen } from '../../platform/HomeScreen';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { DisplayType } from '../displays/DisplayType';
 import type { SettingsService } from '../settings/createSettingsService';
 import type { DisplayFormats } from '../settings/Settings';
@@ -35,7 +36,9 @@ export interface NavigationService {
   showPage: (pageIndex: number) => void;
   requestRoute: (routeRequest: RouteRequest) => void;
   clearRouteRequest: () => void;
-  setScreenKind: (screenKind: ScreenKind | null) => void;
+  setScreenKind: (screenKind: ScreenKind) => void;
+  /** Clears `screenKind` once the last navigator has gone. A replaced activity can unmount after its successor mounted. */
+  registerNavigator: () => Unsubscribe;
 }
 
 interface Dependencies {
@@ -49,6 +52,7 @@ export function isDrivingScreen(screenKind: ScreenKind | null): boolean {
 
 export function createNavigationService({ homeScreen, settings }: Dependencies): NavigationService {
   const store = createStore<NavigationState>(() => ({ pageIndex: 0, screenKind: null, routeRequest: null }));
+  let navigatorCount = 0;
 
   function showPage(pageIndex: number): void {
     store.setState({ pageIndex: clamp(pageIndex, 0, settings.store.getState().pageCount - 1) });
@@ -56,6 +60,16 @@ export function createNavigationService({ homeScreen, settings }: Dependencies):
 
   function requestRoute(routeRequest: RouteRequest): void {
     store.setState({ routeRequest });
+  }
+
+  function registerNavigator(): Unsubscribe {
+    navigatorCount += 1;
+    return () => {
+      navigatorCount -= 1;
+      if (navigatorCount === 0) {
+        store.setState({ screenKind: null });
+      }
+    };
   }
 
   function startService(): void {
@@ -70,5 +84,6 @@ export function createNavigationService({ homeScreen, settings }: Dependencies):
     requestRoute,
     clearRouteRequest: () => store.setState({ routeRequest: null }),
     setScreenKind: (screenKind) => store.setState({ screenKind }),
+    registerNavigator,
   };
 }

@@ -36,3 +36,12 @@ test('uses the chosen accuracy', async () => {
 
   expect(platform.locationSource.getWatchAccuracies()).toEqual(['balanced']);
 });
+
+test('continues when a replaced activity is destroyed after its successor has started', async () => {
+  const { platform, services } = await renderApp();
+  services.navigation.registerNavigator();
+
+  await screen.unmount();
+
+  expect(platform.locationSource.getWatchAccuracies()).toEqual(['high']);
+});
