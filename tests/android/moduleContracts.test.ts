@@ -23,13 +23,17 @@ test('has one Kotlin module for each binding', () => {
   expect(moduleNames.sort()).toEqual(Object.keys(bindings.contracts).sort());
 });
 
-describe.each(kotlin.modules)('$name', ({ name, contract, sentEventNames }) => {
+describe.each(kotlin.modules)('$name', ({ name, contract, sentEventNames, ambiguousCoroutineNames }) => {
   test('has the functions, events and view props of its binding', () => {
     expect(contract).toEqual(bindings.contracts[name]);
   });
 
   test('declares each event that it sends', () => {
     expect(contract.eventNames).toEqual(expect.arrayContaining(sentEventNames));
+  });
+
+  test('writes each parameterless coroutine as `{ -> body }`, which Kotlin needs to choose the overload', () => {
+    expect(ambiguousCoroutineNames).toEqual([]);
   });
 });
 

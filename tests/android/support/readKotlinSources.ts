@@ -54,6 +54,13 @@ function parseContract(moduleClass: SgNode): ModuleContract {
   };
 }
 
+/** Finds the functions written as `Coroutine { body }`, with neither parameters nor an arrow. */
+function findAmbiguousCoroutineNames(moduleClass: SgNode): string[] {
+  return findNodes(moduleClass, 'infix_expression')
+    .filter((infix) => infix.child(1).text() === 'Coroutine' && findChildren(infix.child(2), '->').length === 0)
+    .flatMap(getStringArguments);
+}
+
 function parseClasses(source: string) {
   const root = parse('kotlin', source).root();
   const packageName = findNodes(root, 'package_header')[0].child(1).text();
@@ -79,6 +86,7 @@ export function readKotlinSources() {
         name: findCalls(node, ['Name']).flatMap(getStringArguments)[0],
         className: qualifiedName,
         contract: parseContract(node),
+        ambiguousCoroutineNames: findAmbiguousCoroutineNames(node),
         sentEventNames: findCalls(node, ['sendEvent']).flatMap(getStringArguments),
       })),
     enums: classes
