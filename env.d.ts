@@ -2,5 +2,6 @@ declare namespace NodeJS {
   interface ProcessEnv {
     /** Compiled into the app at build time. See `.env.example`. */
     [name: `EXPO_PUBLIC_${string}`]: string | undefined;
+    SMS_AUTO_REPLY_ENABLED?: string;
   }
 }
