@@ -1,0 +1,45 @@
+import type pg from 'pg';
+
+import { PRECEDENCE } from '../places/areas.ts';
+
+/** Gives each row of `staged_areas` its country and deletes the unusable rows. Returns their counts by reason. */
+export async function cleanStagedAreas(client: pg.Client): Promise<Record<string, number>> {
+  const emptyCount = await deleteStagedAreas(client, 'ST_IsEmpty(geom)');
+
+  // The country that covers most of the area decides, since an outline never matches the border exactly.
+  await client.query(
+    `UPDATE staged_areas AS area SET (country_code, main_language) = (
+      SELECT country_code, main_language
+      FROM area_pieces AS country
+      WHERE precedence = $1 AND bounds && box(area.geom) AND ST_Intersects(country.geom, area.geom)
+      GROUP BY area_id, country_code, main_language
+      -- An exclave ties with the country around it, and wins as the smaller one.
+      ORDER BY round(sum(ST_Area(ST_Intersection(country.geom, area.geom))) / ST_Area(area.geom)) DESC, min(size_deg2)
+      LIMIT 1
+    )`,
+    [PRECEDENCE.country],
+  );
+  const outsideCount = await deleteStagedAreas(client, 'country_code IS NULL');
+
+  // Who's On First describes most towns twice, as a locality and as a local administration.
+  const duplicateCount = await deleteStagedAreas(
+    client,
+    `id IN (
+      SELECT id FROM (
+        SELECT id, row_number() OVER (
+          PARTITION BY name, ST_Envelope(geom), ST_Area(geom)::real
+          ORDER BY (SELECT count(*) FROM jsonb_object_keys(translations)) DESC, id
+        ) AS rank
+        FROM staged_areas
+      ) AS ranked
+      WHERE rank > 1
+    )`,
+  );
+
+  return { 'polygon has no area': emptyCount, 'outside every country': outsideCount, duplicate: duplicateCount };
+}
+
+async function deleteStagedAreas(client: pg.Client, condition: string): Promise<number> {
+  const { rowCount } = await client.query(`DELETE FROM staged_areas WHERE ${condition}`);
+  return rowCount ?? 0;
+}
