@@ -1,0 +1,58 @@
+import type { DockModeService } from '../dock-mode/createDockModeService';
+import type { LifecycleService } from '../lifecycle/createLifecycleService';
+import type { PermissionService } from '../permissions/createPermissionService';
+import { runStoreEffect } from '../state/runStoreEffect';
+import type { StorageService } from '../storage/createStorageService';
+
+import { AUTO_RESPONSE_PERMISSIONS, type AutoResponseName } from './AutoResponse';
+import { createReplyLimiter } from './createReplyLimiter';
+import { startAutoAnswer, type AutoAnswerDependencies } from './startAutoAnswer';
+import { startSmsReplies, type SmsReplyDependencies } from './startSmsReplies';
+
+/** Answers calls and replies to SMS in dock mode. At any other time it listens to neither. */
+export interface AutoResponseService {
+  loadState: () => Promise<void>;
+  startService: () => void;
+}
+
+interface Dependencies extends AutoAnswerDependencies, SmsReplyDependencies {
+  dockMode: DockModeService;
+  lifecycle: LifecycleService;
+  permissions: PermissionService;
+  storage: StorageService;
+}
+
+export function createAutoResponseService(dependencies: Dependencies): AutoResponseService {
+  const { dockMode, errors, lifecycle, permissions, settings, storage } = dependencies;
+  const replyLimiter = createReplyLimiter(storage);
+
+  function isEnabled(name: AutoResponseName): boolean {
+    return settings.store.getState()[name] && permissions.isGranted(AUTO_RESPONSE_PERMISSIONS[name]);
+  }
+
+  function deleteExpiredRecords(): void {
+    void errors.runGuarded(replyLimiter.deleteExpiredRecords);
+  }
+
+  function startService(): void {
+    const stores = [dockMode.store, permissions.store, settings.store];
+    runStoreEffect(
+      stores,
+      // Excludes the grace period at the end of dock mode, when the phone may already be in a pocket.
+      () => dockMode.store.getState().isHeld && isEnabled('autoAnswer'),
+      (shouldAnswer) => (shouldAnswer ? startAutoAnswer(dependencies) : undefined),
+    );
+    runStoreEffect(
+      stores,
+      () => dockMode.store.getState().isActive && isEnabled('smsReply'),
+      (shouldReply) => (shouldReply ? startSmsReplies(dependencies, replyLimiter) : undefined),
+    );
+
+    // Driven by events, because no timer may run in the background outside dock mode.
+    deleteExpiredRecords();
+    dockMode.store.subscribe(deleteExpiredRecords);
+    lifecycle.addResumeListener(deleteExpiredRecords);
+  }
+
+  return { loadState: replyLimiter.loadRecords, startService };
+}
