@@ -2,6 +2,7 @@ import type { I18n } from '@lingui/core';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AppService } from '../features/apps/createAppService';
+import type { AutoResponseService } from '../features/auto-response/createAutoResponseService';
 import type { ButtonActionService } from '../features/button-actions/createButtonActionService';
 import type { ButtonEditorService } from '../features/buttons/createButtonEditorService';
 import type { ButtonService } from '../features/buttons/createButtonService';
@@ -41,6 +42,7 @@ export interface Services {
   apps: AppService;
   audio: AudioService;
   automaticTheme: AutomaticThemeService;
+  autoResponse: AutoResponseService;
   buttonActions: ButtonActionService;
   buttonEditor: ButtonEditorService;
   buttons: ButtonService;

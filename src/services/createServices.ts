@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createAppService } from '../features/apps/createAppService';
+import { createAutoResponseService } from '../features/auto-response/createAutoResponseService';
 import { createButtonActionService } from '../features/button-actions/createButtonActionService';
 import { createButtonEditorService } from '../features/buttons/createButtonEditorService';
 import { createButtonService } from '../features/buttons/createButtonService';
@@ -28,6 +29,7 @@ import { createColorService } from '../features/theme/createColorService';
 import { createThemeService } from '../features/theme/createThemeService';
 import { createDockNotificationTexts } from '../i18n/createDockNotificationTexts';
 import { createI18n } from '../i18n/createI18n';
+import { DEFAULT_SMS_REPLY } from '../i18n/defaultSmsReply';
 import type { DevicePlatform } from '../platform/DevicePlatform';
 
 import type { Services, StartupState } from './Services';
@@ -66,6 +68,16 @@ export function createServices(platform: DevicePlatform): Services {
     lifecycle,
     navigation,
     notificationTexts: createDockNotificationTexts(i18n),
+    permissions,
+    settings,
+    storage,
+  });
+  const autoResponse = createAutoResponseService({
+    ...platform,
+    dockMode,
+    errors,
+    getDefaultReplyText: () => i18n.t(DEFAULT_SMS_REPLY),
+    lifecycle,
     permissions,
     settings,
     storage,
@@ -111,6 +123,7 @@ export function createServices(platform: DevicePlatform): Services {
     apps,
     audio,
     automaticTheme,
+    autoResponse,
     buttonActions,
     buttonEditor,
     buttons,

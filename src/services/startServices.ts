@@ -8,6 +8,7 @@ async function loadStoredState(services: Services): Promise<void> {
   await migrateDatabase(services.platform.sqlDriver);
   const statefulServices = [
     services.automaticTheme,
+    services.autoResponse,
     services.buttons,
     services.coarsePosition,
     services.colors,
@@ -42,6 +43,7 @@ function startSubscriptions(services: Services): void {
     services.buttonEditor,
     services.lockScreen,
     services.dockMode,
+    services.autoResponse,
     services.location,
     services.shortcuts,
     services.buttonActions,

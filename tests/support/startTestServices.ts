@@ -50,7 +50,10 @@ export async function startTestServices(setup: TestSetup = {}) {
 
 /** Returns the same phone for a new process: it keeps the database, images and permissions, but no listener or timer. */
 export function createRestartedPlatform(platform: FakePlatform) {
+  const elapsedMs = performance.now();
+  // Clearing the timers also rewinds the fake clock, which a restart must not do.
   jest.clearAllTimers();
+  jest.advanceTimersByTime(elapsedMs);
   const restartedPlatform = createFakePlatform(platform.sqlDriver);
   restartedPlatform.permissions.store.setState(platform.permissions.store.getState());
   restartedPlatform.imageStore.store.setState(platform.imageStore.store.getState());
