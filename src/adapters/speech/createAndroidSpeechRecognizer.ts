@@ -1,0 +1,43 @@
+import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+import { Linking, Platform } from 'react-native';
+
+import type { SpeechRecognizer } from '../../platform/SpeechRecognizer';
+
+import { buildStartOptions } from './buildStartOptions';
+import { startNativeRecognition } from './startNativeRecognition';
+
+const PACK_DOWNLOAD_API_LEVEL = 33;
+
+async function listOfflineLocales(): Promise<string[]> {
+  try {
+    const { installedLocales } = await ExpoSpeechRecognitionModule.getSupportedLocales({});
+    return installedLocales;
+  } catch {
+    // Some recognizers reject this query although they work online.
+    return [];
+  }
+}
+
+async function downloadOfflinePack(locale: string): Promise<void> {
+  // Without an on-device recognizer, the package's download throws on the main thread and crashes the app.
+  if (
+    Number(Platform.Version) < PACK_DOWNLOAD_API_LEVEL ||
+    !ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()
+  ) {
+    await Linking.sendIntent('android.settings.VOICE_INPUT_SETTINGS');
+    return;
+  }
+  await ExpoSpeechRecognitionModule.androidTriggerOfflineModelDownload({ locale });
+}
+
+export function createAndroidSpeechRecognizer(): SpeechRecognizer {
+  return {
+    getSupport: async () => ({
+      isInstalled: ExpoSpeechRecognitionModule.isRecognitionAvailable(),
+      offlineLocales: await listOfflineLocales(),
+    }),
+    startRecognition: (options, listener) =>
+      startNativeRecognition(buildStartOptions(options, Number(Platform.Version)), listener),
+    downloadOfflinePack,
+  };
+}
