@@ -12,11 +12,16 @@ const SYMBOLS_BY_WORD = new Map([
   ['und', '&'],
 ]);
 
+const SPOKEN_KMH = /kilomet(?:er|re)s per hour|kilometer pro stunde|stundenkilometer/i;
+const SPOKEN_MPH = /miles per hour|meilen pro stunde/i;
+
+/** Abbreviates the speed units, because one of them is the default label of a speed button. */
+function tokenizeLabel(text: string): string[] {
+  return tokenizeText(text.replace(PICTOGRAPHS, ' ').replace(SPOKEN_KMH, 'km/h').replace(SPOKEN_MPH, 'mph'));
+}
+
 /** A text matches a label if they agree with umlauts reduced to vowels, or with umlauts transliterated. */
-const TOKENIZERS = [
-  (text: string) => tokenizeText(text.replace(PICTOGRAPHS, ' ')),
-  (text: string) => tokenizeText(transliterateUmlauts(text.replace(PICTOGRAPHS, ' '))),
-];
+const TOKENIZERS = [tokenizeLabel, (text: string) => tokenizeLabel(transliterateUmlauts(text))];
 
 /** A single letter is not read as a Roman numeral, so that "ten" does not open an app named X. */
 function convertToWrittenForm(token: string): string {

@@ -13,6 +13,8 @@ test.each([
   ['Büro', 'Buero'],
   ['Hauptstrasse', 'Hauptstraße'],
   ['play pause', 'Play/Pause'],
+  ['kilometres per hour', 'km/h'],
+  ['miles per hour', 'mph'],
   ['McDonalds', 'McDonald’s'],
   ['one drive', 'OneDrive'],
   ['Disney plus', 'Disney+'],

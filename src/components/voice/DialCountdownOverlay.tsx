@@ -1,0 +1,66 @@
+import { useLingui } from '@lingui/react/macro';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import type { ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { PendingDial } from '../../features/voice/createDialCountdown';
+import { useServices } from '../../services/ServicesContext';
+import { AppText } from '../text/AppText';
+import { FittedValue } from '../text/FittedValue';
+import { usePalette } from '../theme/PaletteProvider';
+import { CORNER_RADIUS, ICON_SIZE, SPACING } from '../theme/tokens';
+
+const DIGIT_SIZE = { width: 140, height: 140 };
+
+/** Everything must fit a landscape phone without scrolling. */
+const MAX_FONT_SCALE = 1.2;
+
+function CountdownModal({ name, remainingSec }: PendingDial): ReactNode {
+  const { t } = useLingui();
+  const { cancelCountdown } = useServices().dialCountdown;
+  const palette = usePalette();
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={cancelCountdown}>
+      <Pressable
+        role="button"
+        // Touching is enough, since a finger slips in a moving car. A screen reader sends only `onPress`.
+        onPressIn={cancelCountdown}
+        onPress={cancelCountdown}
+        style={[styles.screen, { backgroundColor: palette.background }]}
+      >
+        <AppText variant="driving" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.title}>
+          {t`Calling ${name}`}
+        </AppText>
+        <FittedValue text={String(remainingSec)} maxSize={DIGIT_SIZE} />
+        <View style={[styles.cancelHint, { backgroundColor: palette.button }]}>
+          <PhoneOff color={palette.errorText} size={ICON_SIZE.bar} />
+          <AppText variant="driving" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.cancelText}>
+            {t`Tap or say “cancel”`}
+          </AppText>
+        </View>
+      </Pressable>
+    </Modal>
+  );
+}
+
+/** Covers the screen while a spoken direct dial is pending, so that a tap anywhere cancels it. */
+export function DialCountdownOverlay(): ReactNode {
+  const pendingDial = useStore(useServices().dialCountdown.store, (state) => state.pendingDial);
+  return pendingDial && <CountdownModal {...pendingDial} />;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, padding: SPACING.xl },
+  title: { fontSize: 32, lineHeight: 40, textAlign: 'center' },
+  cancelHint: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    padding: SPACING.xl,
+    borderRadius: CORNER_RADIUS.tile,
+  },
+  cancelText: { flexShrink: 1 },
+});

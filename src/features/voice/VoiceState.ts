@@ -1,0 +1,17 @@
+export interface HeardPhrase {
+  text: string;
+  isUnderstood: boolean;
+}
+
+export interface VoiceState {
+  /** `starting` covers the permission dialogs. `paused` lasts for a call, with the microphone released. */
+  status: 'idle' | 'starting' | 'listening' | 'paused';
+  lastPhrase: HeardPhrase | null;
+}
+
+export const IDLE_STATE: VoiceState = { status: 'idle', lastPhrase: null };
+
+/** True while the overlay and the number badges are shown. */
+export function isVoiceActive({ status }: VoiceState): boolean {
+  return status === 'listening' || status === 'paused';
+}

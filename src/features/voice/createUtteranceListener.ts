@@ -1,0 +1,69 @@
+import { containsCancelWord, parseFixedCommand, parseVoiceCommand } from './commands/parseVoiceCommand';
+import type { CommandContext, VoiceCommand } from './commands/VoiceCommand';
+import { getCommandScope, isCommandAllowed } from './commandScope';
+import { executeCommand, findNumberedButton, type CommandDependencies } from './executeCommand';
+import { listPageLabels } from './pageButtons';
+import type { Transcripts, UtteranceListener } from './recognition/createUtteranceCollector';
+import type { HeardPhrase } from './VoiceState';
+
+interface CommandMatch {
+  transcript: string;
+  command: VoiceCommand;
+  isLabel: boolean;
+}
+
+/** Returns the best of the alternatives that is a command. */
+function findCommandMatch(transcripts: Transcripts, context: CommandContext): CommandMatch | null {
+  for (const transcript of transcripts) {
+    const command = parseVoiceCommand(transcript, context);
+    if (command) {
+      return { transcript, command, isLabel: parseFixedCommand(transcript, context) === null };
+    }
+  }
+  return null;
+}
+
+/** Executes each utterance that is a command allowed on the current screen, and reports every one to `onPhrase`. */
+export function createUtteranceListener(
+  dependencies: CommandDependencies,
+  onPhrase: (phrase: HeardPhrase) => void,
+): UtteranceListener {
+  const { dialCountdown, lifecycle, navigation, settings } = dependencies;
+  /** Such an utterance presses nothing: it may be the announcement, which resembles the dial button's label. */
+  let isUtteranceDuringDial = false;
+
+  /** Cancels without waiting for a final result or a whole utterance: the word can merge with the announcement. */
+  function handleSpeech(transcripts: Transcripts): void {
+    if (dialCountdown.store.getState().pendingDial) {
+      isUtteranceDuringDial = true;
+      if (transcripts.some(containsCancelWord)) {
+        dialCountdown.cancelCountdown();
+      }
+    }
+  }
+
+  function canExecuteCommand({ command, isLabel }: CommandMatch): boolean {
+    const scope = getCommandScope(lifecycle.store.getState().isForeground, navigation.store.getState().screenKind);
+    if (command.type !== 'pressButton') {
+      return isCommandAllowed(command, scope);
+    }
+    const labelledButton = isLabel ? findNumberedButton(command.buttonNumber, dependencies) : undefined;
+    return !isUtteranceDuringDial && isCommandAllowed(command, scope, labelledButton?.action.type);
+  }
+
+  function handleUtterance(transcripts: Transcripts): void {
+    handleSpeech(transcripts);
+    const match = findCommandMatch(transcripts, {
+      pageCount: settings.store.getState().pageCount,
+      buttonLabels: listPageLabels(dependencies, navigation.store.getState().pageIndex),
+    });
+
+    onPhrase({ text: match?.transcript ?? transcripts[0], isUnderstood: match !== null });
+    if (match && canExecuteCommand(match)) {
+      executeCommand(match.command, dependencies);
+    }
+    isUtteranceDuringDial = false;
+  }
+
+  return { onInterim: handleSpeech, onUtterance: handleUtterance };
+}

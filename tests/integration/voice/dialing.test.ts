@@ -1,0 +1,85 @@
+import { createButton } from '../../support/createButton';
+import { startVoiceSession } from '../../support/startVoiceSession';
+
+const DIAL_BUTTON = createButton(
+  { type: 'dial', name: 'Office', phoneNumber: '+493023125000' },
+  { label: 'Call office' },
+);
+
+async function startDial(settings = {}) {
+  const session = await startVoiceSession({ settings, buttons: [DIAL_BUTTON] });
+  session.recognizer.emitFinal('one');
+  return session;
+}
+
+test.each([
+  ['en', 'Calling Office'],
+  ['de', 'Office wird angerufen'],
+])('announces the call in language %s', async (languageCode, text) => {
+  const { platform } = await startDial({ language: languageCode });
+
+  expect(platform.speechSynthesizer.store.getState().lastAnnouncement).toEqual({ text, languageCode });
+});
+
+test.each([
+  [2_999, []],
+  [3_000, [1]],
+])('after %i ms has pressed %j', async (elapsedMs, expectedNumbers) => {
+  const { getPressedNumbers } = await startDial();
+
+  await jest.advanceTimersByTimeAsync(elapsedMs);
+
+  expect(getPressedNumbers()).toEqual(expectedNumbers);
+});
+
+test.each([
+  [6_999, []],
+  [7_000, [1]],
+])('with an announcement that never ends, after %i ms has pressed %j', async (elapsedMs, expectedNumbers) => {
+  const { platform, recognizer, getPressedNumbers } = await startVoiceSession({ buttons: [DIAL_BUTTON] });
+  jest.spyOn(platform.speechSynthesizer, 'speakText').mockReturnValue(new Promise(() => {}));
+
+  recognizer.emitFinal('one');
+  await jest.advanceTimersByTimeAsync(elapsedMs);
+
+  expect(getPressedNumbers()).toEqual(expectedNumbers);
+});
+
+test.each([
+  ['"abbrechen"', ({ recognizer }) => recognizer.emitFinal('abbrechen')],
+  ['an interim "cancel"', ({ recognizer }) => recognizer.emitInterim('cancel')],
+  ['"cancel" merged with the announcement', ({ recognizer }) => recognizer.emitFinal('calling office cancel')],
+  ['"finished"', ({ recognizer }) => recognizer.emitFinal('finished')],
+  ['"home"', ({ recognizer }) => recognizer.emitFinal('home')],
+  ['an incoming call', ({ platform }) => platform.audioModeSource.setAudioMode('ringing')],
+  ['another app coming to the front', ({ platform }) => platform.appLifecycle.showOtherApp('Maps')],
+])('%s cancels the dial', async (_cause, cancelDial) => {
+  const session = await startDial();
+  await jest.advanceTimersByTimeAsync(2_900);
+
+  cancelDial(session);
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(session.getPressedNumbers()).toEqual([]);
+});
+
+test('does not dial again when it mistakes a cancelled announcement for the label', async () => {
+  const { services, recognizer, getPressedNumbers } = await startDial();
+  recognizer.emitInterim('calling');
+  services.dialCountdown.cancelCountdown();
+
+  recognizer.emitFinal('calling office', 'call office');
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(getPressedNumbers()).toEqual([]);
+});
+
+test('dials on a new request after a cancellation', async () => {
+  const { recognizer, getPressedNumbers } = await startDial();
+  recognizer.emitFinal('cancel');
+
+  recognizer.emitFinal('call office');
+  await jest.advanceTimersByTimeAsync(3_000);
+
+  expect(getPressedNumbers()).toEqual([1]);
+});

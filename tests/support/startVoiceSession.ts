@@ -1,0 +1,27 @@
+import { startTestServices, type TestSetup } from './startTestServices';
+
+/** Starts the services with the Dock in front and the microphone granted, and records each pressed button's number. */
+export async function startVoiceServices(setup: TestSetup = {}) {
+  const { platform, services } = await startTestServices({
+    ...setup,
+    permissions: { microphone: 'granted', ...setup.permissions },
+  });
+  services.navigation.setScreenKind('dock');
+  const pressButton = jest.spyOn(services.buttonActions, 'pressButton');
+
+  return {
+    platform,
+    services,
+    recognizer: platform.speechRecognizer,
+    getStatus: () => services.voice.store.getState().status,
+    getNoticeCode: () => services.notices.store.getState().notice?.code,
+    getPressedNumbers: () => pressButton.mock.calls.map(([button]) => button.slotIndex + 1),
+  };
+}
+
+/** Like `startVoiceServices`, and starts listening. */
+export async function startVoiceSession(setup: TestSetup = {}) {
+  const session = await startVoiceServices(setup);
+  await session.services.voice.startListening();
+  return session;
+}
