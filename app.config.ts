@@ -8,7 +8,6 @@ const UNUSED_PERMISSIONS = [
   'android.permission.ACTIVITY_RECOGNITION',
   'android.permission.CAMERA',
   'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.RECORD_AUDIO',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.WRITE_SETTINGS',
 ];
@@ -42,6 +41,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     ['expo-localization', { supportedLocales: ['en', 'de'], supportsRTL: false }],
+    'expo-speech-recognition',
     [
       'react-native-google-mobile-ads',
       // The plugin prints a warning without `iosAppId`, even in an Android-only project.

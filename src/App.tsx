@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import { NoticeBanner } from './components/notices/NoticeBanner';
 import { PaletteProvider } from './components/theme/PaletteProvider';
+import { DialCountdownOverlay } from './components/voice/DialCountdownOverlay';
 import { WindowEffects } from './components/window/WindowEffects';
 import { RootNavigator } from './RootNavigator';
 import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
@@ -28,6 +29,7 @@ function AppContent(): ReactNode {
         <PaletteProvider>
           <RootNavigator />
           <NoticeBanner />
+          <DialCountdownOverlay />
           <WindowEffects />
         </PaletteProvider>
       );

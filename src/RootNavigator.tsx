@@ -16,6 +16,7 @@ import { DockScreen } from './screens/dock/DockScreen';
 import type { RouteParams } from './screens/routes';
 import { SettingsScreen } from './screens/settings/SettingsScreen';
 import { UnitSettingsScreen } from './screens/settings/UnitSettingsScreen';
+import { VoiceHelpScreen } from './screens/voice-help/VoiceHelpScreen';
 import { useNavigationBridge } from './useNavigationBridge';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -44,6 +45,8 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="AutoAnswerSettings" component={AutoAnswerScreen} />
           <Stack.Screen name="SmsReplySettings" component={SmsReplyScreen} />
           <Stack.Screen name="UnitSettings" component={UnitSettingsScreen} />
+
+          <Stack.Screen name="VoiceHelp" component={VoiceHelpScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

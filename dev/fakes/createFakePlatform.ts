@@ -8,6 +8,7 @@ import { createFakeAudioModeSource, type FakeAudioModeSource } from './createFak
 import { createFakeAudioOutput, type FakeAudioOutput } from './createFakeAudioOutput';
 import { createFakeBackButton, type FakeBackButton } from './createFakeBackButton';
 import { createFakeBluetoothDevices, type FakeBluetoothDevices } from './createFakeBluetoothDevices';
+import { createFakeConnectivity, type FakeConnectivity } from './createFakeConnectivity';
 import { createFakeDeviceInfo, type FakeDeviceInfo } from './createFakeDeviceInfo';
 import { createFakeDialer, type FakeDialer } from './createFakeDialer';
 import { createFakeDockWatcher, type FakeDockWatcher } from './createFakeDockWatcher';
@@ -20,12 +21,15 @@ import { createFakeLightSensor, type FakeLightSensor } from './createFakeLightSe
 import { createFakeLocationSource, type FakeLocationSource } from './createFakeLocationSource';
 import { createFakeMagnetometer, type FakeMagnetometer } from './createFakeMagnetometer';
 import { createFakeMediaPlayers, type FakeMediaPlayers } from './createFakeMediaPlayers';
+import { createFakeMicrophoneService, type FakeMicrophoneService } from './createFakeMicrophoneService';
 import { createFakeMonitor, type FakeMonitor } from './createFakeMonitor';
 import { createFakePermissions, type FakePermissions } from './createFakePermissions';
 import { createFakePressFeedback, type FakePressFeedback } from './createFakePressFeedback';
 import { createFakeScheduler, type FakeScheduler } from './createFakeScheduler';
 import { createFakeShortcutHost, type FakeShortcutHost } from './createFakeShortcutHost';
 import { createFakeSmsMessenger, type FakeSmsMessenger } from './createFakeSmsMessenger';
+import { createFakeSpeechRecognizer, type FakeSpeechRecognizer } from './createFakeSpeechRecognizer';
+import { createFakeSpeechSynthesizer, type FakeSpeechSynthesizer } from './createFakeSpeechSynthesizer';
 import { createFakeTelephony, type FakeTelephony } from './createFakeTelephony';
 
 /** A `DevicePlatform` with the controls that tests and the simulator panel use. */
@@ -37,6 +41,7 @@ export interface FakePlatform extends DevicePlatform {
   audioOutput: FakeAudioOutput;
   backButton: FakeBackButton;
   bluetoothDevices: FakeBluetoothDevices;
+  connectivity: FakeConnectivity;
   deviceInfo: FakeDeviceInfo;
   dialer: FakeDialer;
   dockWatcher: FakeDockWatcher;
@@ -49,12 +54,15 @@ export interface FakePlatform extends DevicePlatform {
   locationSource: FakeLocationSource;
   magnetometer: FakeMagnetometer;
   mediaPlayers: FakeMediaPlayers;
+  microphoneService: FakeMicrophoneService;
   monitor: FakeMonitor;
   permissions: FakePermissions;
   pressFeedback: FakePressFeedback;
   scheduler: FakeScheduler;
   shortcutHost: FakeShortcutHost;
   smsMessenger: FakeSmsMessenger;
+  speechRecognizer: FakeSpeechRecognizer;
+  speechSynthesizer: FakeSpeechSynthesizer;
   telephony: FakeTelephony;
 }
 
@@ -66,6 +74,7 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
   const permissions = createFakePermissions(appLifecycle);
   const bluetoothDevices = createFakeBluetoothDevices(appLifecycle, permissions);
   const magnetometer = createFakeMagnetometer();
+  const connectivity = createFakeConnectivity();
 
   return {
     appActivity: createFakeAppActivity(appLifecycle, permissions),
@@ -75,6 +84,7 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
     audioOutput: createFakeAudioOutput(),
     backButton: createFakeBackButton(),
     bluetoothDevices,
+    connectivity,
     deviceInfo: createFakeDeviceInfo(),
     dialer: createFakeDialer(appLifecycle),
     dockWatcher: createFakeDockWatcher(bluetoothDevices, magnetometer),
@@ -87,12 +97,15 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
     locationSource: createFakeLocationSource(),
     magnetometer,
     mediaPlayers: createFakeMediaPlayers(permissions),
+    microphoneService: createFakeMicrophoneService(appLifecycle),
     monitor: createFakeMonitor(),
     permissions,
     pressFeedback: createFakePressFeedback(),
     scheduler: createFakeScheduler(),
     shortcutHost: createFakeShortcutHost({ appLauncher, appLifecycle, permissions }),
     smsMessenger: createFakeSmsMessenger(),
+    speechRecognizer: createFakeSpeechRecognizer(connectivity),
+    speechSynthesizer: createFakeSpeechSynthesizer(),
     sqlDriver,
     telephony: createFakeTelephony(audioModeSource),
   };

@@ -12,6 +12,7 @@ import { GalleryControls } from './GalleryControls';
 import { LocationControls } from './LocationControls';
 import { MediaControls } from './MediaControls';
 import { PermissionControls } from './PermissionControls';
+import { VoiceControls } from './VoiceControls';
 
 /** With `?panel=off` the app fills the window, for browser tests and screenshots. */
 const IS_PANEL_HIDDEN = new URLSearchParams(location.search).get('panel') === 'off';
@@ -52,6 +53,7 @@ export function Simulator({ platform, children }: PropsWithChildren<{ platform: 
         <CallControls platform={platform} />
         <GalleryControls platform={platform} />
         <MediaControls platform={platform} />
+        <VoiceControls platform={platform} />
         <PermissionControls platform={platform} />
       </aside>
     </div>

@@ -7,6 +7,7 @@ import { createAndroidAudioModeSource } from './createAndroidAudioModeSource';
 import { createAndroidAudioOutput } from './createAndroidAudioOutput';
 import { createAndroidBackButton } from './createAndroidBackButton';
 import { createAndroidBluetoothDevices } from './createAndroidBluetoothDevices';
+import { createAndroidConnectivity } from './createAndroidConnectivity';
 import { createAndroidDeviceInfo } from './createAndroidDeviceInfo';
 import { createAndroidDialer } from './createAndroidDialer';
 import { createAndroidDockWatcher } from './createAndroidDockWatcher';
@@ -27,6 +28,9 @@ import { createAndroidTelephony } from './createAndroidTelephony';
 import { createAndroidImageStore } from './image-store/createAndroidImageStore';
 import { createAndroidMonitor } from './monitor/createAndroidMonitor';
 import { createAndroidPermissions } from './permissions/createAndroidPermissions';
+import { createAndroidMicrophoneService } from './speech/createAndroidMicrophoneService';
+import { createAndroidSpeechRecognizer } from './speech/createAndroidSpeechRecognizer';
+import { createAndroidSpeechSynthesizer } from './speech/createAndroidSpeechSynthesizer';
 
 /** Never throws: each adapter defers whatever can fail to its methods, whose errors the app can show. */
 export function createAndroidPlatform(): DevicePlatform {
@@ -40,6 +44,7 @@ export function createAndroidPlatform(): DevicePlatform {
     audioOutput: createAndroidAudioOutput(),
     backButton: createAndroidBackButton(),
     bluetoothDevices: createAndroidBluetoothDevices(),
+    connectivity: createAndroidConnectivity(),
     deviceInfo: createAndroidDeviceInfo(),
     dialer: createAndroidDialer(),
     dockWatcher: createAndroidDockWatcher(),
@@ -52,12 +57,15 @@ export function createAndroidPlatform(): DevicePlatform {
     locationSource: createAndroidLocationSource(),
     magnetometer: createAndroidMagnetometer(),
     mediaPlayers: createAndroidMediaPlayers(),
+    microphoneService: createAndroidMicrophoneService(),
     monitor: createAndroidMonitor(process.env.EXPO_PUBLIC_SENTRY_DSN),
     permissions: createAndroidPermissions(),
     scheduler,
     smsMessenger: createAndroidSmsMessenger(),
     pressFeedback: createAndroidPressFeedback(),
     shortcutHost: createAndroidShortcutHost(),
+    speechRecognizer: createAndroidSpeechRecognizer(),
+    speechSynthesizer: createAndroidSpeechSynthesizer(),
     sqlDriver: createAndroidSqlDriver(),
     telephony: createAndroidTelephony(),
   };

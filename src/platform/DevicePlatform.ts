@@ -5,6 +5,7 @@ import type { AudioModeSource } from './AudioModeSource';
 import type { AudioOutput } from './AudioOutput';
 import type { BackButton } from './BackButton';
 import type { BluetoothDevices } from './BluetoothDevices';
+import type { Connectivity } from './Connectivity';
 import type { DeviceInfo } from './DeviceInfo';
 import type { Dialer } from './Dialer';
 import type { DockWatcher } from './DockWatcher';
@@ -17,12 +18,15 @@ import type { LightSensor } from './LightSensor';
 import type { LocationSource } from './LocationSource';
 import type { Magnetometer } from './Magnetometer';
 import type { MediaPlayers } from './MediaPlayers';
+import type { MicrophoneService } from './MicrophoneService';
 import type { Monitor } from './Monitor';
 import type { Permissions } from './Permissions';
 import type { PressFeedback } from './PressFeedback';
 import type { Scheduler } from './Scheduler';
 import type { ShortcutHost } from './ShortcutHost';
 import type { SmsMessenger } from './SmsMessenger';
+import type { SpeechRecognizer } from './SpeechRecognizer';
+import type { SpeechSynthesizer } from './SpeechSynthesizer';
 import type { SqlDriver } from './SqlDriver';
 import type { Telephony } from './Telephony';
 
@@ -35,6 +39,7 @@ export interface DevicePlatform {
   audioOutput: AudioOutput;
   backButton: BackButton;
   bluetoothDevices: BluetoothDevices;
+  connectivity: Connectivity;
   deviceInfo: DeviceInfo;
   dialer: Dialer;
   dockWatcher: DockWatcher;
@@ -47,12 +52,15 @@ export interface DevicePlatform {
   locationSource: LocationSource;
   magnetometer: Magnetometer;
   mediaPlayers: MediaPlayers;
+  microphoneService: MicrophoneService;
   monitor: Monitor;
   permissions: Permissions;
   pressFeedback: PressFeedback;
   scheduler: Scheduler;
   shortcutHost: ShortcutHost;
   smsMessenger: SmsMessenger;
+  speechRecognizer: SpeechRecognizer;
+  speechSynthesizer: SpeechSynthesizer;
   sqlDriver: SqlDriver;
   telephony: Telephony;
 }

@@ -17,6 +17,8 @@ export type RouteParams = Record<PickerRouteName, SlotPosition> & {
   AutoAnswerSettings: undefined;
   SmsReplySettings: undefined;
   UnitSettings: undefined;
+
+  VoiceHelp: undefined;
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

@@ -28,6 +28,7 @@ import type { AutomaticThemeService } from '../features/theme/createAutomaticThe
 import type { CoarsePositionService } from '../features/theme/createCoarsePositionService';
 import type { ColorService } from '../features/theme/createColorService';
 import type { ThemeService } from '../features/theme/createThemeService';
+import type { VoiceServices } from '../features/voice/createVoiceServices';
 import type { DevicePlatform } from '../platform/DevicePlatform';
 
 export interface StartupState {
@@ -35,7 +36,7 @@ export interface StartupState {
 }
 
 /** Created once for each process, outside React, because some services work while no screen is mounted. */
-export interface Services {
+export interface Services extends VoiceServices {
   platform: DevicePlatform;
   startupStore: StoreApi<StartupState>;
   i18n: I18n;

@@ -27,8 +27,10 @@ import { createAutomaticThemeService } from '../features/theme/createAutomaticTh
 import { createCoarsePositionService } from '../features/theme/createCoarsePositionService';
 import { createColorService } from '../features/theme/createColorService';
 import { createThemeService } from '../features/theme/createThemeService';
+import { createVoiceServices } from '../features/voice/createVoiceServices';
 import { createDockNotificationTexts } from '../i18n/createDockNotificationTexts';
 import { createI18n } from '../i18n/createI18n';
+import { createVoiceTexts } from '../i18n/createVoiceTexts';
 import { DEFAULT_SMS_REPLY } from '../i18n/defaultSmsReply';
 import type { DevicePlatform } from '../platform/DevicePlatform';
 
@@ -116,6 +118,21 @@ export function createServices(platform: DevicePlatform): Services {
     theme,
   });
 
+  const voiceServices = createVoiceServices({
+    ...platform,
+    buttonActions,
+    buttons,
+    calls,
+    dockMode,
+    errors,
+    lifecycle,
+    navigation,
+    notices,
+    permissions,
+    settings,
+    texts: createVoiceTexts(i18n),
+  });
+
   return {
     platform,
     startupStore: createStore<StartupState>(() => ({ status: 'starting' })),
@@ -147,5 +164,6 @@ export function createServices(platform: DevicePlatform): Services {
     shortcuts,
     storage,
     theme,
+    ...voiceServices,
   };
 }

@@ -50,6 +50,7 @@ function startSubscriptions(services: Services): void {
     services.coarsePosition,
     services.automaticTheme,
     services.theme,
+    services.voice,
   ];
   subscribingServices.forEach((service) => void services.errors.runGuarded(service.startService));
   services.buttonActions.addExitListener(() => services.dockMode.endDockMode('exit'));

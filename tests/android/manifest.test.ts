@@ -20,6 +20,7 @@ test('requests exactly the permissions that docs/android.md explains', () => {
     'android.permission.BLUETOOTH_CONNECT',
     'android.permission.CALL_PHONE',
     'android.permission.FOREGROUND_SERVICE',
+    'android.permission.FOREGROUND_SERVICE_MICROPHONE',
     'android.permission.FOREGROUND_SERVICE_SPECIAL_USE',
     'android.permission.INTERNET',
     'android.permission.MODIFY_AUDIO_SETTINGS',
@@ -27,6 +28,7 @@ test('requests exactly the permissions that docs/android.md explains', () => {
     'android.permission.READ_PHONE_STATE',
     'android.permission.RECEIVE_BOOT_COMPLETED',
     'android.permission.RECEIVE_SMS',
+    'android.permission.RECORD_AUDIO',
     'android.permission.SEND_SMS',
     'android.permission.SYSTEM_ALERT_WINDOW',
     'android.permission.VIBRATE',
@@ -54,6 +56,7 @@ test('queries exactly these intents', () => {
     'android.intent.action.VIEW android.intent.category.BROWSABLE https',
     'android.media.action.ACTION_VIDEO_CAPTURE',
     'android.media.action.IMAGE_CAPTURE',
+    'android.speech.RecognitionService',
   ]);
 });
 
@@ -63,6 +66,7 @@ test('declares exactly these services', () => {
     'LocationForegroundService', // expo-location
     'LocationTaskService', // expo-location
     'MediaAccessService',
+    'MicrophoneService',
     'ModuleDependencies', // expo-image-picker
   ]);
 });

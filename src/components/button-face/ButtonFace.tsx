@@ -6,6 +6,7 @@ import type { Size } from '../../features/buttons/gridLayout';
 import { useSetting } from '../../services/useSetting';
 import { AppText } from '../text/AppText';
 
+import { BadgeClearance } from './BadgeClearance';
 import { ButtonContent } from './ButtonContent';
 import { ButtonStateIndicator } from './ButtonStateIndicator';
 import { calculateFaceLayout, FACE_PADDING, LABEL_GAP } from './faceLayout';
@@ -28,7 +29,9 @@ export function ButtonFace({ button, tileSize }: Props): ReactNode {
     <View style={styles.face}>
       {/* Values and images get the same height, so that the labels of one row share a baseline. */}
       <View style={[styles.content, { height: Math.max(layout.imageSize, layout.maxValueSize.height) }]}>
-        <ButtonContent button={button} layout={layout} />
+        <BadgeClearance tileSize={tileSize} layout={layout}>
+          <ButtonContent button={button} layout={layout} />
+        </BadgeClearance>
       </View>
       {layout.labelLineCount > 0 && (
         <AppText

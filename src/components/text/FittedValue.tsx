@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Size } from '../../features/buttons/gridLayout';
@@ -6,8 +6,10 @@ import type { Palette } from '../theme/createPalette';
 
 import { AppText } from './AppText';
 import { estimateTextWidthEm } from './estimateTextWidthEm';
+import { ValueClearanceContext } from './ValueClearanceContext';
 
 const LINE_HEIGHT_EM = 1.1;
+const GLYPH_HEIGHT_EM = 0.75;
 
 interface Props {
   text: string;
@@ -20,7 +22,10 @@ interface Props {
 /** One line of bold text, as large as `maxSize` allows, whatever the system font scale. */
 export function FittedValue({ text, sizingText = '', maxSize, color = 'cockpitValue' }: Props): ReactNode {
   const widthEm = Math.max(estimateTextWidthEm(text), estimateTextWidthEm(sizingText));
-  const fontSize = Math.max(1, Math.floor(Math.min(maxSize.width / widthEm, maxSize.height / LINE_HEIGHT_EM)));
+  const clearance = use(ValueClearanceContext);
+  const clearFontSize = clearance ? Math.max(clearance.width / widthEm, clearance.height / GLYPH_HEIGHT_EM) : Infinity;
+  const fittingFontSize = Math.min(maxSize.width / widthEm, maxSize.height / LINE_HEIGHT_EM, clearFontSize);
+  const fontSize = Math.max(1, Math.floor(fittingFontSize));
 
   return (
     <AppText

@@ -7,6 +7,8 @@ export type NoticeCode =
   | 'destinationInvalid'
   | 'imageUnreadable'
   | 'mediaAccessMissing'
+  | 'microphoneDenied'
+  | 'microphoneUnavailable'
   | 'navigationAppMissing'
   | 'pageCountCapped'
   | 'phoneAppMissing'
@@ -17,7 +19,16 @@ export type NoticeCode =
   | 'shortcutUnusable'
   | 'smsReplyFailed'
   | 'speakerRefused'
+  | 'speechBusy'
+  | 'speechFailed'
+  | 'speechLanguageMissing'
+  | 'speechNetworkFailed'
+  | 'speechNotInstalled'
+  | 'speechOffline'
+  | 'speechPackFailed'
+  | 'speechPackRequested'
   | 'undoPageFull'
+  | 'voiceButtonEmpty'
   | 'voiceCommandMissing';
 
 /** A short message to the user. Features raise a code; `NoticeBanner` translates it. */

@@ -7,7 +7,7 @@ import type { CockpitParams } from '../../features/navigation/createNavigationSe
 
 import { CAPTION_HEIGHT } from './CockpitCaption';
 import { CockpitDisplay } from './CockpitDisplay';
-import { GpsStatus } from './GpsStatus';
+import { CockpitStatus } from './CockpitStatus';
 
 interface Props extends CockpitParams {
   size: Size;
@@ -27,7 +27,7 @@ export function CockpitCenter({ displayType, formatOverrides, size }: Props): Re
         maxValueSize={maxValueSize}
       />
       <View style={styles.status}>
-        <GpsStatus />
+        <CockpitStatus />
       </View>
     </View>
   );
