@@ -1,12 +1,20 @@
 import { colord, extend } from 'colord';
-import a11yPlugin from 'colord/plugins/a11y';
 import mixPlugin from 'colord/plugins/mix';
 
+import { getContrastRatio, isDarkColor, MIN_TEXT_CONTRAST } from '../../features/theme/contrast';
 import type { ThemeColors } from '../../features/theme/ThemeColors';
 
-extend([a11yPlugin, mixPlugin]);
+extend([mixPlugin]);
 
-/** The user's six colours, and every other colour of the app derived from them. */
+/** WCAG's minimum for large text and for graphics. */
+const MIN_GRAPHIC_CONTRAST = 3;
+
+/** A replaced label colour aims well above the minimum, at which it would look disabled. */
+const REPLACED_LABEL_CONTRAST = 10;
+
+const MIX_RATIOS = [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9];
+
+/** The user's six colours as one surface shows them, and every other colour of the app derived from them. */
 export interface Palette extends ThemeColors {
   /** Marks what is selected or primary on set-up screens. */
   accent: string;
@@ -21,27 +29,72 @@ export interface Palette extends ThemeColors {
   scrim: string;
 }
 
-/** Returns whichever of the two colours contrasts more with `backgroundColor`. */
-function pickReadableColor(backgroundColor: string, darkColor: string, lightColor: string): string {
-  const background = colord(backgroundColor);
-  return background.contrast(darkColor) >= background.contrast(lightColor) ? darkColor : lightColor;
+/**
+ * What content is drawn on: set-up screens, menus and dialogs; the top bar; the background of the driving screens; or
+ * one of their tiles. Only `tile` shows colours that are hard to read as the user chose them. On every other surface,
+ * all text colours are readable on the surface itself and on its `background` and `button` fills.
+ */
+export type SurfaceName = 'setup' | 'topBar' | 'background' | 'tile';
+
+function mixColors(color: string, targetColor: string, ratio: number): string {
+  return colord(color).mix(targetColor, ratio).toHex();
 }
 
-function getSecondaryTextColor({ label, button, background }: ThemeColors): string {
-  const mutedLabel = colord(label).mix(button, 0.3);
-  return mutedLabel.isReadable(button) && mutedLabel.isReadable(background) ? mutedLabel.toHex() : label;
+function pickBlackOrWhite(fillColor: string): string {
+  return isDarkColor(fillColor) ? '#FFFFFF' : '#000000';
 }
 
-export function createPalette(colors: ThemeColors): Palette {
+function hasContrast(color: string, otherColors: string[], minRatio = MIN_TEXT_CONTRAST): boolean {
+  return otherColors.every((otherColor) => getContrastRatio(color, otherColor) >= minRatio);
+}
+
+/** Moves `color` towards `targetColor` as far as is needed for `minRatio` with each of `otherColors`. */
+function raiseContrast(color: string, targetColor: string, otherColors: string[], minRatio?: number): string {
+  if (hasContrast(color, otherColors, minRatio)) {
+    return color;
+  }
+  const mixRatio = MIX_RATIOS.find((ratio) => hasContrast(mixColors(color, targetColor, ratio), otherColors, minRatio));
+  return mixRatio === undefined ? targetColor : mixColors(color, targetColor, mixRatio);
+}
+
+/** Adds the derived colours. They are readable on `fillColors` if the label colour is. */
+function derivePalette(colors: ThemeColors, fillColors: string[]): Palette {
+  const { background, button, label } = colors;
+  const accent = raiseContrast(colors.cockpitValue, label, fillColors);
   return {
     ...colors,
-    accent: colors.cockpitValue,
-    accentText: pickReadableColor(colors.cockpitValue, '#000000', '#FFFFFF'),
-    badgeText: pickReadableColor(colors.badge, '#000000', '#FFFFFF'),
-    secondaryText: getSecondaryTextColor(colors),
-    errorText: pickReadableColor(colors.button, '#B3261E', '#FF8A80'),
-    outline: colord(colors.label).mix(colors.background, 0.45).toHex(),
-    pressedOverlay: colord(colors.label).alpha(0.14).toRgbString(),
+    accent,
+    accentText: pickBlackOrWhite(accent),
+    badgeText: pickBlackOrWhite(colors.badge),
+    secondaryText: raiseContrast(mixColors(label, button, 0.3), label, fillColors),
+    errorText: raiseContrast(isDarkColor(button) ? '#FF8A80' : '#B3261E', label, fillColors),
+    outline: raiseContrast(mixColors(label, background, 0.45), label, fillColors, MIN_GRAPHIC_CONTRAST),
+    pressedOverlay: colord(label).alpha(0.14).toRgbString(),
     scrim: 'rgba(0, 0, 0, 0.6)',
+  };
+}
+
+/** Keeps `surfaceColor`, and changes each other colour only if text would be hard to read. */
+function createReadablePalette(colors: ThemeColors, surfaceColor: string): Palette {
+  const label = hasContrast(colors.label, [surfaceColor])
+    ? colors.label
+    : raiseContrast(colors.label, pickBlackOrWhite(surfaceColor), [surfaceColor], REPLACED_LABEL_CONTRAST);
+  const tintedSurface = raiseContrast(mixColors(surfaceColor, label, 0.12), surfaceColor, [label]);
+  const background = hasContrast(colors.background, [label]) ? colors.background : tintedSurface;
+  const button = hasContrast(colors.button, [label]) ? colors.button : tintedSurface;
+
+  const palette = derivePalette({ ...colors, label, background, button }, [surfaceColor, background, button]);
+  const isValueReadable = hasContrast(colors.cockpitValue, [surfaceColor], MIN_GRAPHIC_CONTRAST);
+  return isValueReadable ? palette : { ...palette, cockpitValue: palette.accent };
+}
+
+export function createPalettes(colors: ThemeColors): Record<SurfaceName, Palette> {
+  const { background, button, topBar } = colors;
+  const topBarBadge = raiseContrast(colors.badge, pickBlackOrWhite(topBar), [topBar], MIN_GRAPHIC_CONTRAST);
+  return {
+    setup: createReadablePalette(colors, button),
+    topBar: createReadablePalette({ ...colors, badge: topBarBadge }, topBar),
+    background: createReadablePalette(colors, background),
+    tile: derivePalette(colors, [button]),
   };
 }

@@ -4,12 +4,14 @@ import type { ReadonlyStore } from '../state/ReadonlyStore';
 import type { PendingWrite, StorageService } from '../storage/createStorageService';
 
 import { buildSaveColorsStatements, parseColorRow, SELECT_COLORS, type ColorEntry } from './colorSql';
-import { DEFAULT_COLORS, type ColorsByTheme } from './ThemeColors';
+import { DEFAULT_COLORS, type ColorsByTheme, type ThemeColors, type ThemeName } from './ThemeColors';
 
 /** The user's colours for both themes. */
 export interface ColorService {
   store: ReadonlyStore<ColorsByTheme>;
   loadState: () => Promise<void>;
+  /** Resolves to whether the write was committed. */
+  updateColors: (themeName: ThemeName, changes: Partial<ThemeColors>) => Promise<boolean>;
   /** Prepares replacing all colours as part of a larger transaction. */
   prepareWrite: (colors: ColorsByTheme) => PendingWrite;
 }
@@ -30,5 +32,12 @@ export function createColorService({ storage }: { storage: StorageService }): Co
     return { statements: buildSaveColorsStatements(colors), onCommit: () => store.setState(colors) };
   }
 
-  return { store, loadState, prepareWrite };
+  function updateColors(themeName: ThemeName, changes: Partial<ThemeColors>): Promise<boolean> {
+    return storage.commitWrite(() => {
+      const colors = store.getState();
+      return prepareWrite({ ...colors, [themeName]: { ...colors[themeName], ...changes } });
+    });
+  }
+
+  return { store, loadState, updateColors, prepareWrite };
 }

@@ -1,4 +1,5 @@
-import type { Settings } from '../settings/Settings';
+import { formatTime } from '../displays/clockFormats';
+import type { ClockFormat, Settings } from '../settings/Settings';
 
 import type { ThemeName } from './ThemeColors';
 
@@ -7,7 +8,7 @@ const MINUTES_PER_DAY = 24 * 60;
 export type SwitchHours = Pick<Settings, 'dayStart' | 'nightStart'>;
 
 /** Converts `HH:mm` to minutes since midnight. */
-export function parseTimeOfDay(timeOfDay: string): number {
+function parseTimeOfDay(timeOfDay: string): number {
   return Number(timeOfDay.slice(0, 2)) * 60 + Number(timeOfDay.slice(3));
 }
 
@@ -19,6 +20,11 @@ function wrapMinutes(minuteCount: number): number {
 export function shiftTimeOfDay(timeOfDay: string, offsetMinutes: number): string {
   const minuteOfDay = wrapMinutes(parseTimeOfDay(timeOfDay) + offsetMinutes);
   return [Math.floor(minuteOfDay / 60), minuteOfDay % 60].map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+/** Formats an `HH:mm` time on a fixed date, so that a daylight saving change cannot shift it. */
+export function formatTimeOfDay(timeOfDay: string, clockFormat: ClockFormat): string {
+  return formatTime(new Date(2001, 0, 1, 0, parseTimeOfDay(timeOfDay)), clockFormat);
 }
 
 /** Returns the theme whose start passed most recently in local time, or day if both starts are equal. */

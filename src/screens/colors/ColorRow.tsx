@@ -1,0 +1,33 @@
+import { useLingui } from '@lingui/react/macro';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+
+import { PressableArea } from '../../components/controls/PressableArea';
+import { RowContent } from '../../components/rows/RowContent';
+import { usePalette } from '../../components/theme/PaletteProvider';
+import type { ColorElement, ThemeColors } from '../../features/theme/ThemeColors';
+
+import { ColorSwatch } from './ColorSwatch';
+import { ELEMENT_TITLES } from './colorTitles';
+import { useContrastWarning } from './useContrastWarning';
+
+interface Props {
+  colors: ThemeColors;
+  element: ColorElement;
+  onPress: () => void;
+}
+
+export function ColorRow({ colors, element, onPress }: Props): ReactNode {
+  const { t } = useLingui();
+  const palette = usePalette();
+  const warning = useContrastWarning(colors, element);
+
+  return (
+    <PressableArea onPress={onPress}>
+      <RowContent title={t(ELEMENT_TITLES[element])} valueText={colors[element]} description={warning}>
+        {warning !== undefined && <TriangleAlert color={palette.errorText} size={20} />}
+        <ColorSwatch hexColor={colors[element]} />
+      </RowContent>
+    </PressableArea>
+  );
+}
