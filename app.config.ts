@@ -42,6 +42,8 @@ const config: ExpoConfig = {
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     ['expo-localization', { supportedLocales: ['en', 'de'], supportsRTL: false }],
     'expo-speech-recognition',
+    // Transparent, so that the theme's background shows behind it, with light icons on the black start window.
+    ['expo-navigation-bar', { enforceContrast: false, style: 'light' }],
     [
       'react-native-google-mobile-ads',
       // The plugin prints a warning without `iosAppId`, even in an Android-only project.

@@ -25,6 +25,7 @@ export async function createPreviewPlatform(): Promise<FakePlatform> {
   const platform = createFakePlatform(await openPersistedDatabase());
   persistStore('deviceInfo', platform.deviceInfo.store);
   persistStore('imageStore', platform.imageStore.store);
+  persistStore('lightSensor', platform.lightSensor.store);
   persistStore('permissions', platform.permissions.store);
   return platform;
 }

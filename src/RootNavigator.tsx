@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 
-import { usePalette } from './components/theme/PaletteProvider';
+import { Surface, usePalette } from './components/theme/PaletteProvider';
 import { AppPickerScreen } from './screens/assign/AppPickerScreen';
 import { AssignScreen } from './screens/assign/AssignScreen';
 import { DestinationFormScreen } from './screens/assign/DestinationFormScreen';
@@ -12,6 +12,9 @@ import { ShortcutPickerScreen } from './screens/assign/ShortcutPickerScreen';
 import { AutoAnswerScreen } from './screens/auto-response/AutoAnswerScreen';
 import { SmsReplyScreen } from './screens/auto-response/SmsReplyScreen';
 import { CockpitScreen } from './screens/cockpit/CockpitScreen';
+import { ColorEditorScreen } from './screens/colors/ColorEditorScreen';
+import { ColorsScreen } from './screens/colors/ColorsScreen';
+import { DayNightScreen } from './screens/day-night/DayNightScreen';
 import { DockScreen } from './screens/dock/DockScreen';
 import type { RouteParams } from './screens/routes';
 import { SettingsScreen } from './screens/settings/SettingsScreen';
@@ -23,13 +26,16 @@ const Stack = createNativeStackNavigator<RouteParams>();
 
 export function RootNavigator(): ReactNode {
   const containerProps = useNavigationBridge();
-  const { background } = usePalette();
+  const { background } = usePalette('background');
   const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }), [background]);
 
   return (
     <NavigationContainer {...containerProps} theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Group screenOptions={{ animation: 'none' }}>
+        <Stack.Group
+          screenOptions={{ animation: 'none' }}
+          screenLayout={({ children }) => <Surface name="background">{children}</Surface>}
+        >
           <Stack.Screen name="Dock" component={DockScreen} />
           <Stack.Screen name="Cockpit" component={CockpitScreen} />
         </Stack.Group>
@@ -47,6 +53,10 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="UnitSettings" component={UnitSettingsScreen} />
 
           <Stack.Screen name="VoiceHelp" component={VoiceHelpScreen} />
+
+          <Stack.Screen name="DayNight" component={DayNightScreen} />
+          <Stack.Screen name="Colors" component={ColorsScreen} />
+          <Stack.Screen name="ColorEditor" component={ColorEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

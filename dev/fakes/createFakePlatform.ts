@@ -4,6 +4,7 @@ import type { SqlDriver } from '../../src/platform/SqlDriver';
 import { createFakeAppActivity, type FakeAppActivity } from './createFakeAppActivity';
 import { createFakeAppLauncher, type FakeAppLauncher } from './createFakeAppLauncher';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
+import { createFakeAppWindow, createFakeSystemBars, type FakeAppWindow } from './createFakeAppWindow';
 import { createFakeAudioModeSource, type FakeAudioModeSource } from './createFakeAudioModeSource';
 import { createFakeAudioOutput, type FakeAudioOutput } from './createFakeAudioOutput';
 import { createFakeBackButton, type FakeBackButton } from './createFakeBackButton';
@@ -37,6 +38,7 @@ export interface FakePlatform extends DevicePlatform {
   appActivity: FakeAppActivity;
   appLauncher: FakeAppLauncher;
   appLifecycle: FakeAppLifecycle;
+  appWindow: FakeAppWindow;
   audioModeSource: FakeAudioModeSource;
   audioOutput: FakeAudioOutput;
   backButton: FakeBackButton;
@@ -71,6 +73,7 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
   const appLifecycle = createFakeAppLifecycle();
   const appLauncher = createFakeAppLauncher(appLifecycle);
   const audioModeSource = createFakeAudioModeSource();
+  const appWindow = createFakeAppWindow();
   const permissions = createFakePermissions(appLifecycle);
   const bluetoothDevices = createFakeBluetoothDevices(appLifecycle, permissions);
   const magnetometer = createFakeMagnetometer();
@@ -81,6 +84,7 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
     appLauncher,
     appLifecycle,
     audioModeSource,
+    appWindow,
     audioOutput: createFakeAudioOutput(),
     backButton: createFakeBackButton(),
     bluetoothDevices,
@@ -108,5 +112,6 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
     speechSynthesizer: createFakeSpeechSynthesizer(),
     sqlDriver,
     telephony: createFakeTelephony(audioModeSource),
+    SystemBars: createFakeSystemBars(appWindow),
   };
 }

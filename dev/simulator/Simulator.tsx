@@ -9,6 +9,7 @@ import { CallControls } from './CallControls';
 import { DeviceControls } from './DeviceControls';
 import { DriveControls } from './DriveControls';
 import { GalleryControls } from './GalleryControls';
+import { LightControls } from './LightControls';
 import { LocationControls } from './LocationControls';
 import { MediaControls } from './MediaControls';
 import { PermissionControls } from './PermissionControls';
@@ -31,7 +32,9 @@ function OtherApp({ platform }: { platform: FakePlatform }): ReactNode {
 }
 
 export function Simulator({ platform, children }: PropsWithChildren<{ platform: FakePlatform }>): ReactNode {
-  const [isLandscape, setIsLandscape] = useState(false);
+  const [isRotated, setIsRotated] = useState(false);
+  const orientation = useStore(platform.appWindow.store, (state) => state.orientation);
+  const isLandscape = orientation === 'auto' ? isRotated : ['landscape', 'reverseLandscape'].includes(orientation);
   const screenContent = (
     <>
       {children}
@@ -47,13 +50,14 @@ export function Simulator({ platform, children }: PropsWithChildren<{ platform: 
     <div className="simulator">
       <div className={isLandscape ? 'phone landscape' : 'phone'}>{screenContent}</div>
       <aside className="panel" aria-label="Simulator">
-        <DeviceControls platform={platform} onRotate={() => setIsLandscape(!isLandscape)} />
+        <DeviceControls platform={platform} onRotate={() => setIsRotated(!isRotated)} />
         <LocationControls platform={platform} />
         <DriveControls platform={platform} />
         <CallControls platform={platform} />
         <GalleryControls platform={platform} />
         <MediaControls platform={platform} />
         <VoiceControls platform={platform} />
+        <LightControls platform={platform} />
         <PermissionControls platform={platform} />
       </aside>
     </div>

@@ -1,8 +1,10 @@
 import type { DevicePlatform } from '../platform/DevicePlatform';
 
+import { AndroidSystemBars } from './AndroidSystemBars';
 import { createAndroidAppActivity } from './createAndroidAppActivity';
 import { createAndroidAppLauncher } from './createAndroidAppLauncher';
 import { createAndroidAppLifecycle } from './createAndroidAppLifecycle';
+import { createAndroidAppWindow } from './createAndroidAppWindow';
 import { createAndroidAudioModeSource } from './createAndroidAudioModeSource';
 import { createAndroidAudioOutput } from './createAndroidAudioOutput';
 import { createAndroidBackButton } from './createAndroidBackButton';
@@ -40,6 +42,7 @@ export function createAndroidPlatform(): DevicePlatform {
     appActivity: createAndroidAppActivity(),
     appLauncher: createAndroidAppLauncher(),
     appLifecycle: createAndroidAppLifecycle(),
+    appWindow: createAndroidAppWindow(),
     audioModeSource: createAndroidAudioModeSource(scheduler),
     audioOutput: createAndroidAudioOutput(),
     backButton: createAndroidBackButton(),
@@ -68,5 +71,6 @@ export function createAndroidPlatform(): DevicePlatform {
     speechSynthesizer: createAndroidSpeechSynthesizer(),
     sqlDriver: createAndroidSqlDriver(),
     telephony: createAndroidTelephony(),
+    SystemBars: AndroidSystemBars,
   };
 }

@@ -1,6 +1,7 @@
 import type { AppActivity } from './AppActivity';
 import type { AppLauncher } from './AppLauncher';
 import type { AppLifecycle } from './AppLifecycle';
+import type { AppWindow } from './AppWindow';
 import type { AudioModeSource } from './AudioModeSource';
 import type { AudioOutput } from './AudioOutput';
 import type { BackButton } from './BackButton';
@@ -28,6 +29,7 @@ import type { SmsMessenger } from './SmsMessenger';
 import type { SpeechRecognizer } from './SpeechRecognizer';
 import type { SpeechSynthesizer } from './SpeechSynthesizer';
 import type { SqlDriver } from './SqlDriver';
+import type { SystemBars } from './SystemBars';
 import type { Telephony } from './Telephony';
 
 /** Everything that the app needs from the device. An entry point creates one and hands it to `createServices`. */
@@ -35,6 +37,7 @@ export interface DevicePlatform {
   appActivity: AppActivity;
   appLauncher: AppLauncher;
   appLifecycle: AppLifecycle;
+  appWindow: AppWindow;
   audioModeSource: AudioModeSource;
   audioOutput: AudioOutput;
   backButton: BackButton;
@@ -63,4 +66,5 @@ export interface DevicePlatform {
   speechSynthesizer: SpeechSynthesizer;
   sqlDriver: SqlDriver;
   telephony: Telephony;
+  SystemBars: SystemBars;
 }

@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { SlotPosition } from '../features/buttons/Button';
 import type { CockpitParams } from '../features/navigation/createNavigationService';
+import type { ColorElement, ThemeName } from '../features/theme/ThemeColors';
 
 /** The routes on which the user chooses the target of a new button. */
 export type PickerRouteName = 'AppPicker' | 'ShortcutPicker' | 'DialForm' | 'DestinationForm' | 'MediaAccess';
@@ -19,6 +20,10 @@ export type RouteParams = Record<PickerRouteName, SlotPosition> & {
   UnitSettings: undefined;
 
   VoiceHelp: undefined;
+
+  DayNight: undefined;
+  Colors: undefined;
+  ColorEditor: { themeName: ThemeName; element: ColorElement };
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

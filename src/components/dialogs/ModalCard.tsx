@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePalette } from '../theme/PaletteProvider';
+import { Surface, usePalette } from '../theme/PaletteProvider';
 import { CORNER_RADIUS, SPACING } from '../theme/tokens';
 
 interface Props extends PropsWithChildren {
@@ -15,7 +15,7 @@ interface Props extends PropsWithChildren {
 /** A card over the dimmed screen, clear of the system bars and the keyboard. It is open for as long as it is mounted. */
 export function ModalCard({ position, onDismiss, children }: Props): ReactNode {
   const { t } = useLingui();
-  const palette = usePalette();
+  const palette = usePalette('setup');
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safeAreaMargins = { marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right };
 
@@ -25,7 +25,7 @@ export function ModalCard({ position, onDismiss, children }: Props): ReactNode {
         <Pressable role="button" aria-label={t`Dismiss`} onPress={onDismiss} style={StyleSheet.absoluteFill} />
         <View style={[styles.safeArea, styles[position], safeAreaMargins]}>
           <View style={[styles.card, position === 'center' && styles.wideCard, { backgroundColor: palette.button }]}>
-            {children}
+            <Surface name="setup">{children}</Surface>
           </View>
         </View>
       </KeyboardAvoidingView>

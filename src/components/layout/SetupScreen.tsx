@@ -35,15 +35,14 @@ export function SetupScreenFrame({ header, children }: FrameProps): ReactNode {
   );
 }
 
-interface Props extends PropsWithChildren {
+interface HeaderProps {
   title: string;
   /** A button at the end of the top bar, where the keyboard never covers it. */
   action?: ReactNode;
 }
 
-/** The usual set-up screen: a title above a scrolling column of sections. */
-export function SetupScreen({ title, action, children }: Props): ReactNode {
-  const header = (
+export function SetupHeader({ title, action }: HeaderProps): ReactNode {
+  return (
     <>
       <AppText
         role="heading"
@@ -57,9 +56,12 @@ export function SetupScreen({ title, action, children }: Props): ReactNode {
       {action}
     </>
   );
+}
 
+/** The usual set-up screen: a title above a scrolling column of sections. */
+export function SetupScreen({ title, action, children }: PropsWithChildren<HeaderProps>): ReactNode {
   return (
-    <SetupScreenFrame header={header}>
+    <SetupScreenFrame header={<SetupHeader title={title} action={action} />}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {children}
       </ScrollView>

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePalette } from '../theme/PaletteProvider';
+import { Surface, usePalette } from '../theme/PaletteProvider';
 import { CONTROL_SIZE } from '../theme/tokens';
 
 /** The bar has a fixed height, so its text follows the system font scale only up to this factor. */
@@ -14,7 +14,9 @@ export function TopBarFrame({ children }: PropsWithChildren): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={{ backgroundColor: topBar, paddingTop: top, paddingLeft: left, paddingRight: right }}>
-      <View style={styles.bar}>{children}</View>
+      <View style={styles.bar}>
+        <Surface name="topBar">{children}</Surface>
+      </View>
     </View>
   );
 }

@@ -1,7 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { ThemedSystemBars } from './ThemedSystemBars';
 import { useKeepAwake } from './useKeepAwake';
+import { useOrientationLock } from './useOrientationLock';
+import { useWindowBrightness } from './useWindowBrightness';
 
 /** Applies the state that belongs to the activity's window. A recreated activity mounts it again. */
-export function WindowEffects(): null {
+export function WindowEffects(): ReactNode {
   useKeepAwake();
-  return null;
+  useOrientationLock();
+  useWindowBrightness();
+  return <ThemedSystemBars />;
 }

@@ -1,3 +1,4 @@
+import type { Orientation } from '../../platform/AppWindow';
 import type { LocationAccuracy } from '../../platform/LocationSource';
 
 export const MAX_PAGE_COUNT = 8;
@@ -15,7 +16,6 @@ export const ALTITUDE_UNITS = ['m', 'ft'] as const;
 export const CLOCK_FORMATS = ['24', '12'] as const;
 export const DATE_STYLES = ['eu', 'us'] as const;
 export const THEME_MODES = ['sensor', 'time', 'sun', 'off'] as const;
-export const ORIENTATIONS = ['auto', 'portrait', 'reversePortrait', 'landscape', 'reverseLandscape'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 export type PlaceLanguage = (typeof PLACE_LANGUAGES)[number];
@@ -24,7 +24,6 @@ export type AltitudeUnit = (typeof ALTITUDE_UNITS)[number];
 export type ClockFormat = (typeof CLOCK_FORMATS)[number];
 export type DateStyle = (typeof DATE_STYLES)[number];
 export type ThemeMode = (typeof THEME_MODES)[number];
-export type Orientation = (typeof ORIENTATIONS)[number];
 
 /** The settings that a single button can override. */
 export interface DisplayFormats {

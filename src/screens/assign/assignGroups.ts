@@ -42,6 +42,6 @@ export const ASSIGN_GROUPS: readonly AssignGroup[] = [
   },
   {
     title: msg`System`,
-    options: [{ type: 'voiceCommand' }, { type: 'exit' }],
+    options: [{ type: 'voiceCommand' }, { type: 'themeToggle' }, { type: 'exit' }],
   },
 ];

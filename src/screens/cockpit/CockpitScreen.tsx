@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSafeAreaSize } from '../../components/layout/useSafeAreaSize';
 import { GRID_GAP } from '../../features/buttons/gridLayout';
 import { DISPLAY_TYPES } from '../../features/displays/DisplayType';
+import { useSetting } from '../../services/useSetting';
 import type { ScreenProps } from '../routes';
 
 import { CockpitCenter } from './CockpitCenter';
@@ -16,6 +17,7 @@ export function CockpitScreen({ navigation, route }: ScreenProps<'Cockpit'>): Re
   const { t } = useLingui();
   const { top, left } = useSafeAreaInsets();
   const screenSize = useSafeAreaSize();
+  const [isMirrored] = useSetting('mirrorCockpit');
   const { isLandscape, tileSize, centerSize } = calculateCockpitLayout(screenSize);
   const tiles = DISPLAY_TYPES.filter((type) => type !== route.params.displayType).map((type) => (
     <CockpitTile key={type} type={type} size={tileSize} />
@@ -31,7 +33,10 @@ export function CockpitScreen({ navigation, route }: ScreenProps<'Cockpit'>): Re
         onPress={() => navigation.popTo('Dock')}
         style={StyleSheet.absoluteFill}
       />
-      <View style={[styles.displays, screenSize, { top, left }, isLandscape && styles.row]}>
+      <View
+        testID="cockpit-displays"
+        style={[styles.displays, screenSize, { top, left }, isLandscape && styles.row, isMirrored && styles.mirrored]}
+      >
         <View style={tilePairStyle}>{tiles.slice(0, 2)}</View>
         <CockpitCenter {...route.params} size={centerSize} />
         <View style={tilePairStyle}>{tiles.slice(2)}</View>
@@ -45,4 +50,6 @@ const styles = StyleSheet.create({
   displays: { padding: GRID_GAP, gap: GRID_GAP, pointerEvents: 'box-none' },
   tilePair: { gap: GRID_GAP, pointerEvents: 'none' },
   row: { flexDirection: 'row' },
+  // The windscreen swaps top and bottom of a phone that lies flat with its top edge pointing forwards.
+  mirrored: { transform: [{ scaleY: -1 }] },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { usePalette } from '../../components/theme/PaletteProvider';
+import { Surface, usePalette } from '../../components/theme/PaletteProvider';
 import { CORNER_RADIUS, SPACING } from '../../components/theme/tokens';
 import type { Size } from '../../features/buttons/gridLayout';
 import type { DisplayType } from '../../features/displays/DisplayType';
@@ -16,15 +16,17 @@ interface Props {
 }
 
 export function CockpitTile({ type, size }: Props): ReactNode {
-  const palette = usePalette();
+  const palette = usePalette('tile');
   const valueHeight = size.height * VALUE_HEIGHT_RATIO;
   return (
-    <CockpitDisplay
-      testID="cockpit-tile"
-      type={type}
-      maxValueSize={{ width: size.width - 2 * SPACING.md, height: valueHeight }}
-      minValueHeight={valueHeight}
-      style={[size, { backgroundColor: palette.button, borderRadius: CORNER_RADIUS.tile }]}
-    />
+    <Surface name="tile">
+      <CockpitDisplay
+        testID="cockpit-tile"
+        type={type}
+        maxValueSize={{ width: size.width - 2 * SPACING.md, height: valueHeight }}
+        minValueHeight={valueHeight}
+        style={[size, { backgroundColor: palette.button, borderRadius: CORNER_RADIUS.tile }]}
+      />
+    </Surface>
   );
 }

@@ -12,6 +12,9 @@ import type { Language } from '../../features/settings/Settings';
 import { useSetting } from '../../services/useSetting';
 import { useStackNavigation } from '../useStackNavigation';
 
+import { OrientationRows } from './OrientationRows';
+import { ThemeRows } from './ThemeRows';
+
 /** Each language has its own name, so that it can be found from the other one. */
 const LANGUAGE_CHOICES: Choice<Language>[] = [
   { value: 'en', label: 'English' },
@@ -27,6 +30,8 @@ export function DisplaySection(): ReactNode {
 
   return (
     <Section title={t`Display`}>
+      <ThemeRows />
+      <OrientationRows />
       <LinkRow
         icon={Gauge}
         title={t`Units`}
