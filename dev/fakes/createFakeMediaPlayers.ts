@@ -47,7 +47,7 @@ export function createFakeMediaPlayers(permissions: FakePermissions): FakeMediaP
     async sendMediaKey(key, packageName) {
       const { sessions, sentKeys } = store.getState();
       store.setState({ sentKeys: [...sentKeys, key] });
-      const receiver = sessions.find((session) => session.packageName === packageName) ?? sessions[0];
+      const receiver = sessions.find((session) => session.packageName === packageName) ?? sessions.at(0);
       if (receiver) {
         updateSession(receiver.packageName, { isPlaying: isPlayingAfterKey(key, receiver.isPlaying) });
       }

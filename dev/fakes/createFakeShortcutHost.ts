@@ -8,9 +8,9 @@ import type {
   ShortcutProvider,
 } from '../../src/platform/ShortcutHost';
 
-import { PLAYLIST_INTENT_URI } from './createFakeIntentLauncher';
 import type { FakeAppLauncher } from './createFakeAppLauncher';
 import type { FakeAppLifecycle } from './createFakeAppLifecycle';
+import { PLAYLIST_INTENT_URI } from './createFakeIntentLauncher';
 import type { FakePermissions } from './createFakePermissions';
 
 const PROVIDERS: ShortcutProvider[] = [

@@ -1,13 +1,18 @@
-import type { ReactNode } from 'react';
+import { useLingui } from '@lingui/react/macro';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Pause from 'lucide-react-native/icons/pause';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Size } from '../../features/buttons/gridLayout';
 import { useServices } from '../../services/ServicesContext';
 import { AppText } from '../text/AppText';
+import { ValueClearanceContext } from '../text/ValueClearanceContext';
+import { usePalette } from '../theme/PaletteProvider';
+import { SPACING } from '../theme/tokens';
 
-const TITLE_LINE_HEIGHT = 26;
-const ARTIST_LINE_HEIGHT = 20;
+import { calculateNowPlayingLayout } from './nowPlayingLayout';
 
 interface Props {
   maxSize: Size;
@@ -15,34 +20,59 @@ interface Props {
   fallback: ReactNode;
 }
 
-/** The active player's title and, where it fits, the artist. Long text ends in an ellipsis and never scrolls. */
+function PlayStateIcon({ size }: { size: number }): ReactNode {
+  const { t } = useLingui();
+  const palette = usePalette();
+  const isPlaying = useStore(useServices().media.store, (state) => state.session?.isPlaying);
+  return (
+    <View aria-label={isPlaying ? t`Playing` : t`Paused`}>
+      {isPlaying ? <AudioLines color={palette.accent} size={size} /> : <Pause color={palette.label} size={size} />}
+    </View>
+  );
+}
+
+/** The active player's title, play state and, where it fits, artist. Long text ends in an ellipsis and never scrolls. */
 export function NowPlayingContent({ maxSize, fallback }: Props): ReactNode {
   const { media } = useServices();
   const title = useStore(media.store, (state) => state.session?.title);
   const artist = useStore(media.store, (state) => state.session?.artist);
+  const clearance = use(ValueClearanceContext);
   if (!title) {
     return fallback;
   }
 
-  const isArtistShown = Boolean(artist) && maxSize.height >= TITLE_LINE_HEIGHT + ARTIST_LINE_HEIGHT;
-  const titleHeight = maxSize.height - (isArtistShown ? ARTIST_LINE_HEIGHT : 0);
-  const titleLineCount = titleHeight >= 2 * TITLE_LINE_HEIGHT ? 2 : 1;
+  const { lineCount, ...font } = calculateNowPlayingLayout(maxSize);
+  const width =
+    clearance && clearance.height < maxSize.height ? Math.min(maxSize.width, clearance.width) : maxSize.width;
+  const titleText = (
+    <AppText
+      color="accent"
+      allowFontScaling={false}
+      numberOfLines={Math.max(1, lineCount - 1)}
+      style={[styles.title, font]}
+    >
+      {title}
+    </AppText>
+  );
+  const artistText = (
+    <AppText allowFontScaling={false} numberOfLines={1} style={[styles.artist, font]}>
+      {artist}
+    </AppText>
+  );
 
   return (
-    <View style={{ width: maxSize.width }}>
-      <AppText color="accent" allowFontScaling={false} numberOfLines={titleLineCount} style={styles.title}>
-        {title}
-      </AppText>
-      {isArtistShown && (
-        <AppText allowFontScaling={false} numberOfLines={1} style={styles.artist}>
-          {artist}
-        </AppText>
-      )}
+    <View style={{ width }}>
+      {lineCount > 1 && titleText}
+      <View style={styles.lastLine}>
+        <PlayStateIcon size={font.fontSize} />
+        {lineCount > 1 ? artistText : titleText}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { fontSize: 22, lineHeight: TITLE_LINE_HEIGHT, fontWeight: '700', textAlign: 'center' },
-  artist: { fontSize: 17, lineHeight: ARTIST_LINE_HEIGHT, textAlign: 'center' },
+  title: { flexShrink: 1, fontWeight: '700', textAlign: 'center' },
+  artist: { flexShrink: 1 },
+  lastLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
 });

@@ -44,7 +44,7 @@ export function DialFormScreen({ route }: ScreenProps<'DialForm'>): ReactNode {
         value={phoneNumber}
         onChangeText={setPhoneNumber}
         hint={isServiceCode ? t`A code that starts with * or # opens the dialer instead of calling.` : undefined}
-        errorMessage={isSubmitted && !isValid ? t`Enter a phone number without letters.` : undefined}
+        errorMessage={isSubmitted && !isValid ? t`Enter a phone number in digits, or choose a contact.` : undefined}
       />
       <TextField label={t`Name (optional)`} value={name} onChangeText={setName} onSubmitEditing={saveButton} />
     </TargetForm>

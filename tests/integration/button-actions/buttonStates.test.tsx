@@ -54,7 +54,7 @@ describe('the now-playing button', () => {
   test('shows the title, the artist and the play state', async () => {
     await renderNowPlaying();
 
-    expect(screen.getByRole('button', { name: 'Moonlight Sonata Beethoven Now playing Playing' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Moonlight Sonata Playing Beethoven Now playing' })).toBeOnTheScreen();
   });
 
   test('shows the pause that a press causes', async () => {
