@@ -8,8 +8,8 @@ import { AppText } from '../text/AppText';
 
 import { BadgeClearance } from './BadgeClearance';
 import { ButtonContent } from './ButtonContent';
-import { ButtonStateIndicator } from './ButtonStateIndicator';
 import { calculateFaceLayout, FACE_PADDING, LABEL_GAP } from './faceLayout';
+import { ToggleIndicator } from './ToggleIndicator';
 import { useButtonLabel } from './useButtonLabel';
 
 interface Props {
@@ -43,7 +43,7 @@ export function ButtonFace({ button, tileSize }: Props): ReactNode {
           {label}
         </AppText>
       )}
-      <ButtonStateIndicator actionType={button.action.type} />
+      <ToggleIndicator actionType={button.action.type} />
     </View>
   );
 }
