@@ -12,6 +12,7 @@ interface DockWatcherState {
   openPrompt: NotificationText | null;
   isPowerConnected: boolean;
   isScreenOn: boolean;
+  bootCount: number;
 }
 
 export interface FakeDockWatcher extends DockWatcher {
@@ -32,6 +33,7 @@ export function createFakeDockWatcher(
     openPrompt: null,
     isPowerConnected: false,
     isScreenOn: true,
+    bootCount: 1,
   }));
   const signals = createEmitter<[DockSignals]>();
   const stopPresses = createEmitter();
@@ -64,6 +66,7 @@ export function createFakeDockWatcher(
     },
     subscribeToSignals: signals.addListener,
     subscribeToStopPresses: stopPresses.addListener,
+    getBootCount: () => store.getState().bootCount,
     acquireWakeLock(timeoutMs) {
       wakeLockDeadlineMs = performance.now() + timeoutMs;
     },

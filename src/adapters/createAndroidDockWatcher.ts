@@ -22,6 +22,8 @@ export function createAndroidDockWatcher(): DockWatcher {
       return () => subscription.remove();
     },
 
+    getBootCount: () => dockModule.getBootCount(),
+
     acquireWakeLock: (timeoutMs) => dockModule.acquireWakeLock(Math.ceil(timeoutMs)),
 
     releaseWakeLock: () => dockModule.releaseWakeLock(),

@@ -44,21 +44,16 @@ function getStoredState(state: DockState): StoredDockState {
 export function createDockStateMachine(dependencies: Dependencies): DockStateMachine {
   const { dockWatcher, scheduler, dockEvents, errors, storage } = dependencies;
   const store = createStore<DockState>(() => INITIAL_DOCK_STATE);
-  const snapshot = createDeviceValue<{ state: StoredDockState; elapsedMs: number } | null>(storage, 'dockState', null);
+  const snapshot = createDeviceValue<{ state: StoredDockState; bootCount?: number } | null>(storage, 'dockState', null);
+  let bootCount: number | undefined;
   let cancelTimeout: CancelTimeout | undefined;
 
   async function loadState(): Promise<void> {
     await snapshot.loadValue();
     const storedSnapshot = snapshot.store.getState();
-    if (!storedSnapshot) {
-      return;
-    }
-    const nowMs = scheduler.getElapsedMs();
-    const hasRebooted = nowMs < storedSnapshot.elapsedMs;
-    if (hasRebooted) {
-      await snapshot.updateValue(() => null);
-    } else {
-      store.setState(restoreDockState(storedSnapshot.state, nowMs));
+    bootCount = await errors.runGuarded(dockWatcher.getBootCount);
+    if (storedSnapshot && storedSnapshot.bootCount === bootCount) {
+      store.setState(restoreDockState(storedSnapshot.state, scheduler.getElapsedMs()));
     }
   }
 
@@ -86,7 +81,7 @@ export function createDockStateMachine(dependencies: Dependencies): DockStateMac
 
     scheduleDeadline(getNextDeadlineMs(state), nowMs);
     if (!isEqual(getStoredState(state), getStoredState(previousState))) {
-      void snapshot.updateValue(() => ({ state: getStoredState(state), elapsedMs: nowMs }));
+      void snapshot.updateValue(() => ({ state: getStoredState(state), bootCount }));
     }
     store.setState(state);
     events.forEach(dockEvents.recordEvent);

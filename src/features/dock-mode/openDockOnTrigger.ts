@@ -14,7 +14,7 @@ import type { DockNotificationTexts } from './DockNotificationTexts';
 import { isTrigger } from './DockState';
 
 /** Android blocks an activity start silently, so one that has not resumed the app after this time counts as blocked. */
-export const OPEN_TIMEOUT_MS = 3_000;
+const OPEN_TIMEOUT_MS = 3_000;
 
 export interface OpenDockDependencies {
   appActivity: AppActivity;

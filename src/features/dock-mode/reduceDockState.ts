@@ -76,15 +76,23 @@ function startByUser(state: DockState, cause: UserStartCause, nowMs: number): Tr
   };
 }
 
+/** Also ignores a magnet that is still within its hold time, which would otherwise start a new run at once. */
 function endByUser(state: DockState, cause: UserEndCause): Transition {
-  if (!state.startCause) {
-    return { state, events: [] };
-  }
-  const newEntries = getHoldingTriggers(state).map((trigger) => ({ trigger, deadlineMs: null }));
-  const ignoredTriggers = [...state.ignoredTriggers, ...newEntries];
+  const pendingTriggers: Trigger[] = state.magnetDeadlineMs === null ? [] : ['magnet'];
+  const newEntries = [...getHoldingTriggers(state), ...pendingTriggers].map((trigger) => ({
+    trigger,
+    deadlineMs: null,
+  }));
   return {
-    state: { ...state, startCause: null, ignoredTriggers, endDeadlinesMs: {} },
-    events: [{ cause, outcome: 'ended' }],
+    state: {
+      ...state,
+      startCause: null,
+      presentTriggers: [...state.presentTriggers, ...pendingTriggers],
+      ignoredTriggers: [...state.ignoredTriggers, ...newEntries],
+      magnetDeadlineMs: null,
+      endDeadlinesMs: {},
+    },
+    events: state.startCause ? [{ cause, outcome: 'ended' }] : [],
   };
 }
 

@@ -27,10 +27,11 @@ export interface DockWatcherDependencies {
   settings: SettingsService;
 }
 
-/** With the screen off the sensor runs only while the magnet holds dock mode or could still prevent its end. */
+/** With the screen off the sensor runs only while a magnet holds dock mode, is about to, or could prevent its end. */
 function getMagnetSampling(state: DockState): DockWatchOptions['magnetSampling'] {
   const isInGracePeriod = state.startCause !== null && !isHeld(state);
-  return isInGracePeriod || getHoldingTriggers(state).includes('magnet') ? 'always' : 'whileScreenOn';
+  const hasMagnet = state.magnetDeadlineMs !== null || getHoldingTriggers(state).includes('magnet');
+  return hasMagnet || isInGracePeriod ? 'always' : 'whileScreenOn';
 }
 
 /** Runs the foreground service while a trigger is switched on or dock mode is active, and feeds `machine` from it. */

@@ -1,0 +1,85 @@
+import { difference } from 'es-toolkit/array';
+
+import type { PairedDevice } from '../../platform/BluetoothDevices';
+import { PERMISSION_NAMES, type PermissionName, type PermissionStatus } from '../../platform/Permissions';
+import type { Button } from '../buttons/Button';
+import type { ActionType } from '../buttons/ButtonAction';
+import { isVisiblePosition } from '../buttons/buttonLayout';
+import { isGpsDisplayType } from '../displays/DisplayType';
+import { getEnabledTriggers } from '../dock-mode/triggerSettings';
+import type { PermissionStatuses } from '../permissions/createPermissionService';
+import type { Settings } from '../settings/Settings';
+
+interface Usage {
+  settings: Settings;
+  /** Of the visible buttons. */
+  actionTypes: ActionType[];
+}
+
+interface FeatureNeeds {
+  feature: string;
+  needs: readonly PermissionName[];
+  isUsed: (usage: Usage) => boolean;
+}
+
+const LOCATION: PermissionName[] = ['location', 'locationServices'];
+
+const FEATURE_NEEDS = [
+  {
+    feature: 'automaticStart',
+    needs: ['notifications', 'overlay', 'unrestrictedBattery'],
+    isUsed: ({ settings }) => getEnabledTriggers(settings).length > 0,
+  },
+  {
+    feature: 'bluetoothStart',
+    needs: ['bluetooth'],
+    isUsed: ({ settings }) => settings.triggerBluetoothIds.length > 0,
+  },
+  { feature: 'autoAnswer', needs: ['answerCalls', 'notifications'], isUsed: ({ settings }) => settings.autoAnswer },
+  { feature: 'smsReply', needs: ['sms', 'notifications'], isUsed: ({ settings }) => settings.smsReply },
+  { feature: 'gpsButtons', needs: LOCATION, isUsed: ({ actionTypes }) => actionTypes.some(isGpsDisplayType) },
+  { feature: 'tripButton', needs: LOCATION, isUsed: ({ actionTypes }) => actionTypes.includes('trip') },
+  { feature: 'speedAlert', needs: LOCATION, isUsed: ({ settings }) => settings.speedAlert },
+  { feature: 'drivingLock', needs: LOCATION, isUsed: ({ settings }) => settings.drivingLock },
+  { feature: 'dialButtons', needs: ['placeCalls'], isUsed: ({ actionTypes }) => actionTypes.includes('dial') },
+  { feature: 'appShortcuts', needs: ['homeRole'], isUsed: ({ actionTypes }) => actionTypes.includes('appShortcut') },
+  {
+    feature: 'nowPlayingButton',
+    needs: ['notificationAccess'],
+    isUsed: ({ actionTypes }) => actionTypes.includes('nowPlaying'),
+  },
+] as const satisfies FeatureNeeds[];
+
+export type FeatureName = (typeof FEATURE_NEEDS)[number]['feature'];
+
+export interface Requirement {
+  permissionName: PermissionName;
+  status: PermissionStatus;
+  /** The features in use that need it. Never empty. */
+  features: FeatureName[];
+}
+
+interface Setup {
+  settings: Settings;
+  buttons: readonly Button[];
+}
+
+/** Lists each permission that `setup` needs, granted or not. `setup` may be the current one or one from a backup. */
+export function listRequirements({ settings, buttons }: Setup, statuses: PermissionStatuses): Requirement[] {
+  const actionTypes = buttons.filter((button) => isVisiblePosition(button, settings)).map(({ action }) => action.type);
+  const usedFeatures = FEATURE_NEEDS.filter(({ isUsed }) => isUsed({ settings, actionTypes }));
+
+  return PERMISSION_NAMES.map((permissionName) => ({
+    permissionName,
+    status: statuses[permissionName] ?? 'denied',
+    features: usedFeatures
+      .filter(({ needs }) => needs.some((name) => name === permissionName))
+      .map(({ feature }) => feature),
+  })).filter(({ features }) => features.length > 0);
+}
+
+/** Lists the chosen Bluetooth devices that cannot start dock mode, because they are not paired with this phone. */
+export function listUnpairedDeviceIds(chosenIds: readonly string[], pairedDevices: readonly PairedDevice[]): string[] {
+  const pairedIds = pairedDevices.map(({ id }) => id);
+  return difference(chosenIds, pairedIds);
+}

@@ -1,0 +1,108 @@
+import pLimit from 'p-limit';
+
+import type { AudioModeSource } from '../../platform/AudioModeSource';
+import type { AudioOutput } from '../../platform/AudioOutput';
+import type { CancelTimeout, Scheduler } from '../../platform/Scheduler';
+import type { AppService } from '../apps/createAppService';
+import type { DockEventLog } from '../dock-mode/createDockEventLog';
+import type { DockModeService } from '../dock-mode/createDockModeService';
+import type { DockEvent } from '../dock-mode/DockEvent';
+import type { LifecycleService } from '../lifecycle/createLifecycleService';
+import type { MediaService } from '../media/createMediaService';
+import type { NavigationService } from '../navigation/createNavigationService';
+import type { ErrorReporter } from '../notices/createErrorReporter';
+import type { SettingsService } from '../settings/createSettingsService';
+import type { StorageService } from '../storage/createStorageService';
+
+import { createDockingVolume } from './createDockingVolume';
+import { runAfterResume } from './runAfterResume';
+
+/** A Bluetooth device connects a few seconds before Android routes the audio to it. */
+const BLUETOOTH_AUDIO_DELAY_MS = 4_000;
+
+/** Runs the user's actions for docking and leaving, once for each run of dock mode. */
+export interface DockingActionService {
+  loadState: () => Promise<void>;
+  startService: () => void;
+}
+
+interface Dependencies {
+  audioModeSource: AudioModeSource;
+  audioOutput: AudioOutput;
+  scheduler: Scheduler;
+  apps: AppService;
+  dockEvents: DockEventLog;
+  dockMode: DockModeService;
+  errors: ErrorReporter;
+  lifecycle: LifecycleService;
+  media: MediaService;
+  navigation: NavigationService;
+  settings: SettingsService;
+  storage: StorageService;
+}
+
+export function createDockingActionService(dependencies: Dependencies): DockingActionService {
+  const { audioModeSource, audioOutput, scheduler } = dependencies;
+  const { apps, dockEvents, dockMode, errors, lifecycle, media, navigation, settings, storage } = dependencies;
+  const volume = createDockingVolume(audioOutput, storage);
+  const runInOrder = pLimit(1);
+  let cancelAudioStart: CancelTimeout | undefined;
+  let cancelAppLaunch: CancelTimeout | undefined;
+
+  function enqueueAudioTask(task: () => Promise<void>): void {
+    void runInOrder(() => errors.runGuarded(task));
+  }
+
+  function startAudio(): void {
+    const { dockingVolume, resumeMusicOnDocking } = settings.store.getState();
+    if (dockingVolume !== null) {
+      enqueueAudioTask(() => volume.applyVolume(dockingVolume));
+    }
+    if (resumeMusicOnDocking) {
+      enqueueAudioTask(resumeMusicOutsideCall);
+    }
+  }
+
+  async function resumeMusicOutsideCall(): Promise<void> {
+    if (audioModeSource.getAudioMode() === 'normal') {
+      await media.sendMediaKey('play');
+    }
+  }
+
+  function handleStart({ cause }: DockEvent): void {
+    cancelAudioStart = scheduler.scheduleTimeout(startAudio, cause === 'bluetooth' ? BLUETOOTH_AUDIO_DELAY_MS : 0);
+
+    const { dockingApp } = settings.store.getState();
+    // Switching on a trigger that is already present starts dock mode, and must not take the user out of Settings.
+    const isSetupInUse = lifecycle.store.getState().isForeground && navigation.store.getState().screenKind === 'setup';
+    if (dockingApp && !isSetupInUse) {
+      cancelAppLaunch = runAfterResume(dependencies, () => void apps.launchApp(dockingApp.packageName));
+    }
+  }
+
+  function handleEnd({ cause }: DockEvent): void {
+    cancelAudioStart?.();
+    cancelAppLaunch?.();
+    // A run that ends after a process restart may have left the car hours ago, so what plays now is unrelated.
+    if (settings.store.getState().pauseMusicOnLeaving && cause !== 'restartTimeout') {
+      enqueueAudioTask(() => media.sendMediaKey('pause'));
+    }
+    enqueueAudioTask(volume.restoreVolume);
+  }
+
+  function startService(): void {
+    dockEvents.addEventListener((event) => {
+      if (event.outcome === 'started') {
+        handleStart(event);
+      } else if (event.outcome === 'ended') {
+        handleEnd(event);
+      }
+    });
+    // A shutdown ends dock mode without an event.
+    if (!dockMode.store.getState().isActive) {
+      enqueueAudioTask(volume.restoreVolume);
+    }
+  }
+
+  return { loadState: volume.loadState, startService };
+}

@@ -1,0 +1,43 @@
+import type { AudioOutput } from '../../platform/AudioOutput';
+import { createDeviceValue } from '../storage/createDeviceValue';
+import type { StorageService } from '../storage/createStorageService';
+
+interface SavedVolume {
+  volume: number;
+  isHeadsetConnected: boolean;
+}
+
+/** Changes the media volume and remembers the previous one, also across a process restart. */
+interface DockingVolume {
+  loadState: () => Promise<void>;
+  applyVolume: (volume: number) => Promise<void>;
+  /** Has no effect unless `applyVolume` was called since the last restore. */
+  restoreVolume: () => Promise<void>;
+}
+
+export function createDockingVolume(audioOutput: AudioOutput, storage: StorageService): DockingVolume {
+  const savedValue = createDeviceValue<SavedVolume | null>(storage, 'volumeBeforeDocking', null);
+
+  async function applyVolume(dockingVolume: number): Promise<void> {
+    const { volume, isHeadsetConnected } = await audioOutput.getState();
+    const isSaved = await savedValue.updateValue(() => ({ volume, isHeadsetConnected }));
+    if (isSaved) {
+      await audioOutput.setVolume(dockingVolume);
+    }
+  }
+
+  async function restoreVolume(): Promise<void> {
+    const saved = savedValue.store.getState();
+    if (!saved) {
+      return;
+    }
+    // Android keeps one volume for each output. The car's volume must not be written to the phone's speaker.
+    const { isHeadsetConnected } = await audioOutput.getState();
+    if (isHeadsetConnected === saved.isHeadsetConnected) {
+      await audioOutput.setVolume(saved.volume);
+    }
+    await savedValue.updateValue(() => null);
+  }
+
+  return { loadState: savedValue.loadValue, applyVolume, restoreVolume };
+}

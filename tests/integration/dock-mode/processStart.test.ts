@@ -1,0 +1,70 @@
+import { createBackgroundPlatform, rebootPhone, restartInBackground, startInBackground } from '../../support/dockMode';
+
+const settings = { triggerOnPower: true };
+
+async function dockOnPower() {
+  const phone = await startInBackground({ settings });
+  await phone.setPower(true);
+  return phone;
+}
+
+test('starts dock mode and opens the Dock on a cold start by a trigger', async () => {
+  const platform = await createBackgroundPlatform();
+  platform.dockWatcher.setPowerConnected(true);
+
+  const { isActive } = await startInBackground({ platform, settings });
+
+  expect(isActive()).toBe(true);
+  expect(platform.appLifecycle.isForeground()).toBe(true);
+});
+
+test('continues a run after a process restart without a second trigger_fired', async () => {
+  const { platform: oldPlatform } = await dockOnPower();
+
+  const { platform, services } = await restartInBackground(oldPlatform);
+
+  expect(services.dockMode.store.getState()).toEqual({ isActive: true, isHeld: true });
+  expect(platform.monitor.loggedEvents).toEqual([]);
+});
+
+test('does not cover the app in front after a process restart', async () => {
+  const { platform: oldPlatform } = await dockOnPower();
+
+  const { platform } = await restartInBackground(oldPlatform);
+
+  expect(platform.appLifecycle.isForeground()).toBe(false);
+});
+
+test('ends a restored run whose trigger went while no process ran', async () => {
+  const { platform } = await dockOnPower();
+
+  const { isActive } = await restartInBackground(platform, { isPowerConnected: false });
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(isActive()).toBe(false);
+});
+
+test('does not hold a restored manual run', async () => {
+  const oldPhone = await startInBackground();
+  oldPhone.services.dockMode.startDockMode();
+
+  const { services } = await restartInBackground(oldPhone.platform);
+
+  expect(services.dockMode.store.getState().isHeld).toBe(false);
+});
+
+test('opens the Dock again after a reboot on power', async () => {
+  const { platform: oldPlatform } = await dockOnPower();
+
+  const { platform } = await rebootPhone(oldPlatform);
+
+  expect(platform.appLifecycle.isForeground()).toBe(true);
+});
+
+test('is inactive after a reboot without a trigger', async () => {
+  const { platform } = await dockOnPower();
+
+  const { isActive } = await rebootPhone(platform, { isPowerConnected: false });
+
+  expect(isActive()).toBe(false);
+});
