@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 
+import { SetupGate } from './components/setup-gate/SetupGate';
 import { Surface, usePalette } from './components/theme/PaletteProvider';
 import { AppPickerScreen } from './screens/assign/AppPickerScreen';
 import { AssignScreen } from './screens/assign/AssignScreen';
@@ -15,7 +16,13 @@ import { CockpitScreen } from './screens/cockpit/CockpitScreen';
 import { ColorEditorScreen } from './screens/colors/ColorEditorScreen';
 import { ColorsScreen } from './screens/colors/ColorsScreen';
 import { DayNightScreen } from './screens/day-night/DayNightScreen';
+import { DiagnosticsScreen } from './screens/diagnostics/DiagnosticsScreen';
 import { DockScreen } from './screens/dock/DockScreen';
+import { BluetoothTriggerScreen } from './screens/dock-mode/BluetoothTriggerScreen';
+import { DockingActionsScreen } from './screens/dock-mode/DockingActionsScreen';
+import { DockingAppPickerScreen } from './screens/dock-mode/DockingAppPickerScreen';
+import { MagnetTriggerScreen } from './screens/dock-mode/MagnetTriggerScreen';
+import { TriggersScreen } from './screens/dock-mode/TriggersScreen';
 import type { RouteParams } from './screens/routes';
 import { SettingsScreen } from './screens/settings/SettingsScreen';
 import { UnitSettingsScreen } from './screens/settings/UnitSettingsScreen';
@@ -39,7 +46,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Dock" component={DockScreen} />
           <Stack.Screen name="Cockpit" component={CockpitScreen} />
         </Stack.Group>
-        <Stack.Group>
+        <Stack.Group screenLayout={({ children }) => <SetupGate>{children}</SetupGate>}>
           <Stack.Screen name="Assign" component={AssignScreen} options={{ animation: 'slide_from_bottom' }} />
           <Stack.Screen name="AppPicker" component={AppPickerScreen} />
           <Stack.Screen name="ShortcutPicker" component={ShortcutPickerScreen} />
@@ -48,6 +55,12 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="MediaAccess" component={MediaAccessScreen} />
 
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Triggers" component={TriggersScreen} />
+          <Stack.Screen name="BluetoothTrigger" component={BluetoothTriggerScreen} />
+          <Stack.Screen name="MagnetTrigger" component={MagnetTriggerScreen} />
+          <Stack.Screen name="DockingActions" component={DockingActionsScreen} />
+          <Stack.Screen name="DockingAppPicker" component={DockingAppPickerScreen} />
+          <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
           <Stack.Screen name="AutoAnswerSettings" component={AutoAnswerScreen} />
           <Stack.Screen name="SmsReplySettings" component={SmsReplyScreen} />
           <Stack.Screen name="UnitSettings" component={UnitSettingsScreen} />

@@ -7,6 +7,7 @@ import type { FakePlatform } from '../fakes/createFakePlatform';
 
 import { CallControls } from './CallControls';
 import { DeviceControls } from './DeviceControls';
+import { DockControls } from './DockControls';
 import { DriveControls } from './DriveControls';
 import { GalleryControls } from './GalleryControls';
 import { LightControls } from './LightControls';
@@ -53,6 +54,7 @@ export function Simulator({ platform, children }: PropsWithChildren<{ platform: 
         <DeviceControls platform={platform} onRotate={() => setIsRotated(!isRotated)} />
         <LocationControls platform={platform} />
         <DriveControls platform={platform} />
+        <DockControls platform={platform} />
         <CallControls platform={platform} />
         <GalleryControls platform={platform} />
         <MediaControls platform={platform} />

@@ -15,6 +15,12 @@ export type RouteParams = Record<PickerRouteName, SlotPosition> & {
   Assign: SlotPosition;
 
   Settings: undefined;
+  Triggers: undefined;
+  BluetoothTrigger: undefined;
+  MagnetTrigger: undefined;
+  DockingActions: undefined;
+  DockingAppPicker: undefined;
+  Diagnostics: undefined;
   AutoAnswerSettings: undefined;
   SmsReplySettings: undefined;
   UnitSettings: undefined;

@@ -11,6 +11,7 @@ import type { ClockService } from '../features/clock/createClockService';
 import type { DialService } from '../features/dial/createDialService';
 import type { DockEventLog } from '../features/dock-mode/createDockEventLog';
 import type { DockModeService } from '../features/dock-mode/createDockModeService';
+import type { DockingActionService } from '../features/docking/createDockingActionService';
 import type { LifecycleService } from '../features/lifecycle/createLifecycleService';
 import type { LocationAccessService } from '../features/location/createLocationAccessService';
 import type { LocationService } from '../features/location/createLocationService';
@@ -53,6 +54,7 @@ export interface Services extends VoiceServices {
   colors: ColorService;
   dial: DialService;
   dockEvents: DockEventLog;
+  dockingActions: DockingActionService;
   dockMode: DockModeService;
   errors: ErrorReporter;
   lifecycle: LifecycleService;

@@ -10,6 +10,7 @@ import { createClockService } from '../features/clock/createClockService';
 import { createDialService } from '../features/dial/createDialService';
 import { createDockEventLog } from '../features/dock-mode/createDockEventLog';
 import { createDockModeService } from '../features/dock-mode/createDockModeService';
+import { createDockingActionService } from '../features/docking/createDockingActionService';
 import { createLifecycleService } from '../features/lifecycle/createLifecycleService';
 import { createLocationAccessService } from '../features/location/createLocationAccessService';
 import { createLocationService } from '../features/location/createLocationService';
@@ -71,6 +72,18 @@ export function createServices(platform: DevicePlatform): Services {
     navigation,
     notificationTexts: createDockNotificationTexts(i18n),
     permissions,
+    settings,
+    storage,
+  });
+  const dockingActions = createDockingActionService({
+    ...platform,
+    apps,
+    dockEvents,
+    dockMode,
+    errors,
+    lifecycle,
+    media,
+    navigation,
     settings,
     storage,
   });
@@ -150,6 +163,7 @@ export function createServices(platform: DevicePlatform): Services {
     colors,
     dial,
     dockEvents,
+    dockingActions,
     dockMode,
     errors,
     lifecycle,

@@ -3,11 +3,13 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../text/AppText';
+import type { Palette } from '../theme/createPalette';
 import { usePalette } from '../theme/PaletteProvider';
 import { CONTROL_SIZE, ICON_SIZE, SPACING } from '../theme/tokens';
 
 export interface RowProps {
   icon?: LucideIcon;
+  iconColor?: keyof Palette;
   title: string;
   /** The current value. It moves below the title if both do not fit on one line. */
   valueText?: string;
@@ -16,12 +18,12 @@ export interface RowProps {
 
 /** The layout that every row shares. `children` is the trailing control. */
 export function RowContent(props: PropsWithChildren<RowProps>): ReactNode {
-  const { icon: Icon, title, valueText, description, children } = props;
+  const { icon: Icon, iconColor = 'label', title, valueText, description, children } = props;
   const palette = usePalette();
 
   return (
     <View style={styles.row}>
-      {Icon && <Icon color={palette.label} size={ICON_SIZE.row} />}
+      {Icon && <Icon color={palette[iconColor]} size={ICON_SIZE.row} />}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <AppText style={styles.text}>{title}</AppText>

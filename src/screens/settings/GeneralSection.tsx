@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Section } from '../../components/rows/Section';
 
+import { DiagnosticsRow } from './DiagnosticsRow';
 import { HomeAppRow } from './HomeAppRow';
 
 export function GeneralSection(): ReactNode {
@@ -10,6 +11,7 @@ export function GeneralSection(): ReactNode {
   return (
     <Section title={t`General`}>
       <HomeAppRow />
+      <DiagnosticsRow />
     </Section>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { SetupScreen } from '../../components/layout/SetupScreen';
 
 import { DisplaySection } from './DisplaySection';
+import { DockModeSection } from './DockModeSection';
 import { GeneralSection } from './GeneralSection';
 import { LayoutSection } from './LayoutSection';
 import { LocationSection } from './LocationSection';
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <SetupScreen title={t`Settings`}>
       <LayoutSection />
+      <DockModeSection />
       <DisplaySection />
       <LocationSection />
       <GeneralSection />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TopBarFrame } from '../../../components/layout/TopBarFrame';
 
 import { DockMenu } from './DockMenu';
+import { DockModeIndicator } from './DockModeIndicator';
 import { LocationStatus } from './LocationStatus';
 import { PageDots } from './PageDots';
 
@@ -13,6 +14,7 @@ export function TopBar(): ReactNode {
       <View style={styles.status}>
         <LocationStatus />
       </View>
+      <DockModeIndicator />
       <PageDots />
       <DockMenu />
     </TopBarFrame>

@@ -1,10 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import type { LucideIcon } from 'lucide-react-native';
+import CarFront from 'lucide-react-native/icons/car-front';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Gauge from 'lucide-react-native/icons/gauge';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mic from 'lucide-react-native/icons/mic';
 import Settings from 'lucide-react-native/icons/settings';
+import { useStore } from 'zustand';
 
 import { useServices } from '../../../services/ServicesContext';
 import { useStackNavigation } from '../../useStackNavigation';
@@ -17,10 +19,14 @@ interface MenuItem {
 
 export function useMenuItems(): MenuItem[] {
   const { t } = useLingui();
-  const { buttonActions, voice } = useServices();
+  const { buttonActions, dockMode, voice } = useServices();
   const navigation = useStackNavigation();
+  const isDockModeActive = useStore(dockMode.store, (state) => state.isActive);
 
   return [
+    isDockModeActive
+      ? { icon: CarFront, label: t`Stop dock mode`, onSelect: () => dockMode.endDockMode('manualStop') }
+      : { icon: CarFront, label: t`Start dock mode`, onSelect: dockMode.startDockMode },
     { icon: Gauge, label: t`Cockpit`, onSelect: () => navigation.navigate('Cockpit', { displayType: 'speed' }) },
     { icon: Mic, label: t`Voice control`, onSelect: () => void voice.startListening() },
     { icon: CircleQuestionMark, label: t`Voice help`, onSelect: () => navigation.navigate('VoiceHelp') },
