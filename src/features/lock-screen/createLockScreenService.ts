@@ -39,6 +39,12 @@ export function createLockScreenService({ keyguard, errors, lifecycle }: Depende
     refreshState();
   }
 
+  async function requestUnlock(): Promise<void> {
+    await errors.runGuarded(keyguard.requestDismissal, 'actionFailed');
+    // Android reports no change if the lock screen was already gone.
+    refreshState();
+  }
+
   async function dismissIfDismissible(): Promise<void> {
     if (keyguard.getStatus() === 'dismissible') {
       await keyguard.requestDismissal();
@@ -48,7 +54,7 @@ export function createLockScreenService({ keyguard, errors, lifecycle }: Depende
   return {
     store,
     startService,
-    requestUnlock: () => errors.runGuarded(keyguard.requestDismissal, 'actionFailed'),
+    requestUnlock,
     unlockWithoutPrompt: () => errors.runGuarded(dismissIfDismissible),
   };
 }

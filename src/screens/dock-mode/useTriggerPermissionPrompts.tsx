@@ -42,7 +42,7 @@ export function useTriggerPermissionPrompts(): TriggerPermissionPrompts {
     <ConfirmDialog
       title={t(PERMISSION_TITLES[prompt.permissionName])}
       message={t(prompt.reason)}
-      confirmLabel={t`Allow`}
+      confirmLabel={t`Continue`}
       cancelLabel={t`Not now`}
       onConfirm={() => void permissions.requestPermission(prompt.permissionName).then(() => setPrompts(laterPrompts))}
       onCancel={() => setPrompts(laterPrompts)}
