@@ -7,9 +7,9 @@ import { pressButton, pressRow, selectMenuItem } from '../../support/userActions
 
 const TRACK = { title: 'Moonlight Sonata', artist: 'Beethoven', isPlaying: true };
 
-async function renderNowPlaying(buttonOverrides = {}) {
+async function renderNowPlaying() {
   const { platform } = await renderApp({
-    buttons: [createButton({ type: 'nowPlaying' }, buttonOverrides)],
+    buttons: [createButton({ type: 'nowPlaying' })],
     permissions: { notificationAccess: 'granted' },
   });
   await act(() => platform.mediaPlayers.updateSession('player.a', TRACK));

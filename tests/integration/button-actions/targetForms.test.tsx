@@ -93,7 +93,7 @@ describe('the destination form', () => {
   });
 
   test.each([
-    { answer: 'Cancel', expected: 'Destination' },
+    { answer: 'Keep editing', expected: 'Destination' },
     { answer: 'Discard', expected: 'Assign button' },
   ])('asks on Back after typing, and shows "$expected" on $answer', async ({ answer, expected }) => {
     await openOption('Destination');
