@@ -6,7 +6,7 @@ import { createEmitter } from './createEmitter';
 
 export const MAX_VOLUME_INDEX = 10;
 
-export interface FakeAudioState {
+interface FakeAudioState {
   /** 0 to `MAX_VOLUME_INDEX`. Muting leaves it unchanged. */
   volumeIndex: number;
   isMuted: boolean;

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './Unsubscribe';
 
-export interface AudioOutputState {
+interface AudioOutputState {
   /** The media volume from 0 to 1. It is 0 while muted. */
   volume: number;
   /** Whether call audio is routed to the built-in speaker. */

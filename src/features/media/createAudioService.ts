@@ -10,7 +10,7 @@ import type { ReadonlyStore } from '../state/ReadonlyStore';
 /** The time that Android gets to change the audio route before the request counts as refused. */
 const SPEAKER_TIMEOUT_MS = 1_000;
 
-export interface AudioState {
+interface AudioState {
   isMuted: boolean;
   isSpeakerOn: boolean;
 }
