@@ -3,6 +3,7 @@ import { nanoid } from 'nanoid/non-secure';
 import type { DisplayFormats } from '../settings/Settings';
 
 import type { ButtonAction } from './ButtonAction';
+import { ICON_NAMES, type IconName } from './IconName';
 
 /** Both indexes start at 0. */
 export interface SlotPosition {
@@ -12,7 +13,7 @@ export interface SlotPosition {
 
 export type ButtonImage =
   // The app's icon, or the built-in icon of the action type.
-  { kind: 'default' } | { kind: 'icon'; iconName: string } | { kind: 'gallery'; imageId: string };
+  { kind: 'default' } | { kind: 'icon'; iconName: IconName } | { kind: 'gallery'; imageId: string };
 
 export interface Button extends SlotPosition {
   id: string;
@@ -41,4 +42,12 @@ export function createButton(action: ButtonAction, { pageIndex, slotIndex }: Slo
 /** Returns null unless the button shows a gallery image. */
 export function getImageId({ image }: Button): string | null {
   return image.kind === 'gallery' ? image.imageId : null;
+}
+
+export function isButtonImage(value: Record<string, unknown>): value is ButtonImage {
+  return (
+    value.kind === 'default' ||
+    (value.kind === 'icon' && ICON_NAMES.some((iconName) => iconName === value.iconName)) ||
+    (value.kind === 'gallery' && typeof value.imageId === 'string')
+  );
 }

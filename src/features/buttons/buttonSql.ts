@@ -1,6 +1,6 @@
 import type { SqlRow, SqlStatement } from '../../platform/SqlDriver';
 
-import type { Button, ButtonImage } from './Button';
+import { isButtonImage, type Button } from './Button';
 import { isButtonAction } from './ButtonAction';
 
 export const SELECT_BUTTONS: SqlStatement = { sql: 'SELECT * FROM buttons' };
@@ -13,19 +13,20 @@ function parseJsonObject(row: SqlRow, columnName: string): Record<string, unknow
   return value as Record<string, unknown>;
 }
 
-/** Throws if the row is damaged or its action type is unknown. */
+/** Throws if the row is damaged or its action type is unknown. An unknown image becomes the default one. */
 export function parseButtonRow(row: SqlRow): Button {
   const action = parseJsonObject(row, 'action_json');
   if (!isButtonAction(action)) {
     throw new TypeError(`action_json of button ${String(row.id)} has an unknown type or lacks a required field`);
   }
+  const image = parseJsonObject(row, 'image_json');
   return {
     id: String(row.id),
     pageIndex: Number(row.page_index),
     slotIndex: Number(row.slot_index),
     action,
     label: typeof row.label === 'string' ? row.label : null,
-    image: parseJsonObject(row, 'image_json') as ButtonImage,
+    image: isButtonImage(image) ? image : { kind: 'default' },
     formatOverrides: parseJsonObject(row, 'format_overrides_json'),
     updatedAtMs: Number(row.updated_at_ms),
   };

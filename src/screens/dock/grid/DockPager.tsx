@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { range } from 'es-toolkit/math';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,8 @@ import { useSetting } from '../../../services/useSetting';
 
 import { DockPage } from './DockPage';
 import type { SlotOverlayComponent } from './DockSlot';
+import { DragContext, useDragContextValue } from './drag/DragContext';
+import { DragLayer } from './drag/DragLayer';
 import { usePageSwipe } from './usePageSwipe';
 import { useVerticalSwipe, type VerticalSwipeHandlers } from './useVerticalSwipe';
 
@@ -18,11 +21,17 @@ interface Props extends Size, VerticalSwipeHandlers {
   slotOverlay?: SlotOverlayComponent;
 }
 
-/** Returns the current page, and its neighbours one deferred render later, so that a frame costs one page at most. */
-function useMountedPageIndexes(pageIndex: number, pageCount: number): number[] {
+/**
+ * Returns the current page, and its neighbours one deferred render later, so that a frame costs one page at most.
+ * `dragPageIndex` stays mounted because it holds the drag's gesture.
+ */
+function useMountedPageIndexes(pageIndex: number, pageCount: number, dragPageIndex: number | undefined): number[] {
   const deferredPageIndex = useDeferredValue<number | null>(pageIndex, null);
   return range(pageCount).filter(
-    (index) => index === pageIndex || (deferredPageIndex !== null && Math.abs(index - deferredPageIndex) <= 1),
+    (index) =>
+      index === pageIndex ||
+      index === dragPageIndex ||
+      (deferredPageIndex !== null && Math.abs(index - deferredPageIndex) <= 1),
   );
 }
 
@@ -34,32 +43,47 @@ export function DockPager({ width, height, slotOverlay, onSwipeDown, onSwipeUp }
     () => calculateSlotFrames(buttonsPerPage, { width, height }),
     [buttonsPerPage, width, height],
   );
-  const mountedPageIndexes = useMountedPageIndexes(pageIndex, pageCount);
-  const { gesture: pageSwipe, pagePosition } = usePageSwipe({ pageIndex, pageCount, pageWidth: width });
-  const verticalSwipe = useVerticalSwipe({ onSwipeDown, onSwipeUp });
+  const dragContextValue = useDragContextValue(slotFrames, width);
+  const draggedButton = useStore(dragContextValue.controller.store, (state) => state.draggedButton);
+  const mountedPageIndexes = useMountedPageIndexes(pageIndex, pageCount, draggedButton?.pageIndex);
+  // The finger is still down when a long press opens another screen, and must not go on to swipe.
+  const isSwipeEnabled = useIsFocused() && !draggedButton;
+  const { gesture: pageSwipe, pagePosition } = usePageSwipe({
+    pageIndex,
+    pageCount,
+    pageWidth: width,
+    isEnabled: isSwipeEnabled,
+  });
+  const verticalSwipe = useVerticalSwipe({ onSwipeDown, onSwipeUp }, isSwipeEnabled);
   const gesture = useCompetingGestures(pageSwipe, verticalSwipe);
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -pagePosition.get() * width }] }));
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View style={[styles.viewport, { width, height }]}>
-        <Animated.View style={[{ width: width * pageCount, height }, scrollStyle]}>
-          {mountedPageIndexes.map((index) => (
-            <View
-              key={index}
-              aria-hidden={index !== pageIndex}
-              style={[styles.page, { left: index * width, width, height }]}
-            >
-              <DockPage pageIndex={index} slotFrames={slotFrames} slotOverlay={slotOverlay} />
-            </View>
-          ))}
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <DragContext value={dragContextValue}>
+      <GestureDetector gesture={gesture}>
+        <View style={[styles.viewport, { width, height }]}>
+          <Animated.View style={[{ width: width * pageCount, height }, draggedButton && styles.inert, scrollStyle]}>
+            {mountedPageIndexes.map((index) => (
+              <View
+                key={index}
+                // A change of `aria-hidden` would otherwise reparent the page's native views, which cancels a drag.
+                collapsable={false}
+                aria-hidden={index !== pageIndex}
+                style={[styles.page, { left: index * width, width, height }]}
+              >
+                <DockPage pageIndex={index} slotFrames={slotFrames} slotOverlay={slotOverlay} />
+              </View>
+            ))}
+          </Animated.View>
+          {draggedButton && <DragLayer button={draggedButton} />}
+        </View>
+      </GestureDetector>
+    </DragContext>
   );
 }
 
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden' },
+  inert: { pointerEvents: 'none' },
   page: { position: 'absolute' },
 });

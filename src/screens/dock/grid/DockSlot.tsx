@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Button, SlotPosition } from '../../../features/buttons/Button';
-import { findButton } from '../../../features/buttons/buttonLayout';
+import { findButton, isSamePosition } from '../../../features/buttons/buttonLayout';
 import type { Frame, Size } from '../../../features/buttons/gridLayout';
 import { useServices } from '../../../services/ServicesContext';
 
 import { AssignedTile } from './AssignedTile';
+import { useDragContext } from './drag/DragContext';
 import { EmptyTile } from './EmptyTile';
 
 export interface SlotOverlayProps {
@@ -28,9 +29,15 @@ interface Props {
 
 export function DockSlot({ position, frame, overlay: Overlay }: Props): ReactNode {
   const button = useStore(useServices().buttons.store, (state) => findButton(state.buttons, position));
+  const isDragged = useStore(
+    useDragContext().controller.store,
+    ({ draggedButton }) => draggedButton !== null && isSamePosition(draggedButton, position),
+  );
+
   return (
-    <View style={[styles.slot, frame]}>
-      {button ? <AssignedTile button={button} tileSize={frame} /> : <EmptyTile position={position} />}
+    // Not collapsable: a change of opacity would otherwise reparent the tile's native view, which cancels its gesture.
+    <View collapsable={false} style={[styles.slot, frame, isDragged && styles.dragged]}>
+      {button ? <AssignedTile button={button} frame={frame} /> : <EmptyTile position={position} />}
       {Overlay && (
         <View style={styles.overlay}>
           <Overlay position={position} tileSize={frame} button={button} />
@@ -42,5 +49,6 @@ export function DockSlot({ position, frame, overlay: Overlay }: Props): ReactNod
 
 const styles = StyleSheet.create({
   slot: { position: 'absolute' },
+  dragged: { opacity: 0.3 },
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

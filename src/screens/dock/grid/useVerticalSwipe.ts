@@ -11,9 +11,10 @@ export interface VerticalSwipeHandlers {
 }
 
 /** Recognizes a vertical swipe even without a handler, so that it never presses the button on which it started. */
-export function useVerticalSwipe({ onSwipeDown, onSwipeUp }: VerticalSwipeHandlers): PanGesture {
+export function useVerticalSwipe({ onSwipeDown, onSwipeUp }: VerticalSwipeHandlers, isEnabled: boolean): PanGesture {
   return usePanGesture({
     testID: 'vertical-swipe',
+    enabled: isEnabled,
     activeOffsetY: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
     runOnJS: true,
     onDeactivate: ({ translationY, canceled }) => {

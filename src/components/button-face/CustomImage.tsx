@@ -1,0 +1,48 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactNode } from 'react';
+import { Image } from 'react-native';
+
+import type { ButtonImage } from '../../features/buttons/Button';
+import { useServices } from '../../services/ServicesContext';
+import { useSetting } from '../../services/useSetting';
+import { usePalette } from '../theme/PaletteProvider';
+
+import { BUILT_IN_ICONS } from './builtInIcons';
+
+interface Props {
+  image: Exclude<ButtonImage, { kind: 'default' }>;
+  /** In dp. */
+  size: number;
+}
+
+function GalleryImage({ imageId, size }: { imageId: string; size: number }): ReactNode {
+  const { imageStore } = useServices().platform;
+  const palette = usePalette();
+  const [imageScale] = useSetting('imageScale');
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const uri = imageStore.getImageUri(imageId, imageScale);
+
+  if (uri === failedUri) {
+    return <ImageOff color={palette.secondaryText} size={size} strokeWidth={1.6} />;
+  }
+  return (
+    <Image
+      testID="gallery-image"
+      source={{ uri }}
+      resizeMode="contain"
+      fadeDuration={0}
+      onError={() => setFailedUri(uri)}
+      style={{ width: size, height: size }}
+    />
+  );
+}
+
+/** The built-in icon or gallery image that the user chose for a button. */
+export function CustomImage({ image, size }: Props): ReactNode {
+  const palette = usePalette();
+  if (image.kind === 'gallery') {
+    return <GalleryImage imageId={image.imageId} size={size} />;
+  }
+  const { Icon } = BUILT_IN_ICONS[image.iconName];
+  return <Icon color={palette.label} size={size} strokeWidth={1.6} />;
+}

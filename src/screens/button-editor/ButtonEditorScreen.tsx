@@ -1,0 +1,68 @@
+import { useLingui } from '@lingui/react/macro';
+import { isEqual } from 'es-toolkit/predicate';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { TextButton } from '../../components/controls/TextButton';
+import { DiscardChangesDialog } from '../../components/dialogs/DiscardChangesDialog';
+import { SetupScreen } from '../../components/layout/SetupScreen';
+import { LinkRow } from '../../components/rows/LinkRow';
+import { Section } from '../../components/rows/Section';
+import { isDisplayType } from '../../features/displays/DisplayType';
+import { useServices } from '../../services/ServicesContext';
+import type { ScreenProps } from '../routes';
+
+import { ButtonPreview } from './ButtonPreview';
+import { FormatSection } from './FormatSection';
+import { ImageSection } from './ImageSection';
+import { LabelField } from './LabelField';
+
+export function ButtonEditorScreen({ navigation, route }: ScreenProps<'ButtonEditor'>): ReactNode {
+  const { t } = useLingui();
+  const { buttonEditor } = useServices();
+  const [draft] = useState(() => buttonEditor.createDraft(route.params.button));
+  const { button, isPickingImage } = useStore(draft.store);
+
+  useEffect(() => draft.retainDraft(), [draft]);
+
+  async function closeAfterWrite(write: Promise<boolean>): Promise<void> {
+    if (await write) {
+      navigation.popTo('Dock');
+    }
+  }
+
+  return (
+    <SetupScreen
+      title={t`Button`}
+      preview={<ButtonPreview button={button} />}
+      action={
+        <TextButton
+          variant="plain"
+          label={t`Save`}
+          isDisabled={isPickingImage}
+          onPress={() => void closeAfterWrite(draft.saveDraft())}
+        />
+      }
+    >
+      <LabelField button={button} onChange={(label) => draft.updateDraft({ label })} />
+      {isDisplayType(button.action.type) && (
+        <FormatSection
+          displayType={button.action.type}
+          formatOverrides={button.formatOverrides}
+          onChange={(formatOverrides) => draft.updateDraft({ formatOverrides })}
+        />
+      )}
+      <ImageSection draft={draft} />
+      <Section footnote={t`On the Dock, hold a button’s label to drag it.`}>
+        <LinkRow icon={ListOrdered} title={t`Arrange buttons`} onPress={() => navigation.navigate('ButtonOrder')} />
+      </Section>
+      <TextButton
+        variant="outlined"
+        label={t`Clear button`}
+        onPress={() => void closeAfterWrite(buttonEditor.clearButton(button.id))}
+      />
+      <DiscardChangesDialog hasChanges={!isEqual(button, draft.store.getInitialState().button)} />
+    </SetupScreen>
+  );
+}

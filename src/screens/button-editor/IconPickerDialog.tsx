@@ -1,0 +1,57 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BUILT_IN_ICONS } from '../../components/button-face/builtInIcons';
+import { PressableArea } from '../../components/controls/PressableArea';
+import { TextButton } from '../../components/controls/TextButton';
+import { Dialog } from '../../components/dialogs/Dialog';
+import { useSafeAreaSize } from '../../components/layout/useSafeAreaSize';
+import { usePalette } from '../../components/theme/PaletteProvider';
+import { CORNER_RADIUS, SPACING } from '../../components/theme/tokens';
+import { ICON_NAMES, type IconName } from '../../features/buttons/IconName';
+
+interface Props {
+  selectedIconName: IconName | null;
+  onSelect: (iconName: IconName) => void;
+  onDismiss: () => void;
+}
+
+export function IconPickerDialog({ selectedIconName, onSelect, onDismiss }: Props): ReactNode {
+  const { t } = useLingui();
+  const palette = usePalette();
+  const { width, height } = useSafeAreaSize();
+  const cellWidth = width > height ? '12.5%' : '25%';
+
+  return (
+    <Dialog
+      title={t`Built-in icon`}
+      actions={<TextButton variant="plain" label={t`Cancel`} onPress={onDismiss} />}
+      onDismiss={onDismiss}
+    >
+      <View role="radiogroup" style={styles.grid}>
+        {ICON_NAMES.map((iconName) => {
+          const { Icon, title } = BUILT_IN_ICONS[iconName];
+          const isSelected = iconName === selectedIconName;
+          return (
+            <PressableArea
+              key={iconName}
+              role="radio"
+              aria-label={t(title)}
+              aria-checked={isSelected}
+              onPress={() => onSelect(iconName)}
+              style={[styles.cell, { width: cellWidth }, isSelected && { backgroundColor: palette.accent }]}
+            >
+              <Icon color={isSelected ? palette.accentText : palette.label} size={36} strokeWidth={1.6} />
+            </PressableArea>
+          );
+        })}
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.lg },
+  cell: { alignItems: 'center', paddingVertical: SPACING.md, borderRadius: CORNER_RADIUS.control },
+});

@@ -1,0 +1,40 @@
+import { createContext, use, useMemo, useState } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+
+import { createDragController, type DragController } from '../../../../features/buttons/createDragController';
+import type { Frame } from '../../../../features/buttons/gridLayout';
+import { useServices } from '../../../../services/ServicesContext';
+
+import type { DragPointer } from './dragGeometry';
+
+/** What the drag handles and the drag layer share. It does not change during a drag. */
+interface DragContextValue {
+  controller: DragController;
+  /** The button whose gesture moves `pointer`. A second finger's gesture is ignored while it is set. */
+  activeButtonId: SharedValue<string | null>;
+  pointer: SharedValue<DragPointer>;
+  slotFrames: readonly Frame[];
+  pageWidth: number;
+}
+
+export const DragContext = createContext<DragContextValue | null>(null);
+
+export function useDragContextValue(slotFrames: readonly Frame[], pageWidth: number): DragContextValue {
+  const { buttons, navigation, platform } = useServices();
+  const [controller] = useState(() => createDragController({ scheduler: platform.scheduler, buttons, navigation }));
+  const activeButtonId = useSharedValue<string | null>(null);
+  const pointer = useSharedValue({ startX: 0, startY: 0, translationX: 0, translationY: 0 });
+
+  return useMemo(
+    () => ({ controller, activeButtonId, pointer, slotFrames, pageWidth }),
+    [controller, activeButtonId, pointer, slotFrames, pageWidth],
+  );
+}
+
+export function useDragContext(): DragContextValue {
+  const contextValue = use(DragContext);
+  if (!contextValue) {
+    throw new Error('useDragContext must be called below a DragContext provider');
+  }
+  return contextValue;
+}
