@@ -6,6 +6,7 @@ import { startServices } from '../src/services/startServices';
 
 import { createPreviewPlatform } from './createPreviewPlatform';
 import { Simulator } from './simulator/Simulator';
+import { suppressStaleClicks } from './suppressStaleClicks';
 
 async function startPreview(): Promise<void> {
   const platform = await createPreviewPlatform();
@@ -15,6 +16,7 @@ async function startPreview(): Promise<void> {
   // For browser tests and the DevTools console.
   Object.assign(window, { preview: { platform, services } });
 
+  suppressStaleClicks();
   registerRootComponent(() => (
     <Simulator platform={platform}>
       <App services={services} />

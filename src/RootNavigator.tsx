@@ -12,6 +12,8 @@ import { MediaAccessScreen } from './screens/assign/MediaAccessScreen';
 import { ShortcutPickerScreen } from './screens/assign/ShortcutPickerScreen';
 import { AutoAnswerScreen } from './screens/auto-response/AutoAnswerScreen';
 import { SmsReplyScreen } from './screens/auto-response/SmsReplyScreen';
+import { ButtonEditorScreen } from './screens/button-editor/ButtonEditorScreen';
+import { ButtonOrderScreen } from './screens/button-order/ButtonOrderScreen';
 import { CockpitScreen } from './screens/cockpit/CockpitScreen';
 import { ColorEditorScreen } from './screens/colors/ColorEditorScreen';
 import { ColorsScreen } from './screens/colors/ColorsScreen';
@@ -53,6 +55,9 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="DialForm" component={DialFormScreen} />
           <Stack.Screen name="DestinationForm" component={DestinationFormScreen} />
           <Stack.Screen name="MediaAccess" component={MediaAccessScreen} />
+
+          <Stack.Screen name="ButtonEditor" component={ButtonEditorScreen} />
+          <Stack.Screen name="ButtonOrder" component={ButtonOrderScreen} />
 
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Triggers" component={TriggersScreen} />

@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { SlotPosition } from '../features/buttons/Button';
+import type { Button, SlotPosition } from '../features/buttons/Button';
 import type { CockpitParams } from '../features/navigation/createNavigationService';
 import type { ColorElement, ThemeName } from '../features/theme/ThemeColors';
 
@@ -13,6 +13,8 @@ export type RouteParams = Record<PickerRouteName, SlotPosition> & {
   Cockpit: CockpitParams;
 
   Assign: SlotPosition;
+  ButtonEditor: { button: Button };
+  ButtonOrder: undefined;
 
   Settings: undefined;
   Triggers: undefined;

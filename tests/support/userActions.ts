@@ -20,8 +20,9 @@ export async function pressButton(name: string | RegExp) {
   await pressControl('button', name);
 }
 
-export async function longPressButton(name: string | RegExp) {
-  await fireEvent(screen.getByRole('button', { name }), 'longPress');
+/** `y` is in dp from the button's top. */
+export async function longPressButton(name: string | RegExp, y = 0) {
+  await fireEvent(screen.getByRole('button', { name }), 'longPress', { y });
 }
 
 export async function selectMenuItem(name: string) {

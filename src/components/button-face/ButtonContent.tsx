@@ -7,6 +7,7 @@ import { usePalette } from '../theme/PaletteProvider';
 
 import { ACTION_ICONS } from './actionIcons';
 import { AppIcon } from './AppIcon';
+import { CustomImage } from './CustomImage';
 import type { FaceLayout } from './faceLayout';
 import { NowPlayingContent } from './NowPlayingContent';
 import { PlaybackIcon } from './PlaybackIcon';
@@ -16,10 +17,13 @@ interface Props {
   layout: FaceLayout;
 }
 
-/** What a button shows above its label: a live value or an image. */
-export function ButtonContent({ button, layout }: Props): ReactNode {
+function ValueOrImage({ button, layout }: Props): ReactNode {
   const palette = usePalette();
   const { action } = button;
+
+  if (button.image.kind !== 'default') {
+    return <CustomImage image={button.image} size={layout.imageSize} />;
+  }
 
   if (isDisplayType(action.type)) {
     return <DisplayValue type={action.type} formatOverrides={button.formatOverrides} maxSize={layout.maxValueSize} />;
@@ -34,6 +38,15 @@ export function ButtonContent({ button, layout }: Props): ReactNode {
   }
 
   const Icon = ACTION_ICONS[action.type];
-  const image = <Icon color={palette.label} size={layout.imageSize} strokeWidth={1.6} />;
-  return action.type === 'nowPlaying' ? <NowPlayingContent maxSize={layout.maxValueSize} fallback={image} /> : image;
+  return <Icon color={palette.label} size={layout.imageSize} strokeWidth={1.6} />;
+}
+
+/** What a button shows above its label: a live value, the current track or an image. */
+export function ButtonContent({ button, layout }: Props): ReactNode {
+  const content = <ValueOrImage button={button} layout={layout} />;
+  return button.action.type === 'nowPlaying' ? (
+    <NowPlayingContent maxSize={layout.maxValueSize} fallback={content} />
+  ) : (
+    content
+  );
 }

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Button } from '../../features/buttons/Button';
 import type { Size } from '../../features/buttons/gridLayout';
-import { useSetting } from '../../services/useSetting';
 import { AppText } from '../text/AppText';
 
 import { BadgeClearance } from './BadgeClearance';
 import { ButtonContent } from './ButtonContent';
-import { calculateFaceLayout, FACE_PADDING, LABEL_GAP } from './faceLayout';
+import { FACE_PADDING, LABEL_GAP } from './faceLayout';
 import { ToggleIndicator } from './ToggleIndicator';
 import { useButtonLabel } from './useButtonLabel';
+import { useFaceLayout } from './useFaceLayout';
 
 interface Props {
   button: Button;
@@ -20,10 +20,7 @@ interface Props {
 /** A button's value or image and its label, fitted to `tileSize`. It draws no background and handles no touches. */
 export function ButtonFace({ button, tileSize }: Props): ReactNode {
   const label = useButtonLabel(button);
-  const [buttonsPerPage] = useSetting('buttonsPerPage');
-  const [imageScale] = useSetting('imageScale');
-  const { fontScale } = useWindowDimensions();
-  const layout = calculateFaceLayout({ tileSize, label, buttonsPerPage, imageScale, fontScale });
+  const layout = useFaceLayout(label, tileSize);
 
   return (
     <View style={styles.face}>

@@ -11,6 +11,7 @@ import { usePalette } from '../theme/PaletteProvider';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 
 import { TOP_BAR_MAX_FONT_SCALE, TopBarFrame } from './TopBarFrame';
+import { useSafeAreaSize } from './useSafeAreaSize';
 
 interface FrameProps extends PropsWithChildren {
   /** Fills the top bar beside the Back button. */
@@ -58,19 +59,30 @@ export function SetupHeader({ title, action }: HeaderProps): ReactNode {
   );
 }
 
+interface Props extends HeaderProps, PropsWithChildren {
+  /** Stays in view while the sections scroll: above them in portrait, beside them in landscape. */
+  preview?: ReactNode;
+}
+
 /** The usual set-up screen: a title above a scrolling column of sections. */
-export function SetupScreen({ title, action, children }: PropsWithChildren<HeaderProps>): ReactNode {
+export function SetupScreen({ title, action, preview, children }: Props): ReactNode {
+  const { width, height } = useSafeAreaSize();
   return (
     <SetupScreenFrame header={<SetupHeader title={title} action={action} />}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <View style={[styles.fill, width > height && styles.row]}>
+        {preview && <View style={styles.preview}>{preview}</View>}
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.fill} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </View>
     </SetupScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  preview: { alignItems: 'center', justifyContent: 'center', padding: SPACING.md, overflow: 'hidden' },
   title: { flex: 1, marginHorizontal: SPACING.sm },
   content: {
     width: '100%',

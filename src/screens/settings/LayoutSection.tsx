@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import Files from 'lucide-react-native/icons/files';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Scaling from 'lucide-react-native/icons/scaling';
 import type { ReactNode } from 'react';
 
 import { CountRow } from '../../components/rows/CountRow';
 import { Section } from '../../components/rows/Section';
-import { MAX_BUTTONS_PER_PAGE, MAX_PAGE_COUNT } from '../../features/settings/Settings';
+import { MAX_BUTTONS_PER_PAGE, MAX_IMAGE_SCALE, MAX_PAGE_COUNT } from '../../features/settings/Settings';
 import { useSetting } from '../../services/useSetting';
 
 import { PressFeedbackRows } from './PressFeedbackRows';
@@ -14,6 +15,7 @@ export function LayoutSection(): ReactNode {
   const { t } = useLingui();
   const [pageCount, setPageCount] = useSetting('pageCount');
   const [buttonsPerPage, setButtonsPerPage] = useSetting('buttonsPerPage');
+  const [imageScale, setImageScale] = useSetting('imageScale');
 
   return (
     <Section title={t`Buttons`}>
@@ -24,6 +26,13 @@ export function LayoutSection(): ReactNode {
         count={buttonsPerPage}
         maxCount={MAX_BUTTONS_PER_PAGE}
         onChange={setButtonsPerPage}
+      />
+      <CountRow
+        icon={Scaling}
+        title={t`Image size`}
+        count={imageScale}
+        maxCount={MAX_IMAGE_SCALE}
+        onChange={setImageScale}
       />
       <PressFeedbackRows />
     </Section>
