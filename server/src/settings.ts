@@ -1,7 +1,10 @@
+import { existsSync } from 'node:fs';
 import { isIP } from 'node:net';
+import path from 'node:path';
 
 import { OperatorError } from './errors.ts';
 
+const ROOT_ENV_FILE = path.join(import.meta.dirname, '../../.env');
 const MAX_PORT = 65_535;
 /** Fastify's names for the loopback, link-local and private address ranges. */
 const PRIVATE_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
@@ -12,6 +15,13 @@ export interface ServerSettings {
   rateLimitPerMinute: number;
   /** Addresses and ranges of the proxies whose `X-Forwarded-For` header is believed. */
   trustedProxies: string[];
+}
+
+/** Does what `node --env-file-if-exists` does, without its notice when the file is absent. */
+export function loadRootEnvFile(): void {
+  if (existsSync(ROOT_ENV_FILE)) {
+    process.loadEnvFile(ROOT_ENV_FILE);
+  }
 }
 
 export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
@@ -60,8 +70,14 @@ function parseTrustedProxies(text: string): string[] {
   }
 
   const proxies = text.split(',').map((proxy) => proxy.trim());
-  if (!proxies.every((proxy) => isIP(proxy.replace(/\/\d+$/, '')))) {
+  if (!proxies.every(isAddressOrRange)) {
     throw new OperatorError(`TRUST_PROXY must be on, off or a list of addresses and CIDR ranges, received "${text}".`);
   }
   return proxies;
+}
+
+function isAddressOrRange(text: string): boolean {
+  const [, address = '', prefixLength = '1'] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(text) ?? [];
+  const ipVersion = isIP(address);
+  return ipVersion !== 0 && Number(prefixLength) <= (ipVersion === 4 ? 32 : 128);
 }

@@ -8,7 +8,9 @@ const caseSchema = type({
   longitude: '-180 <= number <= 180',
   // Any of these names is right. An empty list expects no name.
   expectedNames: 'string[]',
-  expectedCountryCode: '/^[A-Z]{2}$/ | null',
+  expectedCountryCode: type(/^[A-Z]{2}$/)
+    .describe('two capital letters')
+    .or('null'),
   'expectedNameByLanguage?': 'Record<string, string | null>',
 });
 

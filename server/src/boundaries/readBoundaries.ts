@@ -20,11 +20,7 @@ import { readFeatureCollection, readFeatureDirectory, readFeatureSequence } from
 const DEFAULT_ADMIN_LEVELS = [8];
 const SEQUENCE_EXTENSIONS = ['.geojsonl', '.geojsons', '.geojsonseq', '.jsonl', '.jsonseq', '.ndjson'];
 
-const featureSchema = type({
-  type: "'Feature'",
-  'properties?': 'Record<string, unknown> | null',
-  'geometry?': 'unknown',
-});
+const featureSchema = type({ 'properties?': 'Record<string, unknown> | null', geometry: 'unknown' });
 
 export interface BoundaryInput {
   inputPath: string;

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { glob } from 'node:fs/promises';
 import path from 'node:path';
-import { type Duplex, pipeline, Readable } from 'node:stream';
+import { type Duplex, PassThrough, pipeline, Readable } from 'node:stream';
 
 import { pick } from 'stream-json/filters/pick.js';
 import { streamArray } from 'stream-json/streamers/stream-array.js';
@@ -42,8 +42,9 @@ function readText(file: string): Readable {
 }
 
 async function* readValues(file: string, parsers: Duplex[]): AsyncGenerator<unknown, number> {
+  const items = new PassThrough({ objectMode: true });
   // An error in any stage reaches the loop below, so the callback has nothing to do.
-  const items = pipeline([readText(file), ...parsers], () => undefined) as Duplex;
+  pipeline([readText(file), ...parsers, items], () => undefined);
   let valueCount = 0;
   try {
     for await (const { value } of items) {

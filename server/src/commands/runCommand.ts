@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import type pg from 'pg';
@@ -6,16 +5,11 @@ import type pg from 'pg';
 import { runWithClient } from '../database/connection.ts';
 import { verifySchema } from '../database/schema.ts';
 import { getErrorCode, getErrorMessage, OperatorError } from '../errors.ts';
-import { readDatabaseUrl } from '../settings.ts';
-
-const ENV_FILE = path.join(import.meta.dirname, '../../../.env');
+import { loadRootEnvFile, readDatabaseUrl } from '../settings.ts';
 
 /** Loads the repository's `.env` and runs `command`. A failure that the operator can fix is printed as one line. */
 export async function runCommand(command: () => Promise<void>): Promise<void> {
-  // `node --env-file-if-exists` would print a notice whenever the file is absent.
-  if (existsSync(ENV_FILE)) {
-    process.loadEnvFile(ENV_FILE);
-  }
+  loadRootEnvFile();
   try {
     await command();
   } catch (error) {

@@ -8,7 +8,7 @@ const REQUESTED_LANGUAGES: RequestedLanguage[] = ['auto', ...LANGUAGES];
 export type QueryParameters = Record<string, string | string[] | undefined>;
 
 /** Its message names the parameter and omits the value, which may be a coordinate. */
-export class ParameterError extends Error {
+class ParameterError extends Error {
   readonly statusCode = 400;
 }
 

@@ -61,10 +61,11 @@ export async function publishStagedAreas(
     ) AS town ON true`,
     [precedence, source],
   );
+  // A piece's size combines those of its polygon and of the whole area. The first lets an exclave (Campione) win against
+  // the country around it. The second lets a territory (Mayotte) win against a state that includes the same polygon.
   await client.query(
     `INSERT INTO area_pieces (area_id, precedence, size_deg2, country_code, main_language, name, translations, geom)
-    SELECT id, precedence, part_size_deg2, country_code, main_language, name, translations, piece
-    -- Each part has its own size, so that an exclave such as Campione wins against the country around it.
+    SELECT id, precedence, sqrt(size_deg2 * part_size_deg2), country_code, main_language, name, translations, piece
     FROM areas, ST_Dump(areas.geom) AS part, ST_Area(part.geom) AS part_size_deg2, ST_Subdivide(part.geom, $3) AS piece
     WHERE precedence = $1 AND source IS NOT DISTINCT FROM $2
     -- Inserting neighbors together builds an index whose pages overlap less.
