@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { executeCommand } from '../../tests/commandProcess.ts';
+import { createCollection, createFeature, writeDirectory, writeFile } from '../../tests/fileFixtures.ts';
+import { createSeededDatabase } from '../../tests/testDatabase.ts';
+
+const environment = { DATABASE_URL: (await createSeededDatabase()).url };
+
+test('migrate applies nothing to an up-to-date database', async () => {
+  const { output } = await executeCommand('migrate', environment);
+
+  assert.equal(output, 'The database schema is up to date (migrations applied: 0).\n');
+});
+
+test('seed --if-empty leaves a seeded database alone', async () => {
+  const { output } = await executeCommand('seed', environment, ['--if-empty']);
+
+  assert.equal(output, 'The database already holds place data.\n');
+});
+
+test('a command names an unknown option in one line', async () => {
+  const result = await executeCommand('seed', environment, ['--force']);
+
+  assert.deepEqual(result, { exitCode: 1, output: "Unknown option '--force'\n" });
+});
+
+test('import-boundaries resolves a path against the directory in which npm was run', async () => {
+  const directory = writeDirectory({ 'communes.geojson': createCollection(createFeature({ name: 'Bischheim' })) });
+
+  const { output } = await executeCommand('importBoundaries', { ...environment, INIT_CWD: directory }, [
+    'communes.geojson',
+  ]);
+
+  assert.match(output, /^Imported "communes.geojson" \(FR\)\n {2}Municipalities: 1\n/);
+});
+
+test('evaluate-accuracy scores countries, names and translations', async () => {
+  const munich = { latitude: 48.137, longitude: 11.575, expectedCountryCode: 'DE' };
+  const file = writeFile('cases.json', [
+    { ...munich, expectedNames: ['MUNCHEN'], expectedNameByLanguage: { en: 'Munich' } },
+    { ...munich, expectedNames: ['Dachau'] },
+    { latitude: 30, longitude: -40, expectedNames: [], expectedCountryCode: null },
+  ]);
+
+  const { output } = await executeCommand('evaluateAccuracy', environment, [file]);
+
+  assert.deepEqual(output.trimEnd().split('\n'), [
+    'cases.json',
+    '  country    100.0%  (3 of 3)',
+    '  name        66.7%  (2 of 3)',
+    '  name (en)  100.0%  (1 of 1)',
+  ]);
+});
+
+test('evaluate-accuracy names the case and the field that is invalid', async () => {
+  const file = writeFile('cases.json', [{ latitude: 91, longitude: 0, expectedNames: [], expectedCountryCode: null }]);
+
+  const { output } = await executeCommand('evaluateAccuracy', environment, [file]);
+
+  assert.match(output, /cases\.json, case 1: latitude must be at most 90/);
+});
