@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { LinkRow } from '../../components/rows/LinkRow';
+import { ProblemRow } from '../../components/requirements/ProblemRow';
 import { SwitchRow } from '../../components/rows/SwitchRow';
 import type { PermissionStatus } from '../../platform/Permissions';
 
@@ -34,11 +33,11 @@ export function AutoResponseSwitch({ title, descriptions, control, onChange }: P
         onChange={onChange}
       />
       {(isBlocked || isRevoked) && (
-        <LinkRow
-          icon={TriangleAlert}
-          title={isBlocked ? t`Allow in Android settings` : t`Grant permission`}
+        <ProblemRow
+          title={t`No permission`}
           description={isRevoked ? t`Paused until you grant the permission.` : undefined}
-          onPress={() => void requestPermission()}
+          remedyLabel={isBlocked ? t`Open settings` : t`Allow`}
+          onRemedy={() => void requestPermission()}
         />
       )}
     </>
