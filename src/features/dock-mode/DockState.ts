@@ -7,7 +7,7 @@ export const SCREEN_OFF_TIMEOUT_MS = 10 * 60_000;
 export const MAGNET_HOLD_MS = 2_000;
 export const MAGNET_THRESHOLD_MICROTESLA = 300;
 
-export interface IgnoredTrigger {
+interface IgnoredTrigger {
   trigger: Trigger;
   /** When it counts again, or null while it is still present. */
   deadlineMs: number | null;
