@@ -20,12 +20,17 @@ const READING_LIFETIME_MS = 7_000;
 interface LocationState {
   /** Null before the first fix, once the last one is stale, and while no watch runs. */
   reading: Reading | null;
+  isWatching: boolean;
 }
 
 export interface LocationService {
   store: ReadonlyStore<LocationState>;
-  /** Watches the location whenever a driving screen is visible and access is available. */
+  /** Watches the location whenever it is displayed or retained, and access is available. */
   startService: () => void;
+  /** Whether a driving screen is visible. */
+  isDisplayed: () => boolean;
+  /** Keeps the watch running without a driving screen, until the returned function is called. */
+  retainWatch: () => Unsubscribe;
 }
 
 interface Dependencies {
@@ -40,7 +45,8 @@ interface Dependencies {
 
 export function createLocationService(dependencies: Dependencies): LocationService {
   const { locationSource, scheduler, errors, lifecycle, navigation, permissions, settings } = dependencies;
-  const store = createStore<LocationState>(() => ({ reading: null }));
+  const store = createStore<LocationState>(() => ({ reading: null, isWatching: false }));
+  const retainCountStore = createStore<number>(() => 0);
   let cancelExpiry: CancelTimeout | undefined;
 
   function clearReading(): void {
@@ -59,29 +65,39 @@ export function createLocationService(dependencies: Dependencies): LocationServi
     store.setState({ reading });
   }
 
+  function isDisplayed(): boolean {
+    return lifecycle.store.getState().isForeground && isDrivingScreen(navigation.store.getState().screenKind);
+  }
+
+  function retainWatch(): Unsubscribe {
+    retainCountStore.setState((count) => count + 1);
+    return () => retainCountStore.setState((count) => count - 1);
+  }
+
   /** Returns null while no watch should run. */
   function selectWatchAccuracy(): LocationAccuracy | null {
-    const isDisplayed =
-      lifecycle.store.getState().isForeground && isDrivingScreen(navigation.store.getState().screenKind);
+    const isNeeded = isDisplayed() || retainCountStore.getState() > 0;
     const isAvailable = getLocationAccess(permissions.store.getState()) === 'available';
-    return isDisplayed && isAvailable ? settings.store.getState().locationAccuracy : null;
+    return isNeeded && isAvailable ? settings.store.getState().locationAccuracy : null;
   }
 
   function startWatch(accuracy: LocationAccuracy): Unsubscribe {
     const stopWatch = locationSource.watchLocation({ accuracy, onFix: handleFix, onError: errors.reportError });
+    store.setState({ isWatching: true });
     return () => {
       stopWatch();
-      clearReading();
+      cancelExpiry?.();
+      store.setState({ reading: null, isWatching: false });
     };
   }
 
   function startService(): void {
     runStoreEffect(
-      [lifecycle.store, navigation.store, permissions.store, settings.store],
+      [lifecycle.store, navigation.store, permissions.store, retainCountStore, settings.store],
       selectWatchAccuracy,
       (accuracy) => (accuracy ? startWatch(accuracy) : undefined),
     );
   }
 
-  return { store, startService };
+  return { store, startService, isDisplayed, retainWatch };
 }

@@ -1,0 +1,32 @@
+import { useLingui } from '@lingui/react/macro';
+import Signpost from 'lucide-react-native/icons/signpost';
+import type { ReactNode } from 'react';
+
+import { ChoiceRow } from '../../components/rows/ChoiceRow';
+import { PLACE_LANGUAGES, type PlaceLanguage } from '../../features/settings/Settings';
+import { useSetting } from '../../services/useSetting';
+
+export function PlaceLanguageRow(): ReactNode {
+  const { t } = useLingui();
+  const [placeLanguage, setPlaceLanguage] = useSetting('placeLanguage');
+  const labels: Record<PlaceLanguage, string> = {
+    auto: t`Local language`,
+    en: 'English',
+    de: 'Deutsch',
+    fr: 'Français',
+    es: 'Español',
+    it: 'Italiano',
+    nl: 'Nederlands',
+    pt: 'Português',
+  };
+
+  return (
+    <ChoiceRow
+      icon={Signpost}
+      title={t`Place names`}
+      choices={PLACE_LANGUAGES.map((value) => ({ value, label: labels[value] }))}
+      value={placeLanguage}
+      onChange={setPlaceLanguage}
+    />
+  );
+}
