@@ -40,8 +40,14 @@ const rules = [
   },
   {
     name: 'only-the-entry-point-imports-adapters',
-    from: { pathNot: ['^index\\.ts$', '^src/adapters/'] },
+    from: { pathNot: ['^index\\.ts$', '^src/adapters/', '^dev/index\\.tsx$'] },
     to: { path: '^src/adapters/' },
+  },
+  {
+    // This adapter needs only `fetch`, so the preview can reach the real server through the phone's own code.
+    name: 'the-dev-entry-point-imports-the-http-adapter-only',
+    from: { path: '^dev/index\\.tsx$' },
+    to: { path: '^src/adapters/', pathNot: '^src/adapters/createHttpPlaceLookup\\.ts$' },
   },
   {
     name: 'only-tests-and-benchmarks-import-dev',

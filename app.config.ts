@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { validateBuildSettings } from './plugins/validateBuildSettings.ts';
+
 /** Google's sample app id, which serves test ads only. The ads SDK crashes at start without an id. */
 const TEST_ADMOB_APP_ID = 'ca-app-pub-3940256099942544~3347511713';
 
@@ -21,6 +23,8 @@ function isSmsAutoReplyEnabled(): boolean {
   }
   return value === 'true';
 }
+
+validateBuildSettings(process.env);
 
 const config: ExpoConfig = {
   name: 'Car Dock',

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 
+import { createHttpPlaceLookup } from '../src/adapters/createHttpPlaceLookup';
 import { App } from '../src/App';
 import { createServices } from '../src/services/createServices';
 import { startServices } from '../src/services/startServices';
@@ -10,7 +11,9 @@ import { suppressStaleClicks } from './suppressStaleClicks';
 
 async function startPreview(): Promise<void> {
   const platform = await createPreviewPlatform();
-  const services = createServices(platform);
+  const placeApiUrl = process.env.EXPO_PUBLIC_PLACE_API_URL;
+  const placeLookup = placeApiUrl ? createHttpPlaceLookup(placeApiUrl) : platform.placeLookup;
+  const services = createServices({ ...platform, placeLookup });
   await startServices(services);
 
   // For browser tests and the DevTools console.

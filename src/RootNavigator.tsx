@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { SetupGate } from './components/setup-gate/SetupGate';
 import { Surface, usePalette } from './components/theme/PaletteProvider';
+import { AboutScreen } from './screens/about/AboutScreen';
 import { AppPickerScreen } from './screens/assign/AppPickerScreen';
 import { AssignScreen } from './screens/assign/AssignScreen';
 import { DestinationFormScreen } from './screens/assign/DestinationFormScreen';
@@ -69,6 +70,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="AutoAnswerSettings" component={AutoAnswerScreen} />
           <Stack.Screen name="SmsReplySettings" component={SmsReplyScreen} />
           <Stack.Screen name="UnitSettings" component={UnitSettingsScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
 
           <Stack.Screen name="VoiceHelp" component={VoiceHelpScreen} />
 

@@ -19,6 +19,7 @@ export function createFakeDeviceInfo(): FakeDeviceInfo {
 
   return {
     store,
+    getAppVersion: () => '0.0.0-dev',
     getLocale: () => store.getState().locale,
     getTotalMemoryBytes: () => store.getState().totalMemoryGib * 2 ** 30,
   };

@@ -25,6 +25,7 @@ import { createFakeMediaPlayers, type FakeMediaPlayers } from './createFakeMedia
 import { createFakeMicrophoneService, type FakeMicrophoneService } from './createFakeMicrophoneService';
 import { createFakeMonitor, type FakeMonitor } from './createFakeMonitor';
 import { createFakePermissions, type FakePermissions } from './createFakePermissions';
+import { createFakePlaceLookup, type FakePlaceLookup } from './createFakePlaceLookup';
 import { createFakePressFeedback, type FakePressFeedback } from './createFakePressFeedback';
 import { createFakeScheduler, type FakeScheduler } from './createFakeScheduler';
 import { createFakeShortcutHost, type FakeShortcutHost } from './createFakeShortcutHost';
@@ -59,6 +60,7 @@ export interface FakePlatform extends DevicePlatform {
   microphoneService: FakeMicrophoneService;
   monitor: FakeMonitor;
   permissions: FakePermissions;
+  placeLookup: FakePlaceLookup;
   pressFeedback: FakePressFeedback;
   scheduler: FakeScheduler;
   shortcutHost: FakeShortcutHost;
@@ -104,6 +106,7 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
     microphoneService: createFakeMicrophoneService(appLifecycle),
     monitor: createFakeMonitor(),
     permissions,
+    placeLookup: createFakePlaceLookup(connectivity),
     pressFeedback: createFakePressFeedback(),
     scheduler: createFakeScheduler(),
     shortcutHost: createFakeShortcutHost({ appLauncher, appLifecycle, permissions }),

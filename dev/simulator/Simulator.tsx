@@ -14,6 +14,7 @@ import { LightControls } from './LightControls';
 import { LocationControls } from './LocationControls';
 import { MediaControls } from './MediaControls';
 import { PermissionControls } from './PermissionControls';
+import { PlaceControls } from './PlaceControls';
 import { VoiceControls } from './VoiceControls';
 
 /** With `?panel=off` the app fills the window, for browser tests and screenshots. */
@@ -54,6 +55,7 @@ export function Simulator({ platform, children }: PropsWithChildren<{ platform: 
         <DeviceControls platform={platform} onRotate={() => setIsRotated(!isRotated)} />
         <LocationControls platform={platform} />
         <DriveControls platform={platform} />
+        <PlaceControls platform={platform} />
         <DockControls platform={platform} />
         <CallControls platform={platform} />
         <GalleryControls platform={platform} />

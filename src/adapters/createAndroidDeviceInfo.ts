@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { totalMemory } from 'expo-device';
 import { getCalendars, getLocales } from 'expo-localization';
 
@@ -8,6 +9,8 @@ const COUNTRY_CODE_PATTERN = /^[A-Z]{2}$/;
 
 export function createAndroidDeviceInfo(): DeviceInfo {
   return {
+    getAppVersion: () => Constants.expoConfig?.version ?? '',
+
     getLocale() {
       const locales = getLocales();
       // A language chosen for this app alone comes first and may name no region.

@@ -27,6 +27,7 @@ import { createAndroidShortcutHost } from './createAndroidShortcutHost';
 import { createAndroidSmsMessenger } from './createAndroidSmsMessenger';
 import { createAndroidSqlDriver } from './createAndroidSqlDriver';
 import { createAndroidTelephony } from './createAndroidTelephony';
+import { createHttpPlaceLookup } from './createHttpPlaceLookup';
 import { createAndroidImageStore } from './image-store/createAndroidImageStore';
 import { createAndroidMonitor } from './monitor/createAndroidMonitor';
 import { createAndroidPermissions } from './permissions/createAndroidPermissions';
@@ -63,6 +64,7 @@ export function createAndroidPlatform(): DevicePlatform {
     microphoneService: createAndroidMicrophoneService(),
     monitor: createAndroidMonitor(process.env.EXPO_PUBLIC_SENTRY_DSN),
     permissions: createAndroidPermissions(),
+    placeLookup: createHttpPlaceLookup(process.env.EXPO_PUBLIC_PLACE_API_URL),
     scheduler,
     smsMessenger: createAndroidSmsMessenger(),
     pressFeedback: createAndroidPressFeedback(),

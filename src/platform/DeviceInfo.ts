@@ -7,6 +7,7 @@ export interface DeviceLocale {
 }
 
 export interface DeviceInfo {
+  getAppVersion: () => string;
   getLocale: () => DeviceLocale;
   /** RAM as Android reports it, which is less than the nominal size. Null if unknown. */
   getTotalMemoryBytes: () => number | null;

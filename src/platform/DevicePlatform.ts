@@ -22,6 +22,7 @@ import type { MediaPlayers } from './MediaPlayers';
 import type { MicrophoneService } from './MicrophoneService';
 import type { Monitor } from './Monitor';
 import type { Permissions } from './Permissions';
+import type { PlaceLookup } from './PlaceLookup';
 import type { PressFeedback } from './PressFeedback';
 import type { Scheduler } from './Scheduler';
 import type { ShortcutHost } from './ShortcutHost';
@@ -58,6 +59,7 @@ export interface DevicePlatform {
   microphoneService: MicrophoneService;
   monitor: Monitor;
   permissions: Permissions;
+  placeLookup: PlaceLookup;
   pressFeedback: PressFeedback;
   scheduler: Scheduler;
   shortcutHost: ShortcutHost;

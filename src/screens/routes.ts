@@ -26,6 +26,7 @@ export type RouteParams = Record<PickerRouteName, SlotPosition> & {
   AutoAnswerSettings: undefined;
   SmsReplySettings: undefined;
   UnitSettings: undefined;
+  About: undefined;
 
   VoiceHelp: undefined;
 

@@ -22,6 +22,7 @@ import type { NavigationService } from '../features/navigation/createNavigationS
 import type { ErrorReporter } from '../features/notices/createErrorReporter';
 import type { NoticeService } from '../features/notices/createNoticeService';
 import type { PermissionService } from '../features/permissions/createPermissionService';
+import type { PlaceService } from '../features/place/createPlaceService';
 import type { SettingsService } from '../features/settings/createSettingsService';
 import type { ShortcutService } from '../features/shortcuts/createShortcutService';
 import type { StorageService } from '../features/storage/createStorageService';
@@ -65,6 +66,7 @@ export interface Services extends VoiceServices {
   navigation: NavigationService;
   notices: NoticeService;
   permissions: PermissionService;
+  place: PlaceService;
   settings: SettingsService;
   shortcuts: ShortcutService;
   storage: StorageService;

@@ -21,6 +21,7 @@ import { createNavigationService } from '../features/navigation/createNavigation
 import { createErrorReporter } from '../features/notices/createErrorReporter';
 import { createNoticeService } from '../features/notices/createNoticeService';
 import { createPermissionService } from '../features/permissions/createPermissionService';
+import { createPlaceService } from '../features/place/createPlaceService';
 import { createSettingsService } from '../features/settings/createSettingsService';
 import { createShortcutService } from '../features/shortcuts/createShortcutService';
 import { createStorageService } from '../features/storage/createStorageService';
@@ -100,6 +101,7 @@ export function createServices(platform: DevicePlatform): Services {
 
   const locationAccess = createLocationAccessService({ permissions, storage });
   const location = createLocationService({ ...platform, errors, lifecycle, navigation, permissions, settings });
+  const place = createPlaceService({ ...platform, errors, location, settings });
 
   const colors = createColorService({ storage });
   const coarsePosition = createCoarsePositionService({ location, settings, storage });
@@ -174,6 +176,7 @@ export function createServices(platform: DevicePlatform): Services {
     navigation,
     notices,
     permissions,
+    place,
     settings,
     shortcuts,
     storage,

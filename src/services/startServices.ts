@@ -47,6 +47,7 @@ function startSubscriptions(services: Services): void {
     services.dockingActions,
     services.autoResponse,
     services.location,
+    services.place,
     services.shortcuts,
     services.buttonActions,
     services.coarsePosition,

@@ -14,6 +14,15 @@ test('check 1: a fresh install shows one page of 8 empty buttons and no place na
   expect(screen.queryByTestId('place-name')).not.toBeOnTheScreen();
 });
 
+test('check 1: the place name appears once a fix arrives', async () => {
+  const { platform } = await renderApp({ platform: await createTestPlatform() });
+  await pressButton('Continue');
+
+  await act(() => platform.locationSource.emitFix({ latitude: 52.52, longitude: 13.4 }));
+
+  expect(await screen.findByTestId('place-name')).toHaveTextContent('Berlin');
+});
+
 test('check 2: a button assigned to the calculator shows its icon and label and launches it', async () => {
   const { platform } = await renderApp();
   await pressButton('Empty button 1');

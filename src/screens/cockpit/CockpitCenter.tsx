@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PlaceName } from '../../components/place/PlaceName';
 import { CONTROL_SIZE, SPACING } from '../../components/theme/tokens';
 import type { Size } from '../../features/buttons/gridLayout';
 import type { CockpitParams } from '../../features/navigation/createNavigationService';
@@ -19,7 +20,9 @@ export function CockpitCenter({ displayType, formatOverrides, size }: Props): Re
 
   return (
     <View style={[styles.center, size]}>
-      <View style={styles.placeName} />
+      <View style={styles.placeName}>
+        <PlaceName />
+      </View>
       <CockpitDisplay
         testID="cockpit-center"
         type={displayType}

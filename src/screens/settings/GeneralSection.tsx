@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Section } from '../../components/rows/Section';
 
+import { AboutRow } from './AboutRow';
 import { DiagnosticsRow } from './DiagnosticsRow';
 import { HomeAppRow } from './HomeAppRow';
 
@@ -12,6 +13,7 @@ export function GeneralSection(): ReactNode {
     <Section title={t`General`}>
       <HomeAppRow />
       <DiagnosticsRow />
+      <AboutRow />
     </Section>
   );
 }

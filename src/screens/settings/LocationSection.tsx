@@ -14,6 +14,8 @@ import type { LocationAccuracy } from '../../platform/LocationSource';
 import { useServices } from '../../services/ServicesContext';
 import { useSetting } from '../../services/useSetting';
 
+import { PlaceLanguageRow } from './PlaceLanguageRow';
+
 export function LocationSection(): ReactNode {
   const { t } = useLingui();
   const { locationAccess, permissions } = useServices();
@@ -43,6 +45,7 @@ export function LocationSection(): ReactNode {
         value={accuracy}
         onChange={setAccuracy}
       />
+      <PlaceLanguageRow />
     </Section>
   );
 }

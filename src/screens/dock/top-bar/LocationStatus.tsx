@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { LocationPrompt } from '../../../components/displays/LocationPrompt';
+import { PlaceName } from '../../../components/place/PlaceName';
 import { isVisiblePosition } from '../../../features/buttons/buttonLayout';
 import { isGpsDisplayType } from '../../../features/displays/DisplayType';
 import { getLocationAccess } from '../../../features/location/createLocationAccessService';
@@ -18,9 +19,9 @@ function useHasGpsButton(): boolean {
   );
 }
 
-/** Prompts for location access only while a button needs it, so that a user who declined is left alone. */
+/** The place name. Prompts for location access only while a button needs it, so that a user who declined is left alone. */
 export function LocationStatus(): ReactNode {
   const access = useStore(useServices().permissions.store, getLocationAccess);
   const hasGpsButton = useHasGpsButton();
-  return access !== 'available' && hasGpsButton && <LocationPrompt access={access} />;
+  return access !== 'available' && hasGpsButton ? <LocationPrompt access={access} /> : <PlaceName />;
 }
