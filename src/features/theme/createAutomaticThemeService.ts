@@ -70,19 +70,20 @@ export function createAutomaticThemeService(dependencies: Dependencies): Automat
   function watchLight(options: WatchOptions): Unsubscribe {
     const { luxThreshold } = options;
     const hysteresis = createLightHysteresis({ scheduler, luxThreshold, onThemeChange: setThemeName });
-    const cancelFallback = scheduler.scheduleTimeout(
-      () => setThemeName(getThemeByHours(new Date(), options)),
-      FIRST_READING_TIMEOUT_MS,
-    );
+    let stopFallback = scheduler.scheduleTimeout(() => {
+      stopFallback = watchClock(options);
+    }, FIRST_READING_TIMEOUT_MS);
     const unsubscribe = lightSensor.subscribeToIlluminance((illuminanceLux) => {
-      cancelFallback();
+      if (store.getState().illuminanceLux === null) {
+        stopFallback();
+      }
       store.setState({ illuminanceLux });
       hysteresis.handleIlluminance(illuminanceLux);
     });
 
     return () => {
       unsubscribe();
-      cancelFallback();
+      stopFallback();
       hysteresis.cancelPendingChange();
       store.setState({ illuminanceLux: null });
     };

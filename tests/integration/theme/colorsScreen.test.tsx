@@ -1,0 +1,122 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime, renderApp } from '../../support/renderApp';
+import { createRestartedPlatform, startTestServices } from '../../support/startTestServices';
+import { getRow, pressButton, pressControl, pressRow, selectMenuItem } from '../../support/userActions';
+
+async function openColorsScreen() {
+  const app = await renderApp();
+  await selectMenuItem('Settings');
+  await pressRow('Colours');
+  return app;
+}
+
+async function typeColor(elementTitle: string, hexText: string) {
+  await pressRow(elementTitle);
+  await fireEvent.changeText(screen.getByLabelText('Hex code'), hexText);
+}
+
+test('saves a typed colour in its six-digit form', async () => {
+  await openColorsScreen();
+  await typeColor('Badge', 'f80');
+
+  await pressButton('Save');
+
+  expect(getRow('Badge #FF8800')).toBeOnTheScreen();
+});
+
+test('the Night tab edits the night colours only', async () => {
+  const { services } = await openColorsScreen();
+  await pressControl('tab', 'Night');
+  await typeColor('Badge', '#00FF00');
+
+  await pressButton('Save');
+
+  expect(services.colors.store.getState()).toMatchObject({ day: { badge: '#0B4FC2' }, night: { badge: '#00FF00' } });
+});
+
+test('the preview shows a colour before it is saved', async () => {
+  await openColorsScreen();
+
+  await typeColor('Label', '#006400');
+
+  expect(screen.getByText('Maps')).toHaveStyle({ color: '#006400' });
+});
+
+test('a slider changes the hex code', async () => {
+  await openColorsScreen();
+  await pressRow('Button');
+
+  await fireEvent(screen.getByLabelText('Brightness'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+  await advanceTime(100);
+
+  expect(screen.getByLabelText('Hex code')).toHaveDisplayValue('#FCFCFC');
+});
+
+test('a suggested colour changes the hex code', async () => {
+  await openColorsScreen();
+  await pressRow('Top bar');
+
+  await pressButton('Navy');
+
+  expect(screen.getByLabelText('Hex code')).toHaveDisplayValue('#12294D');
+});
+
+test('warns below a contrast of 4.5:1', async () => {
+  await openColorsScreen();
+
+  await typeColor('Label', '#777777');
+
+  expect(screen.getByText('Low contrast with “Button” (4.4:1). Text is easy to read from 4.5:1.')).toBeOnTheScreen();
+});
+
+test('refuses an invalid hex code and names the valid forms', async () => {
+  await openColorsScreen();
+  await typeColor('Badge', '#12');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Enter 3 or 6 characters from 0–9 and A–F, such as #FFB347.')).toBeOnTheScreen();
+});
+
+test('Back discards a changed colour after a confirmation', async () => {
+  await openColorsScreen();
+  await typeColor('Badge', 'f80');
+  await pressButton('Back');
+
+  await pressButton('Discard');
+
+  expect(getRow('Badge #0B4FC2')).toBeOnTheScreen();
+});
+
+test('a failed save keeps the typed colour', async () => {
+  const { platform } = await openColorsScreen();
+  await typeColor('Badge', 'f80');
+  jest.spyOn(platform.sqlDriver, 'executeBatch').mockRejectedValue(new Error('database or disk is full'));
+
+  await pressButton('Save');
+
+  expect(screen.getByLabelText('Hex code')).toHaveDisplayValue('f80');
+});
+
+test('Reset restores the colours of the selected theme only', async () => {
+  const { services } = await openColorsScreen();
+  await act(() => services.colors.updateColors('day', { badge: '#00FF00' }));
+  await act(() => services.colors.updateColors('night', { badge: '#00FF00' }));
+  await pressButton('Reset');
+
+  await pressButton('Reset colours');
+
+  expect(services.colors.store.getState()).toMatchObject({ day: { badge: '#0B4FC2' }, night: { badge: '#00FF00' } });
+});
+
+test('a colour survives a restart', async () => {
+  const firstRun = await startTestServices();
+  await firstRun.services.colors.updateColors('night', { label: '#FF453A' });
+
+  const { services } = await startTestServices({ platform: createRestartedPlatform(firstRun.platform) });
+
+  expect(services.colors.store.getState().night.label).toBe('#FF453A');
+});

@@ -1,0 +1,68 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from '../../support/renderApp';
+import type { TestSetup } from '../../support/startTestServices';
+import { getRow, pressButton, pressRow, selectMenuItem } from '../../support/userActions';
+
+import { createPlatformWithSensor } from './themeSupport';
+
+async function openDayNightScreen(setup?: TestSetup) {
+  const app = await renderApp(setup);
+  await selectMenuItem('Settings');
+  await pressRow('Day and night');
+  return app;
+}
+
+test('shows the live light reading', async () => {
+  const { platform } = await openDayNightScreen();
+
+  await act(() => platform.lightSensor.setIlluminance(136.6));
+
+  expect(screen.getByText('137 lux')).toBeOnTheScreen();
+});
+
+test('without a light sensor, disables that mode with the reason and selects the time', async () => {
+  await openDayNightScreen({ platform: await createPlatformWithSensor({ isAvailable: false }) });
+
+  expect(getRow('Light sensor This phone has no light sensor', 'radio')).toBeDisabled();
+  expect(getRow('Time of day', 'radio')).toBeChecked();
+});
+
+test.each([
+  ['Night below', 10, { luxThreshold: 50 }],
+  ['At night', 15, { nightBrightness: 0.15 }],
+])('releasing the slider %j at %d stores %j', async (label, sliderValue, expectedSettings) => {
+  const { services } = await openDayNightScreen();
+
+  await fireEvent(screen.getByLabelText(label), 'slidingComplete', sliderValue);
+
+  expect(services.settings.store.getState()).toMatchObject(expectedSettings);
+});
+
+test('shows a threshold that lies between two slider steps', async () => {
+  await openDayNightScreen({ settings: { luxThreshold: 23 } });
+
+  expect(screen.getByText('23 lux')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Save', 'Night begins 20:05'],
+  ['Cancel', 'Night begins 19:00'],
+])('after changing a switch time, %s leaves %j', async (buttonLabel, expectedRowName) => {
+  await openDayNightScreen({ settings: { themeMode: 'time' } });
+  await pressRow('Night begins');
+  await pressButton('1 hour later');
+  await pressButton('5 minutes later');
+
+  await pressButton(buttonLabel);
+
+  expect(getRow(expectedRowName)).toBeOnTheScreen();
+});
+
+test('the sun mode offers the switch hours until there is a position', async () => {
+  await openDayNightScreen();
+
+  await pressRow('Sunrise and sunset', 'radio');
+
+  expect(screen.getByText('These times apply until the Dock has found your location.')).toBeOnTheScreen();
+});

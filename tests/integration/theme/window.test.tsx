@@ -1,0 +1,93 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { recordRenders } from '../../support/recordRenders';
+import { renderApp } from '../../support/renderApp';
+import { pressButton, pressRow, selectChoice, selectMenuItem } from '../../support/userActions';
+
+describe('brightness', () => {
+  test.each([
+    [{}, 0.9],
+    [{ dayBrightness: 0 }, 0.05],
+    [{ themeMode: 'off' }, null],
+  ] as const)('with the settings %j it is %s by day', async (settings, expectedBrightness) => {
+    const { platform } = await renderApp({ settings });
+
+    expect(platform.appWindow.store.getState().brightness).toBe(expectedBrightness);
+  });
+
+  test('is left to the system in the background', async () => {
+    const { platform } = await renderApp();
+
+    await act(() => platform.appLifecycle.showOtherApp('Maps'));
+
+    expect(platform.appWindow.store.getState().brightness).toBeNull();
+  });
+});
+
+describe('system bars', () => {
+  test('have light icons at night', async () => {
+    const { platform, services } = await renderApp();
+    expect(platform.appWindow.store.getState()).toMatchObject({ statusBarStyle: 'dark', navigationBarStyle: 'dark' });
+
+    await act(services.theme.toggleTheme);
+
+    expect(platform.appWindow.store.getState()).toMatchObject({ statusBarStyle: 'light', navigationBarStyle: 'light' });
+  });
+
+  test('differ with a dark top bar over a light background', async () => {
+    const { platform, services } = await renderApp();
+
+    await act(() => services.colors.updateColors('day', { topBar: '#12294D' }));
+
+    expect(platform.appWindow.store.getState()).toMatchObject({ statusBarStyle: 'light', navigationBarStyle: 'dark' });
+  });
+
+  test('follow the background in the Cockpit, which has no top bar', async () => {
+    const { platform, services } = await renderApp();
+    await act(() => services.colors.updateColors('day', { topBar: '#12294D' }));
+
+    await selectMenuItem('Cockpit');
+
+    expect(platform.appWindow.store.getState().statusBarStyle).toBe('dark');
+  });
+});
+
+test.each([
+  ['Upside down', 'reversePortrait'],
+  ['Auto-rotate', 'auto'],
+])('choosing the orientation %s requests %s', async (choiceLabel, expectedOrientation) => {
+  const { platform } = await renderApp({ settings: { orientation: 'portrait' } });
+  await selectMenuItem('Settings');
+
+  await selectChoice('Orientation', choiceLabel);
+
+  expect(platform.appWindow.store.getState().orientation).toBe(expectedOrientation);
+});
+
+test('the Cockpit is not mirrored by default', async () => {
+  await renderApp();
+
+  await selectMenuItem('Cockpit');
+
+  expect(screen.getByTestId('cockpit-displays')).not.toHaveStyle({ transform: [{ scaleY: -1 }] });
+});
+
+test('the Cockpit is mirrored once its switch is on', async () => {
+  await renderApp();
+  await selectMenuItem('Settings');
+  await pressRow('Mirror the Cockpit', 'switch');
+  await pressButton('Back');
+
+  await selectMenuItem('Cockpit');
+
+  expect(screen.getByTestId('cockpit-displays')).toHaveStyle({ transform: [{ scaleY: -1 }] });
+});
+
+test('a light reading that keeps the theme renders nothing', async () => {
+  const { platform } = await renderApp();
+  const renders = recordRenders();
+
+  await act(() => platform.lightSensor.setIlluminance(800));
+
+  expect(renders.getViewRenderCount()).toBe(0);
+});
