@@ -3,8 +3,8 @@ import { uniq } from 'es-toolkit/array';
 import { parseNumberWords, parseRomanNumeral, removeLeadingKeyword, removeTrailingKeyword } from './lexicon';
 import { tokenizeText, transliterateUmlauts } from './tokenizeText';
 
-/** Emoji, flags and marks such as ™ are not spoken. */
-const PICTOGRAPHS = /[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}]/gu;
+/** Other symbols in a label, such as emoji and arrows, need not be spoken. */
+const REQUIRED_TOKEN = /[\p{L}\p{N}+]/u;
 
 const SYMBOLS_BY_WORD = new Map([
   ['plus', '+'],
@@ -17,15 +17,15 @@ const SPOKEN_MPH = /miles per hour|meilen pro stunde/i;
 
 /** Abbreviates the speed units, because one of them is the default label of a speed button. */
 function tokenizeLabel(text: string): string[] {
-  return tokenizeText(text.replace(PICTOGRAPHS, ' ').replace(SPOKEN_KMH, 'km/h').replace(SPOKEN_MPH, 'mph'));
+  return tokenizeText(text.replace('™', '').replace(SPOKEN_KMH, 'km/h').replace(SPOKEN_MPH, 'mph'));
 }
 
 /** A text matches a label if they agree with umlauts reduced to vowels, or with umlauts transliterated. */
 const TOKENIZERS = [tokenizeLabel, (text: string) => tokenizeLabel(transliterateUmlauts(text))];
 
-/** A single letter is not read as a Roman numeral, so that "ten" does not open an app named X. */
-function convertToWrittenForm(token: string): string {
-  const value = parseNumberWords([token]) ?? (token.length > 1 ? parseRomanNumeral(token) : undefined);
+/** The first token is not read as a Roman numeral, so that "ten" does not open an app named X. */
+function convertToWrittenForm(token: string, index: number): string {
+  const value = parseNumberWords([token]) ?? (index > 0 ? parseRomanNumeral(token) : undefined);
   return value?.toString() ?? SYMBOLS_BY_WORD.get(token) ?? token;
 }
 
@@ -35,7 +35,7 @@ function convertToWrittenForms(tokens: readonly string[]): string[] {
   tokens.forEach((token, index) => {
     const compoundValue = parseNumberWords([tokens[index - 1] ?? '', token]);
     if (compoundValue === undefined) {
-      writtenForms.push(convertToWrittenForm(token));
+      writtenForms.push(convertToWrittenForm(token, index));
     } else {
       writtenForms.splice(-1, 1, String(compoundValue));
     }
@@ -62,16 +62,18 @@ function listLabelCandidates(tokens: readonly string[]): (readonly string[])[] {
   ]);
 }
 
-/** Returns the indexes of the labels that equal the first candidate with any match. */
+/** Returns the indexes of the labels that equal the first candidate with any match. An index can repeat. */
 function listMatchingIndexes(transcriptTokens: readonly string[], labelTokens: readonly string[][]): number[] {
-  const labelKeys = labelTokens.map(buildMatchKeys);
-  const indexesByCandidate = listLabelCandidates(transcriptTokens)
+  const labelVariants = labelTokens.flatMap((tokens, index) => [
+    { index, ...buildMatchKeys(tokens) },
+    { index, ...buildMatchKeys(tokens.filter((token) => REQUIRED_TOKEN.test(token))) },
+  ]);
+  const matchingVariants = listLabelCandidates(transcriptTokens)
     .filter((candidate) => candidate.length > 0)
     .map(buildMatchKeys)
-    .map(({ literal, written }) =>
-      labelKeys.flatMap((keys, index) => (keys.literal === literal || keys.written === written ? [index] : [])),
-    );
-  return indexesByCandidate.find((indexes) => indexes.length > 0) ?? [];
+    .map((keys) => labelVariants.filter(({ literal, written }) => literal === keys.literal || written === keys.written))
+    .find((variants) => variants.length > 0);
+  return matchingVariants?.map(({ index }) => index) ?? [];
 }
 
 /** Returns the index of the one label that `transcript` names, or null if it names none or several. */

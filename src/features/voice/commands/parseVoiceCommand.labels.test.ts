@@ -20,6 +20,7 @@ test.each([
   ['Disney plus', 'Disney+'],
   ['park and ride', 'Park & Ride'],
   ['music', '🎵 Music'],
+  ['office mobile', '→ Office | Mobile™'],
   ['open open camera', 'Open Camera'],
   ['bitte warten', 'Bitte warten'],
   ['карты', 'Карты'],
@@ -29,6 +30,7 @@ test.each([
 
 test.each([
   ['Bayern drei', 'Bayern 3'],
+  ['Bayern 3', 'Bayern – 3'],
   ['bayern3', 'Bayern 3'],
   ['formula 1', 'Formula One'],
   ['radio for', 'Radio 4'],
@@ -42,6 +44,7 @@ test.each([
 
 test.each([
   ['Bayern', 'Bayern 3'],
+  ['Bayern 3%', 'Bayern 3'],
   ['Bayern -3', 'Bayern 3'],
   ['radio one two', 'Radio 12'],
   ['I like podcasts', 'Podcasts'],

@@ -5,8 +5,16 @@ const APOSTROPHES_AND_FORMAT_CHARACTERS = /['’‘ʼ`´\u00AD\u200C\u200D\u2060
 /** NFKC would turn these into plain digits, so that "1²" became 12. */
 const SUPERSCRIPT_AND_SUBSCRIPT_DIGITS = /[¹²³⁰⁴-⁹₀-₉]/g;
 
-/** A minus sign as in "-3" or "- 3", or a leading decimal mark as in ".5". The hyphen in "Radio-1" is neither. */
-const SIGNS = /(^|[\s"„“«»(])(?:[-‐-—](?=[a-z]|\s?\d)|[.,](?=\d))/g;
+/** Unlike a dash, Unicode counts it as a symbol. */
+const MINUS_SIGN = '\u2212';
+
+const DASHES = /[‐-—]/g;
+
+/** As in "-3", "- 3" and ".5". The dashes in "Radio-1" and "Radio - 1" are punctuation. */
+const LEADING_SIGNS = /(?<=^|[\s"„“«»(])(?:-(?=\w)|[.,](?=\d))|^\s*-(?=\s+\d)/g;
+
+/** As in "3-" and the price "3,-". */
+const TRAILING_SIGNS = /(?<=\d[.,]?)[-/](?!\w)/g;
 
 /** A word, a run of digits, or a symbol. Unicode counts the listed symbols as punctuation. */
 const TOKENS = /[\p{L}\p{M}]+|\p{N}+|[\p{S}%‰#§@*&′]/gu;
@@ -22,8 +30,11 @@ export function tokenizeText(text: string): string[] {
     .replace(APOSTROPHES_AND_FORMAT_CHARACTERS, '')
     .replace(SUPERSCRIPT_AND_SUBSCRIPT_DIGITS, '^$&')
     .normalize('NFKC')
-    .toLowerCase();
-  return deburr(normalizedText).replace(SIGNS, '$1−').match(TOKENS) ?? [];
+    .toLowerCase()
+    .replace(DASHES, '-');
+  return (
+    deburr(normalizedText).replace(LEADING_SIGNS, MINUS_SIGN).replace(TRAILING_SIGNS, MINUS_SIGN).match(TOKENS) ?? []
+  );
 }
 
 /** Spells "Zurück" as "zurueck". The reverse mapping would be unsafe: it turns "toe" into "to". */
