@@ -8,6 +8,7 @@ import type { NoticeService } from '../notices/createNoticeService';
 
 import type { VoiceCommand } from './commands/VoiceCommand';
 import type { DialCountdown } from './createDialCountdown';
+import { mayPlaceCall } from './mayPlaceCall';
 import { listPageButtons, type PageDependencies } from './pageButtons';
 
 export interface CommandDependencies extends PageDependencies {
@@ -31,7 +32,7 @@ function pressNumberedButton(buttonNumber: number, dependencies: CommandDependen
 
   if (!button) {
     notices.showNotice({ code: 'voiceButtonEmpty', values: { buttonNumber } });
-  } else if (button.action.type === 'dial') {
+  } else if ('name' in button.action && mayPlaceCall(button.action)) {
     dialCountdown.startCountdown({ name: button.action.name, onElapsed: () => void buttonActions.pressButton(button) });
   } else {
     void buttonActions.pressButton(button);

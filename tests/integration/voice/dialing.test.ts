@@ -6,6 +6,8 @@ const DIAL_BUTTON = createButton(
   { label: 'Call office' },
 );
 
+const CALL_INTENT_URI = 'tel:+493023125000#Intent;action=android.intent.action.CALL;end';
+
 async function startDial(settings = {}) {
   const session = await startVoiceSession({ settings, buttons: [DIAL_BUTTON] });
   session.recognizer.emitFinal('one');
@@ -82,4 +84,16 @@ test('dials on a new request after a cancellation', async () => {
   await jest.advanceTimersByTimeAsync(3_000);
 
   expect(getPressedNumbers()).toEqual([1]);
+});
+
+test.each([
+  [{ type: 'appShortcut', packageName: 'com.android.contacts', shortcutId: 'call-1' }, []],
+  [{ type: 'intentShortcut', packageName: 'com.example.speeddial', intentUri: CALL_INTENT_URI }, []],
+  [{ type: 'appShortcut', packageName: 'com.example.maps', shortcutId: 'office' }, [1]],
+])('before the delay has passed, the shortcut %j has pressed %j', async (shortcut, expectedNumbers) => {
+  const session = await startVoiceSession({ buttons: [createButton({ ...shortcut, name: 'Office' })] });
+
+  session.recognizer.emitFinal('office');
+
+  expect(session.getPressedNumbers()).toEqual(expectedNumbers);
 });
