@@ -35,7 +35,7 @@ function CountdownModal({ name, remainingSec }: PendingDial): ReactNode {
         </AppText>
         <FittedValue text={String(remainingSec)} maxSize={DIGIT_SIZE} />
         <View style={[styles.cancelHint, { backgroundColor: palette.button }]}>
-          <PhoneOff color={palette.errorText} size={ICON_SIZE.bar} />
+          <PhoneOff color={palette.errorText} size={ICON_SIZE.bar} style={styles.cancelIcon} />
           <AppText variant="driving" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.cancelText}>
             {t`Tap or say “cancel”`}
           </AppText>
@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
     borderRadius: CORNER_RADIUS.tile,
   },
+  cancelIcon: { flexShrink: 0 },
   cancelText: { flexShrink: 1 },
 });

@@ -24,7 +24,7 @@ function useStatusTexts(): { title: string; detail?: string } {
 }
 
 /** The last phrase, and whether it was understood. With `isCompact` it takes two small lines instead of one large. */
-export function VoiceStatusText({ isCompact = false }: { isCompact?: boolean }): ReactNode {
+export function VoiceStatusText({ isCompact }: { isCompact: boolean }): ReactNode {
   const { title, detail } = useStatusTexts();
   const isStacked = isCompact && detail !== undefined;
   const textProps = {
@@ -35,11 +35,11 @@ export function VoiceStatusText({ isCompact = false }: { isCompact?: boolean }):
 
   return (
     <View style={[styles.status, !isStacked && styles.row]}>
-      <AppText {...textProps} style={detail === undefined && styles.shrinkable}>
+      <AppText {...textProps} style={styles.title}>
         {title}
       </AppText>
       {detail !== undefined && (
-        <AppText {...textProps} color="secondaryText" style={styles.shrinkable}>
+        <AppText {...textProps} color="secondaryText" style={!isStacked && styles.inlineDetail}>
           {detail}
         </AppText>
       )}
@@ -50,5 +50,6 @@ export function VoiceStatusText({ isCompact = false }: { isCompact?: boolean }):
 const styles = StyleSheet.create({
   status: { maxWidth: '100%', pointerEvents: 'none' },
   row: { flexDirection: 'row', gap: SPACING.md },
-  shrinkable: { flexShrink: 1 },
+  title: { flexShrink: 1 },
+  inlineDetail: { flex: 1 },
 });

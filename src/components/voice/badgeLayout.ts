@@ -5,6 +5,9 @@ import type { Size } from '../../features/buttons/gridLayout';
 const DIAMETER_RANGE = { min: 24, max: 36 };
 const INSET_RANGE = { min: 2, max: 8 };
 
+/** In dp, between the badge and a value. */
+const VALUE_GAP = 2;
+
 /** Of the tile's shorter side. */
 const DIAMETER_RATIO = 0.26;
 
@@ -18,6 +21,6 @@ export function calculateBadgeLayout({ width, height }: Size): { diameter: numbe
 /** A centred value is clear of the badge if it keeps to either the returned width or the returned height. */
 export function calculateBadgeClearance(tileSize: Size, valueCenterY: number): Size {
   const { diameter, inset } = calculateBadgeLayout(tileSize);
-  const cornerSize = inset + diameter;
+  const cornerSize = inset + diameter + VALUE_GAP;
   return { width: tileSize.width - 2 * cornerSize, height: 2 * (valueCenterY - cornerSize) };
 }

@@ -22,7 +22,7 @@ export function CockpitStatus(): ReactNode {
   return (
     <View style={styles.line}>
       <ListeningIndicator />
-      <View style={styles.text}>{hasFix ? <VoiceStatusText /> : <GpsStatus />}</View>
+      <View style={styles.text}>{hasFix ? <VoiceStatusText isCompact /> : <GpsStatus />}</View>
     </View>
   );
 }
