@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import type { Size } from '../../features/buttons/gridLayout';
 import type { Palette } from '../theme/createPalette';
 
+import { applyClearance } from './applyClearance';
 import { AppText } from './AppText';
 import { estimateTextWidthEm } from './estimateTextWidthEm';
 import { ValueClearanceContext } from './ValueClearanceContext';
 
 const LINE_HEIGHT_EM = 1.1;
-const GLYPH_HEIGHT_EM = 0.75;
 
 interface Props {
   text: string;
@@ -22,10 +22,8 @@ interface Props {
 /** One line of bold text, as large as `maxSize` allows, whatever the system font scale. */
 export function FittedValue({ text, sizingText = '', maxSize, color = 'cockpitValue' }: Props): ReactNode {
   const widthEm = Math.max(estimateTextWidthEm(text), estimateTextWidthEm(sizingText));
-  const clearance = use(ValueClearanceContext);
-  const clearFontSize = clearance ? Math.max(clearance.width / widthEm, clearance.height / GLYPH_HEIGHT_EM) : Infinity;
-  const fittingFontSize = Math.min(maxSize.width / widthEm, maxSize.height / LINE_HEIGHT_EM, clearFontSize);
-  const fontSize = Math.max(1, Math.floor(fittingFontSize));
+  const maxFontSize = Math.max(1, Math.floor(Math.min(maxSize.width / widthEm, maxSize.height / LINE_HEIGHT_EM)));
+  const { fontSize, offsetY } = applyClearance(maxFontSize, widthEm, use(ValueClearanceContext));
 
   return (
     <AppText
@@ -34,7 +32,7 @@ export function FittedValue({ text, sizingText = '', maxSize, color = 'cockpitVa
       numberOfLines={1}
       // Covers system fonts that are wider than the estimate.
       adjustsFontSizeToFit
-      style={[styles.value, { fontSize, lineHeight: fontSize * LINE_HEIGHT_EM }]}
+      style={[styles.value, { top: offsetY, fontSize, lineHeight: fontSize * LINE_HEIGHT_EM }]}
     >
       {text}
     </AppText>
