@@ -27,6 +27,7 @@ test.each([
   ['location', 36, ['android.permission.ACCESS_COARSE_LOCATION', 'android.permission.ACCESS_FINE_LOCATION']],
   ['placeCalls', 36, ['android.permission.CALL_PHONE']],
   ['answerCalls', 36, ['android.permission.ANSWER_PHONE_CALLS', 'android.permission.READ_PHONE_STATE']],
+  ['sms', 27, ['android.permission.RECEIVE_SMS', 'android.permission.SEND_SMS', 'android.permission.READ_PHONE_STATE']],
   ['sms', 36, ['android.permission.RECEIVE_SMS', 'android.permission.SEND_SMS']],
   ['bluetooth', 30, ['android.permission.BLUETOOTH']],
   ['bluetooth', 31, ['android.permission.BLUETOOTH_CONNECT']],

@@ -12,6 +12,7 @@ import {
   createSpecialAccessHandler,
 } from './specialAccessHandlers';
 
+const LAST_ANDROID_8_API_LEVEL = 27;
 const BLUETOOTH_CONNECT_API_LEVEL = 31;
 const POST_NOTIFICATIONS_API_LEVEL = 33;
 const TELEPHONY_FEATURE = 'android.hardware.telephony';
@@ -30,7 +31,11 @@ function createHandlers(apiLevel: number): Record<PermissionName, PermissionHand
       names: ['ANSWER_PHONE_CALLS', 'READ_PHONE_STATE'],
       systemFeature: TELEPHONY_FEATURE,
     }),
-    sms: createRuntimePermissionHandler({ names: ['RECEIVE_SMS', 'SEND_SMS'], systemFeature: TELEPHONY_FEATURE }),
+    sms: createRuntimePermissionHandler({
+      // On Android 8, SmsManager can throw a SecurityException without READ_PHONE_STATE.
+      names: ['RECEIVE_SMS', 'SEND_SMS', ...(apiLevel <= LAST_ANDROID_8_API_LEVEL ? ['READ_PHONE_STATE'] : [])],
+      systemFeature: TELEPHONY_FEATURE,
+    }),
     bluetooth: createRuntimePermissionHandler({
       // Android grants the older BLUETOOTH permission at installation.
       names: [apiLevel >= BLUETOOTH_CONNECT_API_LEVEL ? 'BLUETOOTH_CONNECT' : 'BLUETOOTH'],
