@@ -75,6 +75,26 @@ test('a swipe from the label only turns the page', async ({ page }) => {
   await expect.poll(() => getDockState(page)).toEqual({ ...INITIAL_STATE, pageIndex: 1 });
 });
 
+test('a swipe that passes exactly the 15 px touch slop starts no drag', async ({ page }) => {
+  const { y } = await getCenter(page.getByText('Time', { exact: true }));
+  const touch = await startTouch(page, { x: 300, y });
+
+  await touch.moveBy(-150, 0);
+  await touch.endTouch();
+
+  await expect.poll(() => getDockState(page)).toEqual({ ...INITIAL_STATE, pageIndex: 1 });
+});
+
+test('a slanted swipe down from the label only starts voice control', async ({ page }) => {
+  const touch = await touchLabel(page);
+
+  await touch.moveBy(-150, 300);
+  await touch.endTouch();
+
+  await expect(page.getByRole('button', { name: /^Stop/ })).toBeVisible();
+  expect(await getDockState(page)).toEqual(INITIAL_STATE);
+});
+
 test('a long press above the label only opens the editor, even if the finger then moves', async ({ page }) => {
   const touch = await startTouch(page, await getCenter(page.getByText(/\d:\d\d/)));
   await page.getByRole('textbox', { name: 'Label' }).waitFor();

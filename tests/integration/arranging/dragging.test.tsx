@@ -21,14 +21,19 @@ const TO_LEFT_EDGE = { translationX: -84, translationY: 0 };
 const TO_TOP_BAR = { translationX: 176, translationY: -160 };
 
 /** Starts dragging the first button by the centre of its label. */
-async function renderDrag() {
-  const { platform, services } = await renderApp({ buttons: BUTTONS, settings: { pageCount: 4 } });
+async function startDrag() {
   const gesture = createGestureController('drag-exit');
   await act(() => {
     gesture.begin();
     gesture.activate({ x: 84, y: 130 });
   });
   await advanceTime(FRAME_DURATION_MS);
+  return gesture;
+}
+
+async function renderDrag() {
+  const { platform, services } = await renderApp({ buttons: BUTTONS, settings: { pageCount: 4 } });
+  const gesture = await startDrag();
 
   return {
     platform,
@@ -158,4 +163,13 @@ test.each([null, ''])('a long press in the label area opens no editor if the lab
   await longPressButton('Exit', 130);
 
   expect(screen.queryByLabelText('Label')).not.toBeOnTheScreen();
+});
+
+test('no drag starts while the phone is locked', async () => {
+  const { platform } = await renderApp({ buttons: BUTTONS });
+  await act(() => platform.keyguard.setStatus('secured'));
+
+  await startDrag();
+
+  expect(screen.queryByTestId('drop-target', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { createContext, use, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import { createDragController, type DragController } from '../../../../features/buttons/createDragController';
 import type { Frame } from '../../../../features/buttons/gridLayout';
@@ -9,6 +10,8 @@ import type { DragPointer } from './dragGeometry';
 
 /** What the drag handles and the drag layer share. It does not change during a drag. */
 interface DragContextValue {
+  /** False while the phone is locked, because a drag changes the setup. */
+  isEnabled: boolean;
   controller: DragController;
   /** The button whose gesture moves `pointer`. A second finger's gesture is ignored while it is set. */
   activeButtonId: SharedValue<string | null>;
@@ -20,14 +23,15 @@ interface DragContextValue {
 export const DragContext = createContext<DragContextValue | null>(null);
 
 export function useDragContextValue(slotFrames: readonly Frame[], pageWidth: number): DragContextValue {
-  const { buttons, navigation, platform } = useServices();
+  const { buttons, lockScreen, navigation, platform } = useServices();
+  const isEnabled = useStore(lockScreen.store, (state) => !state.isLocked);
   const [controller] = useState(() => createDragController({ scheduler: platform.scheduler, buttons, navigation }));
   const activeButtonId = useSharedValue<string | null>(null);
   const pointer = useSharedValue({ startX: 0, startY: 0, translationX: 0, translationY: 0 });
 
   return useMemo(
-    () => ({ controller, activeButtonId, pointer, slotFrames, pageWidth }),
-    [controller, activeButtonId, pointer, slotFrames, pageWidth],
+    () => ({ isEnabled, controller, activeButtonId, pointer, slotFrames, pageWidth }),
+    [isEnabled, controller, activeButtonId, pointer, slotFrames, pageWidth],
   );
 }
 

@@ -4,6 +4,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Frame } from '../../../../features/buttons/gridLayout';
+import { SWIPE_ACTIVATION_DISTANCE } from '../gestureThresholds';
 
 import { useDragContext } from './DragContext';
 import { findDropSlotIndex, getEdgeDirection } from './dragGeometry';
@@ -24,12 +25,15 @@ interface Props extends PropsWithChildren {
  * nested inside a `Touchable` stops that area from being tapped.
  */
 export function DragHandle({ buttonId, frame, handleHeight, children }: Props): ReactNode {
-  const { controller, activeButtonId, pointer, slotFrames, pageWidth } = useDragContext();
+  const { isEnabled, controller, activeButtonId, pointer, slotFrames, pageWidth } = useDragContext();
   const { startDrag, setEdgeDirection, endDrag } = controller;
 
   const gesture = usePanGesture({
     testID: `drag-${buttonId}`,
+    enabled: isEnabled,
     activateAfterLongPress: DRAG_DELAY_MS,
+    // The default is the touch slop, and a swipe that passed exactly that distance would start a drag with no delay.
+    minDistance: SWIPE_ACTIVATION_DISTANCE,
     hitSlop: { bottom: 0, height: handleHeight },
     onActivate: ({ x, y }) => {
       'worklet';
