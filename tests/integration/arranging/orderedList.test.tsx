@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createButtons } from '../../support/createButton';
+import { recordRenders } from '../../support/recordRenders';
 import { pressButton } from '../../support/userActions';
 import { openEditor, typeLabel } from '../button-editor/openEditor';
 
@@ -61,4 +62,15 @@ test('saving the editor keeps the position that the list gave its button', async
   await pressButton('Save');
 
   expect(getStoredButtons()).toMatchObject([{ label: 'Leave', slotIndex: 1 }, { slotIndex: 0 }]);
+});
+
+test('a move renders no row that it leaves unchanged', async () => {
+  await openEditor('Exit', SETUP);
+  await pressButton('Arrange buttons');
+  const renders = recordRenders();
+
+  await pressButton('Move Time up');
+
+  expect(renders.getRenderedTexts()).toContain('Page 1, button 1');
+  expect(renders.getRenderedTexts()).not.toContain('Empty');
 });
