@@ -36,8 +36,9 @@ export interface Palette extends ThemeColors {
  */
 export type SurfaceName = 'setup' | 'topBar' | 'background' | 'tile';
 
+/** Mixes in RGB, because the default, Lab, turns a lightened blue violet. */
 function mixColors(color: string, targetColor: string, ratio: number): string {
-  return colord(color).mix(targetColor, ratio).toHex();
+  return colord(color).mix(targetColor, ratio, 'rgb').toHex();
 }
 
 function pickBlackOrWhite(fillColor: string): string {

@@ -8,7 +8,7 @@ test.each(THEME_NAMES)('the default %s colours cause no warning', (themeName) =>
 test('warns about a label at 4.47:1 on its button', () => {
   const warning = findContrastWarning({ ...DEFAULT_COLORS.day, label: '#777777' }, 'button');
 
-  expect(warning).toEqual({ otherElement: 'label', contrastRatio: 4.47 });
+  expect(warning).toEqual({ otherElement: 'label', contrastRatio: 4.47, isAdjusted: false });
 });
 
 test('accepts a label at 4.54:1 on its button', () => {

@@ -17,9 +17,11 @@ const TEXT_PAIRS: readonly { text: ColorElement; fill: ColorElement }[] = [
   { text: 'label', fill: 'topBar' },
 ];
 
-export interface ContrastWarning {
+interface ContrastWarning {
   otherElement: ColorElement;
   contrastRatio: number;
+  /** Whether the app makes the text readable itself, as it does everywhere but on buttons. */
+  isAdjusted: boolean;
 }
 
 /** From 1 to 21, rounded down to two decimals. */
@@ -38,6 +40,7 @@ export function findContrastWarning(colors: ThemeColors, element: ColorElement):
     .map(({ text, fill }) => ({
       otherElement: text === element ? fill : text,
       contrastRatio: getContrastRatio(colors[text], colors[fill]),
+      isAdjusted: fill !== 'button',
     }))
     .find(({ contrastRatio }) => contrastRatio < MIN_TEXT_CONTRAST);
 }

@@ -21,11 +21,12 @@ export function ColorRow({ colors, element, onPress }: Props): ReactNode {
   const { t } = useLingui();
   const palette = usePalette();
   const warning = useContrastWarning(colors, element);
+  const warningText = warning?.isAdjusted ? undefined : warning?.text;
 
   return (
     <PressableArea onPress={onPress}>
-      <RowContent title={t(ELEMENT_TITLES[element])} valueText={colors[element]} description={warning}>
-        {warning !== undefined && <TriangleAlert color={palette.errorText} size={20} />}
+      <RowContent title={t(ELEMENT_TITLES[element])} valueText={colors[element]} description={warningText}>
+        {warningText !== undefined && <TriangleAlert color={palette.errorText} size={20} />}
         <ColorSwatch hexColor={colors[element]} />
       </RowContent>
     </PressableArea>

@@ -17,13 +17,14 @@ export function ContrastStatus({ colors, element }: { colors: ThemeColors; eleme
   const palette = usePalette();
   const warning = useContrastWarning(colors, element);
   const Icon = warning ? TriangleAlert : CircleCheck;
-  const color = warning ? 'errorText' : 'secondaryText';
+  const color = warning && !warning.isAdjusted ? 'errorText' : 'secondaryText';
+  const explanation = warning?.isAdjusted ? t`The text there is adjusted.` : t`Text is easy to read from 4.5:1.`;
 
   return (
     <View style={styles.status}>
       <Icon color={palette[color]} size={ICON_SIZE.row} />
       <AppText aria-live="polite" variant="caption" color={color} style={styles.text}>
-        {warning ? t`${warning}. Text is easy to read from 4.5:1.` : t`Good contrast`}
+        {warning ? `${warning.text}. ${explanation}` : t`Good contrast`}
       </AppText>
     </View>
   );

@@ -5,8 +5,11 @@ import type { ColorElement, ThemeColors } from '../../features/theme/ThemeColors
 
 import { ELEMENT_TITLES } from './colorTitles';
 
-/** Returns the warning text for `element`, or undefined if its contrast is sufficient. */
-export function useContrastWarning(colors: ThemeColors, element: ColorElement): string | undefined {
+/** Returns the warning for `element`, or undefined if its contrast is sufficient. */
+export function useContrastWarning(
+  colors: ThemeColors,
+  element: ColorElement,
+): { text: string; isAdjusted: boolean } | undefined {
   const { t, i18n } = useLingui();
   const warning = findContrastWarning(colors, element);
   if (!warning) {
@@ -15,5 +18,5 @@ export function useContrastWarning(colors: ThemeColors, element: ColorElement): 
   const elementTitle = t(ELEMENT_TITLES[warning.otherElement]);
   // Rounded down, so that 4.49 does not read as the sufficient 4.5.
   const ratio = (Math.floor(warning.contrastRatio * 10) / 10).toLocaleString(i18n.locale);
-  return t`Low contrast with “${elementTitle}” (${ratio}:1)`;
+  return { text: t`Low contrast with “${elementTitle}” (${ratio}:1)`, isAdjusted: warning.isAdjusted };
 }

@@ -72,6 +72,23 @@ test('warns below a contrast of 4.5:1', async () => {
   expect(screen.getByText('Low contrast with “Button” (4.4:1). Text is easy to read from 4.5:1.')).toBeOnTheScreen();
 });
 
+test('the warning for a dark top bar says that its text is adjusted', async () => {
+  await openColorsScreen();
+
+  await typeColor('Top bar', '#12294D');
+
+  expect(screen.getByText('Low contrast with “Label” (1.2:1). The text there is adjusted.')).toBeOnTheScreen();
+});
+
+test('the list marks a saved colour that is hard to read on buttons', async () => {
+  await openColorsScreen();
+  await typeColor('Label', '#777777');
+
+  await pressButton('Save');
+
+  expect(getRow('Label #777777 Low contrast with “Button” (4.4:1)')).toBeOnTheScreen();
+});
+
 test('refuses an invalid hex code and names the valid forms', async () => {
   await openColorsScreen();
   await typeColor('Badge', '#12');
