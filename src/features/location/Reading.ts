@@ -4,7 +4,7 @@ import type { GpsValues } from '../displays/formatDisplayValue';
 import { getGeoidHeightM } from './getGeoidHeightM';
 
 /** 540 km/h. A higher speed is a receiver error. */
-const MAX_PLAUSIBLE_SPEED_MPS = 150;
+export const MAX_PLAUSIBLE_SPEED_MPS = 150;
 
 /** A validated fix. */
 export interface Reading extends GpsValues {

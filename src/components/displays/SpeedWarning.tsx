@@ -1,0 +1,41 @@
+import { useLingui } from '@lingui/react/macro';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Size } from '../../features/buttons/gridLayout';
+import { FittedValue } from '../text/FittedValue';
+import { usePalette } from '../theme/PaletteProvider';
+
+const MARK_WIDTH_RATIO = 0.24;
+const MARK_HEIGHT_RATIO = 0.6;
+
+interface Props {
+  text: string;
+  sizingText: string;
+  maxSize: Size;
+}
+
+/** A speed above the alert's limit. The mark tells it apart whatever colours the user has chosen. */
+export function SpeedWarning({ text, sizingText, maxSize }: Props): ReactNode {
+  const { t } = useLingui();
+  const palette = usePalette();
+  const markSize = Math.min(maxSize.width * MARK_WIDTH_RATIO, maxSize.height * MARK_HEIGHT_RATIO);
+  const maxValueSize = { ...maxSize, width: maxSize.width - markSize };
+
+  return (
+    <View style={styles.row}>
+      <View role="img" aria-label={t`Too fast`}>
+        <TriangleAlert color={palette.errorText} size={markSize} strokeWidth={2.5} />
+      </View>
+      <View style={styles.value}>
+        <FittedValue text={text} sizingText={sizingText} maxSize={maxValueSize} color="errorText" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  value: { flexShrink: 1 },
+});

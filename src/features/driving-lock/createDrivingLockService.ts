@@ -1,0 +1,88 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { CancelTimeout, Scheduler } from '../../platform/Scheduler';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
+import { convertSpeed } from '../displays/units';
+import type { LifecycleService } from '../lifecycle/createLifecycleService';
+import type { LocationService } from '../location/createLocationService';
+import type { NavigationService } from '../navigation/createNavigationService';
+import type { SettingsService } from '../settings/createSettingsService';
+import type { ReadonlyStore } from '../state/ReadonlyStore';
+import { runStoreEffect } from '../state/runStoreEffect';
+
+export const LOCK_SPEED_KMH = 10;
+
+/** How long the last known speed counts: through a tunnel, but not for a night in a garage. */
+const SPEED_LIFETIME_MS = 5 * 60_000;
+
+interface DrivingLockState {
+  /** Always false while the setting is off. */
+  isMoving: boolean;
+  isPassengerConfirmed: boolean;
+}
+
+export interface DrivingLockService {
+  store: ReadonlyStore<DrivingLockState>;
+  startService: () => void;
+  /** Lifts the lock until the user leaves the set-up screens. */
+  confirmPassenger: () => void;
+}
+
+interface Dependencies {
+  scheduler: Scheduler;
+  lifecycle: LifecycleService;
+  location: LocationService;
+  navigation: NavigationService;
+  settings: SettingsService;
+}
+
+export function isSetupLocked({ isMoving, isPassengerConfirmed }: DrivingLockState): boolean {
+  return isMoving && !isPassengerConfirmed;
+}
+
+export function createDrivingLockService(dependencies: Dependencies): DrivingLockService {
+  const { scheduler, lifecycle, location, navigation, settings } = dependencies;
+  const store = createStore<DrivingLockState>(() => ({ isMoving: false, isPassengerConfirmed: false }));
+  let cancelExpiry: CancelTimeout | undefined;
+
+  function setMoving(isMoving: boolean): void {
+    cancelExpiry?.();
+    if (isMoving) {
+      cancelExpiry = scheduler.scheduleTimeout(() => setMoving(false), SPEED_LIFETIME_MS);
+    }
+    store.setState({ isMoving });
+  }
+
+  function watchSpeed(): Unsubscribe {
+    const unsubscribe = location.store.subscribe(({ reading }) => {
+      if (reading && reading.speedMps !== null) {
+        setMoving(convertSpeed(reading.speedMps, 'kmh') > LOCK_SPEED_KMH);
+      }
+    });
+    return () => {
+      unsubscribe();
+      setMoving(false);
+    };
+  }
+
+  function isEnabled(): boolean {
+    return settings.store.getState().drivingLock;
+  }
+
+  function startService(): void {
+    runStoreEffect([settings.store], isEnabled, (isOn) => (isOn ? watchSpeed() : undefined));
+    // Set-up screens need the speed too, to lock when the car pulls away and to unlock when it stops.
+    runStoreEffect(
+      [lifecycle.store, settings.store],
+      () => isEnabled() && lifecycle.store.getState().isForeground,
+      (needsSpeed) => (needsSpeed ? location.retainWatch() : undefined),
+    );
+    navigation.store.subscribe(({ screenKind }) => {
+      if (screenKind !== 'setup') {
+        store.setState({ isPassengerConfirmed: false });
+      }
+    });
+  }
+
+  return { store, startService, confirmPassenger: () => store.setState({ isPassengerConfirmed: true }) };
+}

@@ -1,0 +1,54 @@
+import * as fc from 'fast-check';
+
+import { addSegment, EMPTY_TOTALS, getAverageSpeedMps } from './TripTotals';
+
+function createReading(timeSec: number, distanceM: number, speedMps: number) {
+  return { latitude: distanceM / 111_194.93, longitude: 0, speedMps, timestampMs: timeSec * 1000 };
+}
+
+/** Each case is the duration, the distance and the speed at both ends. */
+test.each([
+  ['a second of driving', [1, 20, 20], { distanceM: 20, drivingTimeMs: 1_000 }],
+  ['a tunnel', [120, 3_000, 25], { distanceM: 3_000, drivingTimeMs: 120_000 }],
+  ['a tunnel with a standstill at both ends', [120, 900, 0], { distanceM: 900, drivingTimeMs: 120_000 }],
+  ['a gap of 30 minutes', [1_800, 40_000, 25], { distanceM: 40_000, drivingTimeMs: 1_800_000 }],
+  ['20 minutes in a garage', [1_200, 25, 3], { distanceM: 25, drivingTimeMs: 30_000 }],
+])('adds %s', (_title, [timeSec, distanceM, speedMps], expected) => {
+  const totals = addSegment(EMPTY_TOTALS, createReading(0, 0, speedMps), createReading(timeSec, distanceM, speedMps));
+
+  expect(totals.distanceM).toBeCloseTo(expected.distanceM, 0);
+  expect(totals.drivingTimeMs).toBeCloseTo(expected.drivingTimeMs, 0);
+});
+
+test.each([
+  ['drift at a standstill', [1, 15, 0.5]],
+  ['a gap of over 30 minutes', [1_801, 40_000, 25]],
+  ['a jump of the position', [1, 5_000, 25]],
+  ['a clock that went backwards', [-5, 20, 20]],
+])('adds nothing for %s', (_title, [timeSec, distanceM, speedMps]) => {
+  const totals = addSegment(EMPTY_TOTALS, createReading(0, 0, speedMps), createReading(timeSec, distanceM, speedMps));
+
+  expect(totals).toEqual({ distanceM: 0, drivingTimeMs: 0, topSpeedMps: 0 });
+});
+
+test.each([
+  [{ distanceM: 1_000, drivingTimeMs: 50_000 }, 20],
+  [EMPTY_TOTALS, 0],
+])('averages %j to %i m/s', (totals, expectedMps) => {
+  expect(getAverageSpeedMps(totals)).toBe(expectedMps);
+});
+
+test('never lowers a total', () => {
+  const totals = { distanceM: 500, drivingTimeMs: 60_000, topSpeedMps: 15 };
+  const reading = fc.tuple(fc.nat(4_000), fc.nat(50_000), fc.nat(70)).map((values) => createReading(...values));
+
+  const property = fc.property(reading, reading, (start, end) => {
+    const { distanceM, drivingTimeMs, topSpeedMps } = addSegment(totals, start, end);
+
+    expect(distanceM).toBeGreaterThanOrEqual(500);
+    expect(drivingTimeMs).toBeGreaterThanOrEqual(60_000);
+    expect(topSpeedMps).toBeGreaterThanOrEqual(15);
+  });
+
+  fc.assert(property, { seed: 1 });
+});

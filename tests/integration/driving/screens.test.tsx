@@ -1,0 +1,104 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { CALCULATOR_ACTION, createButtons } from '../../support/createButton';
+import { emitFixAfter, getPositionAt, holdSpeed } from '../../support/driving';
+import { renderApp } from '../../support/renderApp';
+import { longPressButton, pressButton, pressRow, selectMenuItem } from '../../support/userActions';
+
+test('marks and colours only the speed display during a warning', async () => {
+  const buttons = createButtons({ type: 'speed' }, { type: 'time' });
+  const { platform } = await renderApp({ settings: { speedAlert: true }, buttons });
+
+  await act(() => holdSpeed(platform, 140, 3));
+
+  expect(screen.getAllByLabelText('Too fast')).toHaveLength(1);
+  expect(screen.getByText('140')).toHaveStyle({ color: '#B3261E' });
+});
+
+test('stores a limit chosen in mph as km/h', async () => {
+  const { services } = await renderApp({ settings: { speedUnit: 'mph' } });
+  await selectMenuItem('Settings');
+  await pressRow('Speed alert', 'switch');
+
+  await fireEvent(screen.getByLabelText('Warn above'), 'slidingComplete', 65);
+
+  expect(services.settings.store.getState().speedAlertLimitKmh).toBe(105);
+  expect(screen.getByText('65 mph')).toBeOnTheScreen();
+});
+
+test('a new trip button shows no distance', async () => {
+  await renderApp();
+  await pressButton('Empty button 1');
+
+  await pressButton('Trip');
+
+  expect(screen.getByRole('button', { name: '0.0 km Trip' })).toBeOnTheScreen();
+});
+
+test('a trip button prompts for missing location access', async () => {
+  await renderApp({ buttons: createButtons({ type: 'trip' }), permissions: { locationServices: 'denied' } });
+
+  expect(screen.getByRole('button', { name: 'Turn on location' })).toBeOnTheScreen();
+});
+
+describe('the trip details, while driving 3 km with the driving lock on', () => {
+  beforeEach(async () => {
+    const { platform } = await renderApp({ settings: { drivingLock: true }, buttons: createButtons({ type: 'trip' }) });
+    await pressButton(/Trip/);
+    await act(() => emitFixAfter(platform, 0, { ...getPositionAt(0), speedMps: 20 }));
+    await act(() => emitFixAfter(platform, 120_000, { ...getPositionAt(3_000), speedMps: 30 }));
+  });
+
+  test.each(['3.0 km', '2 min', '90 km/h', '108 km/h'])('show %s', (text) => {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test('return to zero after a confirmed reset', async () => {
+    await pressButton('Reset');
+
+    await pressButton('Reset trip');
+
+    expect(screen.getByText('0.0 km')).toBeOnTheScreen();
+  });
+});
+
+describe('with the driving lock at 50 km/h', () => {
+  let platform;
+
+  beforeEach(async () => {
+    ({ platform } = await renderApp({ settings: { drivingLock: true }, buttons: createButtons(CALCULATOR_ACTION) }));
+    await act(() => holdSpeed(platform, 50));
+  });
+
+  test.each([
+    ['the Assign sheet', () => pressButton('Empty button 2')],
+    ['the Button editor', () => longPressButton('Calculator')],
+    ['Settings', () => selectMenuItem('Settings')],
+  ])('opening %s asks for a passenger', async (_title, openScreen) => {
+    await openScreen();
+
+    expect(screen.getByText('Are you a passenger?')).toBeOnTheScreen();
+  });
+
+  test('a passenger reaches Settings', async () => {
+    await selectMenuItem('Settings');
+
+    await pressButton('I am a passenger');
+
+    expect(screen.getByText('Driving lock')).toBeOnTheScreen();
+  });
+
+  test('cancelling the question returns to the Dock', async () => {
+    await selectMenuItem('Settings');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('button', { name: 'Calculator' })).toBeOnTheScreen();
+  });
+
+  test('an assigned button still works', async () => {
+    await pressButton('Calculator');
+
+    expect(platform.appLifecycle.getOtherAppName()).toBe('Calculator');
+  });
+});
