@@ -29,6 +29,7 @@ import { TriggersScreen } from './screens/dock-mode/TriggersScreen';
 import type { RouteParams } from './screens/routes';
 import { SettingsScreen } from './screens/settings/SettingsScreen';
 import { UnitSettingsScreen } from './screens/settings/UnitSettingsScreen';
+import { TripScreen } from './screens/trip/TripScreen';
 import { VoiceHelpScreen } from './screens/voice-help/VoiceHelpScreen';
 import { useNavigationBridge } from './useNavigationBridge';
 
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactNode {
         >
           <Stack.Screen name="Dock" component={DockScreen} />
           <Stack.Screen name="Cockpit" component={CockpitScreen} />
+          <Stack.Screen name="Trip" component={TripScreen} />
         </Stack.Group>
         <Stack.Group screenLayout={({ children }) => <SetupGate>{children}</SetupGate>}>
           <Stack.Screen name="Assign" component={AssignScreen} options={{ animation: 'slide_from_bottom' }} />

@@ -12,7 +12,7 @@ import { useServices } from './services/ServicesContext';
 
 type ContainerRef = NavigationContainerRefWithCurrent<RouteParams>;
 
-const DRIVING_SCREEN_KINDS: Partial<Record<string, ScreenKind>> = { Dock: 'dock', Cockpit: 'cockpit' };
+const DRIVING_SCREEN_KINDS: Partial<Record<string, ScreenKind>> = { Dock: 'dock', Cockpit: 'cockpit', Trip: 'trip' };
 
 interface ContainerProps {
   ref: ContainerRef;

@@ -1,6 +1,7 @@
 import type { DevicePlatform } from '../../src/platform/DevicePlatform';
 import type { SqlDriver } from '../../src/platform/SqlDriver';
 
+import { createFakeAlertTone, type FakeAlertTone } from './createFakeAlertTone';
 import { createFakeAppActivity, type FakeAppActivity } from './createFakeAppActivity';
 import { createFakeAppLauncher, type FakeAppLauncher } from './createFakeAppLauncher';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './createFakeAppLifecycle';
@@ -19,6 +20,7 @@ import { createFakeIntentLauncher, type FakeIntentLauncher } from './createFakeI
 import { createFakeKeepAwake, type FakeKeepAwake } from './createFakeKeepAwake';
 import { createFakeKeyguard, type FakeKeyguard } from './createFakeKeyguard';
 import { createFakeLightSensor, type FakeLightSensor } from './createFakeLightSensor';
+import { createFakeLocationSession, type FakeLocationSession } from './createFakeLocationSession';
 import { createFakeLocationSource, type FakeLocationSource } from './createFakeLocationSource';
 import { createFakeMagnetometer, type FakeMagnetometer } from './createFakeMagnetometer';
 import { createFakeMediaPlayers, type FakeMediaPlayers } from './createFakeMediaPlayers';
@@ -36,6 +38,7 @@ import { createFakeTelephony, type FakeTelephony } from './createFakeTelephony';
 
 /** A `DevicePlatform` with the controls that tests and the simulator panel use. */
 export interface FakePlatform extends DevicePlatform {
+  alertTone: FakeAlertTone;
   appActivity: FakeAppActivity;
   appLauncher: FakeAppLauncher;
   appLifecycle: FakeAppLifecycle;
@@ -54,6 +57,7 @@ export interface FakePlatform extends DevicePlatform {
   keepAwake: FakeKeepAwake;
   keyguard: FakeKeyguard;
   lightSensor: FakeLightSensor;
+  locationSession: FakeLocationSession;
   locationSource: FakeLocationSource;
   magnetometer: FakeMagnetometer;
   mediaPlayers: FakeMediaPlayers;
@@ -82,6 +86,7 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
   const connectivity = createFakeConnectivity();
 
   return {
+    alertTone: createFakeAlertTone(),
     appActivity: createFakeAppActivity(appLifecycle, permissions),
     appLauncher,
     appLifecycle,
@@ -100,6 +105,7 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
     keepAwake: createFakeKeepAwake(),
     keyguard: createFakeKeyguard(),
     lightSensor: createFakeLightSensor(),
+    locationSession: createFakeLocationSession(appLifecycle),
     locationSource: createFakeLocationSource(),
     magnetometer,
     mediaPlayers: createFakeMediaPlayers(permissions),

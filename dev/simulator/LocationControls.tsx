@@ -1,10 +1,15 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
+import type { LocationFix } from '../../src/platform/LocationSource';
 import type { FakePlatform } from '../fakes/createFakePlatform';
 
+import { Checkbox } from './Checkbox';
+import { DrivingStatus } from './DrivingStatus';
 import { NumberField } from './NumberField';
 
 const FIX_INTERVAL_MS = 1_000;
+const METERS_PER_LATITUDE_DEGREE = 111_195;
+const RADIANS_PER_DEGREE = Math.PI / 180;
 
 const INITIAL_VALUES = { speedKmh: 87, headingDeg: 45, mslAltitudeM: 519, latitude: 48.137, longitude: 11.575 };
 
@@ -16,8 +21,21 @@ const FIELDS: { key: keyof typeof INITIAL_VALUES; label: string }[] = [
   { key: 'longitude', label: 'Longitude' },
 ];
 
+/** Returns the position after `elapsedMs` of driving straight ahead from `start`. */
+function getPositionAfter(start: typeof INITIAL_VALUES, elapsedMs: number): Partial<LocationFix> {
+  const { speedKmh, headingDeg, latitude, longitude } = start;
+  const speedMps = speedKmh / 3.6;
+  const distanceDeg = (speedMps * elapsedMs) / 1000 / METERS_PER_LATITUDE_DEGREE;
+  const heading = headingDeg * RADIANS_PER_DEGREE;
+  return {
+    latitude: latitude + distanceDeg * Math.cos(heading),
+    longitude: longitude + (distanceDeg * Math.sin(heading)) / Math.cos(latitude * RADIANS_PER_DEGREE),
+  };
+}
+
 export function LocationControls({ platform }: { platform: FakePlatform }): ReactNode {
   const [isSending, setIsSending] = useState(false);
+  const [isMoving, setIsMoving] = useState(false);
   const [values, setValues] = useState(INITIAL_VALUES);
 
   useEffect(() => {
@@ -25,20 +43,19 @@ export function LocationControls({ platform }: { platform: FakePlatform }): Reac
       return undefined;
     }
     const { speedKmh, ...fix } = values;
-    const intervalId = setInterval(
-      () => platform.locationSource.emitFix({ ...fix, speedMps: speedKmh / 3.6 }),
-      FIX_INTERVAL_MS,
-    );
+    const startTimeMs = Date.now();
+    const intervalId = setInterval(() => {
+      const position = isMoving ? getPositionAfter(values, Date.now() - startTimeMs) : {};
+      platform.locationSource.emitFix({ ...fix, ...position, speedMps: speedKmh / 3.6 });
+    }, FIX_INTERVAL_MS);
     return () => clearInterval(intervalId);
-  }, [isSending, platform, values]);
+  }, [isMoving, isSending, platform, values]);
 
   return (
     <details open>
       <summary>GPS</summary>
-      <label>
-        Send a fix every second
-        <input type="checkbox" checked={isSending} onChange={(event) => setIsSending(event.target.checked)} />
-      </label>
+      <Checkbox label="Send a fix every second" isChecked={isSending} onChange={setIsSending} />
+      <Checkbox label="Move along the heading" isChecked={isMoving} onChange={setIsMoving} />
       {FIELDS.map(({ key, label }) => (
         <NumberField
           key={key}
@@ -47,6 +64,7 @@ export function LocationControls({ platform }: { platform: FakePlatform }): Reac
           onChange={(value) => setValues({ ...values, [key]: value })}
         />
       ))}
+      <DrivingStatus platform={platform} />
     </details>
   );
 }

@@ -1,6 +1,7 @@
 import type { DevicePlatform } from '../platform/DevicePlatform';
 
 import { AndroidSystemBars } from './AndroidSystemBars';
+import { createAndroidAlertTone } from './createAndroidAlertTone';
 import { createAndroidAppActivity } from './createAndroidAppActivity';
 import { createAndroidAppLauncher } from './createAndroidAppLauncher';
 import { createAndroidAppLifecycle } from './createAndroidAppLifecycle';
@@ -18,6 +19,7 @@ import { createAndroidIntentLauncher } from './createAndroidIntentLauncher';
 import { createAndroidKeepAwake } from './createAndroidKeepAwake';
 import { createAndroidKeyguard } from './createAndroidKeyguard';
 import { createAndroidLightSensor } from './createAndroidLightSensor';
+import { createAndroidLocationSession } from './createAndroidLocationSession';
 import { createAndroidLocationSource } from './createAndroidLocationSource';
 import { createAndroidMagnetometer } from './createAndroidMagnetometer';
 import { createAndroidMediaPlayers } from './createAndroidMediaPlayers';
@@ -40,6 +42,7 @@ export function createAndroidPlatform(): DevicePlatform {
   const scheduler = createAndroidScheduler();
 
   return {
+    alertTone: createAndroidAlertTone(),
     appActivity: createAndroidAppActivity(),
     appLauncher: createAndroidAppLauncher(),
     appLifecycle: createAndroidAppLifecycle(),
@@ -58,6 +61,7 @@ export function createAndroidPlatform(): DevicePlatform {
     keepAwake: createAndroidKeepAwake(),
     keyguard: createAndroidKeyguard(),
     lightSensor: createAndroidLightSensor(),
+    locationSession: createAndroidLocationSession(scheduler),
     locationSource: createAndroidLocationSource(),
     magnetometer: createAndroidMagnetometer(),
     mediaPlayers: createAndroidMediaPlayers(),

@@ -1,3 +1,4 @@
+import type { AlertTone } from './AlertTone';
 import type { AppActivity } from './AppActivity';
 import type { AppLauncher } from './AppLauncher';
 import type { AppLifecycle } from './AppLifecycle';
@@ -16,6 +17,7 @@ import type { IntentLauncher } from './IntentLauncher';
 import type { KeepAwake } from './KeepAwake';
 import type { Keyguard } from './Keyguard';
 import type { LightSensor } from './LightSensor';
+import type { LocationSession } from './LocationSession';
 import type { LocationSource } from './LocationSource';
 import type { Magnetometer } from './Magnetometer';
 import type { MediaPlayers } from './MediaPlayers';
@@ -35,6 +37,7 @@ import type { Telephony } from './Telephony';
 
 /** Everything that the app needs from the device. An entry point creates one and hands it to `createServices`. */
 export interface DevicePlatform {
+  alertTone: AlertTone;
   appActivity: AppActivity;
   appLauncher: AppLauncher;
   appLifecycle: AppLifecycle;
@@ -53,6 +56,7 @@ export interface DevicePlatform {
   keepAwake: KeepAwake;
   keyguard: Keyguard;
   lightSensor: LightSensor;
+  locationSession: LocationSession;
   locationSource: LocationSource;
   magnetometer: Magnetometer;
   mediaPlayers: MediaPlayers;

@@ -11,6 +11,7 @@ export type PickerRouteName = 'AppPicker' | 'ShortcutPicker' | 'DialForm' | 'Des
 export type RouteParams = Record<PickerRouteName, SlotPosition> & {
   Dock: undefined;
   Cockpit: CockpitParams;
+  Trip: undefined;
 
   Assign: SlotPosition;
   ButtonEditor: { button: Button };

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { AppService } from '../features/apps/createAppService';
 import type { AutoResponseService } from '../features/auto-response/createAutoResponseService';
+import type { BackgroundLocationService } from '../features/background-location/createBackgroundLocationService';
 import type { ButtonActionService } from '../features/button-actions/createButtonActionService';
 import type { ButtonEditorService } from '../features/buttons/createButtonEditorService';
 import type { ButtonService } from '../features/buttons/createButtonService';
@@ -12,6 +13,7 @@ import type { DialService } from '../features/dial/createDialService';
 import type { DockEventLog } from '../features/dock-mode/createDockEventLog';
 import type { DockModeService } from '../features/dock-mode/createDockModeService';
 import type { DockingActionService } from '../features/docking/createDockingActionService';
+import type { DrivingLockService } from '../features/driving-lock/createDrivingLockService';
 import type { LifecycleService } from '../features/lifecycle/createLifecycleService';
 import type { LocationAccessService } from '../features/location/createLocationAccessService';
 import type { LocationService } from '../features/location/createLocationService';
@@ -25,11 +27,13 @@ import type { PermissionService } from '../features/permissions/createPermission
 import type { PlaceService } from '../features/place/createPlaceService';
 import type { SettingsService } from '../features/settings/createSettingsService';
 import type { ShortcutService } from '../features/shortcuts/createShortcutService';
+import type { SpeedAlertService } from '../features/speed-alert/createSpeedAlertService';
 import type { StorageService } from '../features/storage/createStorageService';
 import type { AutomaticThemeService } from '../features/theme/createAutomaticThemeService';
 import type { CoarsePositionService } from '../features/theme/createCoarsePositionService';
 import type { ColorService } from '../features/theme/createColorService';
 import type { ThemeService } from '../features/theme/createThemeService';
+import type { TripService } from '../features/trip/createTripService';
 import type { VoiceServices } from '../features/voice/createVoiceServices';
 import type { DevicePlatform } from '../platform/DevicePlatform';
 
@@ -46,6 +50,7 @@ export interface Services extends VoiceServices {
   audio: AudioService;
   automaticTheme: AutomaticThemeService;
   autoResponse: AutoResponseService;
+  backgroundLocation: BackgroundLocationService;
   buttonActions: ButtonActionService;
   buttonEditor: ButtonEditorService;
   buttons: ButtonService;
@@ -57,6 +62,7 @@ export interface Services extends VoiceServices {
   dockEvents: DockEventLog;
   dockingActions: DockingActionService;
   dockMode: DockModeService;
+  drivingLock: DrivingLockService;
   errors: ErrorReporter;
   lifecycle: LifecycleService;
   location: LocationService;
@@ -69,6 +75,8 @@ export interface Services extends VoiceServices {
   place: PlaceService;
   settings: SettingsService;
   shortcuts: ShortcutService;
+  speedAlert: SpeedAlertService;
   storage: StorageService;
   theme: ThemeService;
+  trip: TripService;
 }

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createAppService } from '../features/apps/createAppService';
 import { createAutoResponseService } from '../features/auto-response/createAutoResponseService';
+import { createBackgroundLocationService } from '../features/background-location/createBackgroundLocationService';
 import { createButtonActionService } from '../features/button-actions/createButtonActionService';
 import { createButtonEditorService } from '../features/buttons/createButtonEditorService';
 import { createButtonService } from '../features/buttons/createButtonService';
@@ -11,6 +12,7 @@ import { createDialService } from '../features/dial/createDialService';
 import { createDockEventLog } from '../features/dock-mode/createDockEventLog';
 import { createDockModeService } from '../features/dock-mode/createDockModeService';
 import { createDockingActionService } from '../features/docking/createDockingActionService';
+import { createDrivingLockService } from '../features/driving-lock/createDrivingLockService';
 import { createLifecycleService } from '../features/lifecycle/createLifecycleService';
 import { createLocationAccessService } from '../features/location/createLocationAccessService';
 import { createLocationService } from '../features/location/createLocationService';
@@ -24,16 +26,19 @@ import { createPermissionService } from '../features/permissions/createPermissio
 import { createPlaceService } from '../features/place/createPlaceService';
 import { createSettingsService } from '../features/settings/createSettingsService';
 import { createShortcutService } from '../features/shortcuts/createShortcutService';
+import { createSpeedAlertService } from '../features/speed-alert/createSpeedAlertService';
 import { createStorageService } from '../features/storage/createStorageService';
 import { createAutomaticThemeService } from '../features/theme/createAutomaticThemeService';
 import { createCoarsePositionService } from '../features/theme/createCoarsePositionService';
 import { createColorService } from '../features/theme/createColorService';
 import { createThemeService } from '../features/theme/createThemeService';
+import { createTripService } from '../features/trip/createTripService';
 import { createVoiceServices } from '../features/voice/createVoiceServices';
 import { createDockNotificationTexts } from '../i18n/createDockNotificationTexts';
 import { createI18n } from '../i18n/createI18n';
 import { createVoiceTexts } from '../i18n/createVoiceTexts';
 import { DEFAULT_SMS_REPLY } from '../i18n/defaultSmsReply';
+import { getLocationNotification } from '../i18n/getLocationNotification';
 import type { DevicePlatform } from '../platform/DevicePlatform';
 
 import type { Services, StartupState } from './Services';
@@ -102,6 +107,20 @@ export function createServices(platform: DevicePlatform): Services {
   const locationAccess = createLocationAccessService({ permissions, storage });
   const location = createLocationService({ ...platform, errors, lifecycle, navigation, permissions, settings });
   const place = createPlaceService({ ...platform, errors, location, settings });
+  const speedAlert = createSpeedAlertService({ ...platform, errors, location, settings });
+  const drivingLock = createDrivingLockService({ ...platform, lifecycle, location, navigation, settings });
+  const trip = createTripService({ ...platform, buttons, location, settings, storage });
+  const backgroundLocation = createBackgroundLocationService({
+    ...platform,
+    dockMode,
+    errors,
+    getNotification: () => getLocationNotification(i18n),
+    lifecycle,
+    location,
+    permissions,
+    settings,
+    trip,
+  });
 
   const colors = createColorService({ storage });
   const coarsePosition = createCoarsePositionService({ location, settings, storage });
@@ -156,6 +175,7 @@ export function createServices(platform: DevicePlatform): Services {
     audio,
     automaticTheme,
     autoResponse,
+    backgroundLocation,
     buttonActions,
     buttonEditor,
     buttons,
@@ -167,6 +187,7 @@ export function createServices(platform: DevicePlatform): Services {
     dockEvents,
     dockingActions,
     dockMode,
+    drivingLock,
     errors,
     lifecycle,
     location,
@@ -179,8 +200,10 @@ export function createServices(platform: DevicePlatform): Services {
     place,
     settings,
     shortcuts,
+    speedAlert,
     storage,
     theme,
+    trip,
     ...voiceServices,
   };
 }

@@ -19,6 +19,7 @@ async function loadStoredState(services: Services): Promise<void> {
     services.permissions,
     services.settings,
     services.theme,
+    services.trip,
   ];
   await Promise.all(statefulServices.map((service) => service.loadState()));
 }
@@ -48,6 +49,10 @@ function startSubscriptions(services: Services): void {
     services.autoResponse,
     services.location,
     services.place,
+    services.speedAlert,
+    services.drivingLock,
+    services.trip,
+    services.backgroundLocation,
     services.shortcuts,
     services.buttonActions,
     services.coarsePosition,

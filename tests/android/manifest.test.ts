@@ -20,6 +20,7 @@ test('requests exactly the permissions that docs/android.md explains', () => {
     'android.permission.BLUETOOTH_CONNECT',
     'android.permission.CALL_PHONE',
     'android.permission.FOREGROUND_SERVICE',
+    'android.permission.FOREGROUND_SERVICE_LOCATION',
     'android.permission.FOREGROUND_SERVICE_MICROPHONE',
     'android.permission.FOREGROUND_SERVICE_SPECIAL_USE',
     'android.permission.INTERNET',

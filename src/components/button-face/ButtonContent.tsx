@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { Button } from '../../features/buttons/Button';
 import { isDisplayType } from '../../features/displays/DisplayType';
 import { DisplayValue } from '../displays/DisplayValue';
+import { TripDistance } from '../displays/TripDistance';
 import { usePalette } from '../theme/PaletteProvider';
 
 import { ACTION_ICONS } from './actionIcons';
@@ -27,6 +28,10 @@ function ValueOrImage({ button, layout }: Props): ReactNode {
 
   if (isDisplayType(action.type)) {
     return <DisplayValue type={action.type} formatOverrides={button.formatOverrides} maxSize={layout.maxValueSize} />;
+  }
+
+  if (action.type === 'trip') {
+    return <TripDistance maxSize={layout.maxValueSize} />;
   }
 
   if ('packageName' in action) {

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import type { Size } from '../../features/buttons/gridLayout';
 import type { DisplayType } from '../../features/displays/DisplayType';
 import type { DisplayFormats } from '../../features/settings/Settings';
+import { useServices } from '../../services/ServicesContext';
 import { FittedValue } from '../text/FittedValue';
 
+import { SpeedWarning } from './SpeedWarning';
 import { useDisplayValue } from './useDisplayValue';
 
 /** The widest usual value of each display. */
@@ -25,5 +28,7 @@ interface Props {
 /** The live value of one display. It is a component of its own so that a new value renders nothing else. */
 export function DisplayValue({ type, formatOverrides, maxSize }: Props): ReactNode {
   const text = useDisplayValue(type, formatOverrides);
-  return <FittedValue text={text} sizingText={SIZING_TEXTS[type]} maxSize={maxSize} />;
+  const isWarning = useStore(useServices().speedAlert.store, (state) => type === 'speed' && state.isWarning);
+  const Value = isWarning ? SpeedWarning : FittedValue;
+  return <Value text={text} sizingText={SIZING_TEXTS[type]} maxSize={maxSize} />;
 }

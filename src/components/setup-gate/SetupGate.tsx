@@ -8,6 +8,8 @@ import { useStore } from 'zustand';
 import { useServices } from '../../services/ServicesContext';
 
 import { GateScreen } from './GateScreen';
+import { PassengerPrompt } from './PassengerPrompt';
+import { useIsDrivingLocked } from './useIsDrivingLocked';
 
 function UnlockPrompt(): ReactNode {
   const { t } = useLingui();
@@ -28,7 +30,11 @@ function UnlockPrompt(): ReactNode {
 function useGatePrompt(): ReactNode {
   const { lockScreen } = useServices();
   const isLocked = useStore(lockScreen.store, (state) => state.isLocked);
-  return isLocked ? <UnlockPrompt /> : null;
+  const isDrivingLocked = useIsDrivingLocked();
+  if (isLocked) {
+    return <UnlockPrompt />;
+  }
+  return isDrivingLocked ? <PassengerPrompt /> : null;
 }
 
 /**

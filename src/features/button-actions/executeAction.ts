@@ -66,6 +66,9 @@ export async function executeAction(button: Button, dependencies: ActionDependen
     case 'date':
       navigation.requestRoute({ name: 'Cockpit', params: { displayType: action.type, formatOverrides } });
       return;
+    case 'trip':
+      navigation.requestRoute({ name: 'Trip' });
+      return;
     case 'playPause':
       return media.sendMediaKey('playPause');
     case 'nowPlaying':
@@ -92,7 +95,6 @@ export async function executeAction(button: Button, dependencies: ActionDependen
       return;
     case 'exit':
       return exitApp();
-    case 'trip':
     case 'widget':
       throw new RangeError(`action.type has no handler, received ${action.type}`);
   }

@@ -16,10 +16,11 @@ export interface CockpitParams {
 }
 
 /** The routes that a service can open. Screens open all others themselves. */
-export type RouteRequest = { name: 'Dock' } | { name: 'Cockpit'; params: CockpitParams };
+export type RouteRequest =
+  { name: 'Dock' } | { name: 'Cockpit'; params: CockpitParams } | { name: 'Trip'; params?: undefined };
 
-/** The two driving screens, and `setup` for every other screen. */
-export type ScreenKind = 'dock' | 'cockpit' | 'setup';
+/** The driving screens, and `setup` for every other screen. */
+export type ScreenKind = 'dock' | 'cockpit' | 'trip' | 'setup';
 
 interface NavigationState {
   pageIndex: number;

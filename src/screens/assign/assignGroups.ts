@@ -24,7 +24,14 @@ export const ASSIGN_GROUPS: readonly AssignGroup[] = [
   },
   {
     title: msg`Driving displays`,
-    options: [{ type: 'speed' }, { type: 'altitude' }, { type: 'direction' }, { type: 'time' }, { type: 'date' }],
+    options: [
+      { type: 'speed' },
+      { type: 'altitude' },
+      { type: 'direction' },
+      { type: 'time' },
+      { type: 'date' },
+      { type: 'trip' },
+    ],
   },
   {
     title: msg`Media`,

@@ -5,6 +5,7 @@ import { SetupScreen } from '../../components/layout/SetupScreen';
 
 import { DisplaySection } from './DisplaySection';
 import { DockModeSection } from './DockModeSection';
+import { DrivingSection } from './DrivingSection';
 import { GeneralSection } from './GeneralSection';
 import { LayoutSection } from './LayoutSection';
 import { LocationSection } from './LocationSection';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
       <DockModeSection />
       <DisplaySection />
       <LocationSection />
+      <DrivingSection />
       <GeneralSection />
     </SetupScreen>
   );

@@ -14,7 +14,9 @@ function useHasGpsButton(): boolean {
   const [buttonsPerPage] = useSetting('buttonsPerPage');
   return useStore(useServices().buttons.store, ({ buttons }) =>
     buttons.some(
-      (button) => isGpsDisplayType(button.action.type) && isVisiblePosition(button, { pageCount, buttonsPerPage }),
+      (button) =>
+        (isGpsDisplayType(button.action.type) || button.action.type === 'trip') &&
+        isVisiblePosition(button, { pageCount, buttonsPerPage }),
     ),
   );
 }
