@@ -12,12 +12,16 @@ const SYMBOLS_BY_WORD = new Map([
   ['und', '&'],
 ]);
 
+/** As in the label "Volume -", the counterpart of "Volume +". */
+const TRAILING_MINUS = /[-–−]$/;
+
 const SPOKEN_KMH = /kilomet(?:er|re)s per hour|kilometer pro stunde|stundenkilometer/i;
 const SPOKEN_MPH = /miles per hour|meilen pro stunde/i;
 
 /** Abbreviates the speed units, because one of them is the default label of a speed button. */
 function tokenizeLabel(text: string): string[] {
-  return tokenizeText(text.replace('™', '').replace(SPOKEN_KMH, 'km/h').replace(SPOKEN_MPH, 'mph'));
+  const abbreviatedText = text.replace(SPOKEN_KMH, 'km/h').replace(SPOKEN_MPH, 'mph');
+  return tokenizeText(abbreviatedText.replace('™', '').replace(TRAILING_MINUS, ' minus'));
 }
 
 /** A text matches a label if they agree with umlauts reduced to vowels, or with umlauts transliterated. */
@@ -56,7 +60,9 @@ function buildMatchKeys(tokens: readonly string[]): { literal: string; written: 
 /** Returns the parts of `tokens` that can be a label, most complete first: a label may itself start with "open". */
 function listLabelCandidates(tokens: readonly string[]): (readonly string[])[] {
   const tokensAfterPlease = removeLeadingKeyword(tokens, 'please');
-  return [tokens, tokensAfterPlease, removeLeadingKeyword(tokensAfterPlease, 'open')].flatMap((candidate) => [
+  const tokensAfterOpen = removeLeadingKeyword(tokensAfterPlease, 'open');
+  const tokensAfterOpenPlease = removeLeadingKeyword(tokensAfterOpen, 'please');
+  return [tokens, tokensAfterPlease, tokensAfterOpen, tokensAfterOpenPlease].flatMap((candidate) => [
     candidate,
     removeTrailingKeyword(candidate, 'please'),
   ]);

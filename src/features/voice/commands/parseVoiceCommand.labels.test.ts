@@ -18,6 +18,9 @@ test.each([
   ['McDonalds', 'McDonald’s'],
   ['one drive', 'OneDrive'],
   ['Disney plus', 'Disney+'],
+  ['volume minus', 'Volume -'],
+  ['Ton minus', 'Ton−'],
+  ['öffne bitte Podcasts', 'Podcasts'],
   ['park and ride', 'Park & Ride'],
   ['music', '🎵 Music'],
   ['office mobile', '→ Office | Mobile™'],
@@ -44,6 +47,7 @@ test.each([
 
 test.each([
   ['Bayern', 'Bayern 3'],
+  ['volume', 'Volume -'],
   ['Bayern 3%', 'Bayern 3'],
   ['Bayern -3', 'Bayern 3'],
   ['radio one two', 'Radio 12'],

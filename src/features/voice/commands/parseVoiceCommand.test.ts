@@ -72,6 +72,9 @@ test.each(['page 6', 'page zero', '17', 'seventeen', 'null', '100'])('rejects th
 test.each([
   '-3',
   '- 3',
+  '/3',
+  '\\3',
+  '3‱',
   '−3',
   '-three',
   'page -2',

@@ -10,14 +10,14 @@ const MINUS_SIGN = '\u2212';
 
 const DASHES = /[‐-—]/g;
 
-/** As in "-3", "- 3" and ".5". The dashes in "Radio-1" and "Radio - 1" are punctuation. */
-const LEADING_SIGNS = /(?<=^|[\s"„“«»(])(?:-(?=\w)|[.,](?=\d))|^\s*-(?=\s+\d)/g;
+/** As in "-3", "- 3", "/3" and ".5". The dashes in "Radio-1" and "Radio - 1" are punctuation. */
+const LEADING_SIGNS = /(?<=^|[\s"„“«»(])(?:-(?=\w)|[.,/](?=\d))|^\s*-(?=\s+\d)/g;
 
 /** As in "3-" and the price "3,-". */
 const TRAILING_SIGNS = /(?<=\d[.,]?)[-/](?!\w)/g;
 
 /** A word, a run of digits, or a symbol. Unicode counts the listed symbols as punctuation. */
-const TOKENS = /[\p{L}\p{M}]+|\p{N}+|[\p{S}%‰#§@*&′]/gu;
+const TOKENS = /[\p{L}\p{M}]+|\p{N}+|[\p{S}%‰‱#§@*&′\\]/gu;
 
 const UMLAUT_TRANSLITERATIONS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };
 
