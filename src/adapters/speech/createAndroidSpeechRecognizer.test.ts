@@ -85,7 +85,7 @@ describe('events', () => {
   test('reports an error that prevents the start', () => {
     const { nativeModule, onEnd } = startRecognition();
 
-    nativeModule.emitEvent('error', { error: 'not-allowed' });
+    nativeModule.emitEvent('error', { error: 'not-allowed', code: -1 });
 
     expect(onEnd).toHaveBeenCalledWith('permission');
   });
@@ -93,7 +93,8 @@ describe('events', () => {
   test('ignores the last events of an aborted recognition', () => {
     const { nativeModule, onEnd } = startRecognition();
 
-    nativeModule.emitEvent('error', { error: 'aborted' });
+    nativeModule.emitEvent('error', { error: 'aborted', code: -1 });
+    nativeModule.emitEvent('error', { error: 'no-speech', code: 7 });
     nativeModule.emitEvent('end');
 
     expect(onEnd).not.toHaveBeenCalled();
@@ -118,6 +119,17 @@ describe('offline packs', () => {
     mockRecognizer(34, { isRecognitionAvailable: () => true, getSupportedLocales });
 
     expect(await createAndroidSpeechRecognizer().getSupport()).toEqual({ isInstalled: true, offlineLocales });
+  });
+
+  test('reports no pack when the locale query has not settled after 3 s', async () => {
+    jest.useFakeTimers();
+    mockRecognizer(34, { isRecognitionAvailable: () => true, getSupportedLocales: () => new Promise(() => {}) });
+    const onSupport = jest.fn();
+
+    void createAndroidSpeechRecognizer().getSupport().then(onSupport);
+    await jest.advanceTimersByTimeAsync(3_000);
+
+    expect(onSupport).toHaveBeenCalledWith({ isInstalled: true, offlineLocales: [] });
   });
 
   test('downloads a pack through the on-device recognizer', async () => {

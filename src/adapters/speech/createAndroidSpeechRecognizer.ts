@@ -1,3 +1,4 @@
+import { withTimeout } from 'es-toolkit/promise';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { Linking, Platform } from 'react-native';
 
@@ -8,9 +9,15 @@ import { startNativeRecognition } from './startNativeRecognition';
 
 const PACK_DOWNLOAD_API_LEVEL = 33;
 
+/** The package settles the query only when the recognition service answers, and listening waits for it. */
+const LOCALE_QUERY_TIMEOUT_MS = 3_000;
+
 async function listOfflineLocales(): Promise<string[]> {
   try {
-    const { installedLocales } = await ExpoSpeechRecognitionModule.getSupportedLocales({});
+    const { installedLocales } = await withTimeout(
+      () => ExpoSpeechRecognitionModule.getSupportedLocales({}),
+      LOCALE_QUERY_TIMEOUT_MS,
+    );
     return installedLocales;
   } catch {
     // Some recognizers reject this query although they work online.

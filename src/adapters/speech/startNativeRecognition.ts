@@ -25,15 +25,19 @@ const ERROR_CODES: Record<Exclude<ExpoSpeechRecognitionErrorCode, 'aborted'>, Re
   unknown: 'unknown',
 };
 
+/** The `code` of an error that the package raises itself, such as a failed start. Android's codes are positive. */
+const PACKAGE_ERROR_CODE = -1;
+
 /**
- * The package's events name no recognition, and an aborted one still sends `end` after the next has been requested.
- * Results and `end` therefore count only after `audiostart`, which follows the previous recognition's last event.
+ * The package's events name no recognition, and those of an aborted one can arrive after the next has been requested.
+ * Android's events therefore count only after `audiostart`, which follows the previous recognition's last event.
  */
 export function startNativeRecognition(
   options: ExpoSpeechRecognitionOptions,
   { onResult, onEnd }: RecognitionListener,
 ): Unsubscribe {
   const subscriptions: { remove: () => void }[] = [];
+  let hasStarted = false;
 
   function removeSubscriptions(): void {
     subscriptions.splice(0).forEach((subscription) => subscription.remove());
@@ -44,7 +48,8 @@ export function startNativeRecognition(
     onEnd(errorCode);
   }
 
-  function subscribeToResults(): void {
+  function handleAudioStart(): void {
+    hasStarted = true;
     subscriptions.push(
       ExpoSpeechRecognitionModule.addListener('result', ({ results, isFinal }) =>
         onResult({ transcripts: results.map((result) => result.transcript), isFinal }),
@@ -55,9 +60,9 @@ export function startNativeRecognition(
   }
 
   subscriptions.push(
-    ExpoSpeechRecognitionModule.addListener('audiostart', once(subscribeToResults)),
-    ExpoSpeechRecognitionModule.addListener('error', ({ error }) => {
-      if (error !== 'aborted') {
+    ExpoSpeechRecognitionModule.addListener('audiostart', once(handleAudioStart)),
+    ExpoSpeechRecognitionModule.addListener('error', ({ error, code }) => {
+      if (error !== 'aborted' && (hasStarted || code === PACKAGE_ERROR_CODE)) {
         endRecognition(ERROR_CODES[error]);
       }
     }),
