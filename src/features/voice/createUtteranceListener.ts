@@ -23,13 +23,13 @@ function findCommandMatch(transcripts: Transcripts, context: CommandContext): Co
   return null;
 }
 
-/** Executes each utterance that is a command allowed on the current screen, and reports every one to `onPhrase`. */
+/** Executes each utterance that is a command allowed on the current screen, and reports what it heard to `onPhrase`. */
 export function createUtteranceListener(
   dependencies: CommandDependencies,
   onPhrase: (phrase: HeardPhrase) => void,
 ): UtteranceListener {
   const { dialCountdown, lifecycle, navigation, settings } = dependencies;
-  /** Such an utterance presses nothing: it may be the announcement, which resembles the dial button's label. */
+  /** Such an utterance may be the dial announcement, so it presses nothing and is never "Not understood". */
   let isUtteranceDuringDial = false;
 
   /** Cancels without waiting for a final result or a whole utterance: the word can merge with the announcement. */
@@ -58,12 +58,18 @@ export function createUtteranceListener(
       buttonLabels: listPageLabels(dependencies, navigation.store.getState().pageIndex),
     });
 
-    onPhrase({ text: match?.transcript ?? transcripts[0], isUnderstood: match !== null });
+    if (match || !isUtteranceDuringDial) {
+      onPhrase({ text: match?.transcript ?? transcripts[0], isUnderstood: match !== null });
+    }
     if (match && canExecuteCommand(match)) {
       executeCommand(match.command, dependencies);
     }
+    resetUtterance();
+  }
+
+  function resetUtterance(): void {
     isUtteranceDuringDial = false;
   }
 
-  return { onInterim: handleSpeech, onUtterance: handleUtterance };
+  return { onInterim: handleSpeech, onUtterance: handleUtterance, onDiscard: resetUtterance };
 }

@@ -76,6 +76,27 @@ test('does not dial again when it mistakes a cancelled announcement for the labe
   expect(getPressedNumbers()).toEqual([]);
 });
 
+test('does not report its own announcement as not understood', async () => {
+  const { services, recognizer } = await startDial();
+
+  recognizer.emitFinal('calling office');
+
+  expect(services.voice.store.getState().lastPhrase).toEqual({ text: 'one', isUnderstood: true });
+});
+
+test('accepts the next command after an error has cut the announcement short', async () => {
+  const { services, recognizer, getPressedNumbers } = await startDial();
+  recognizer.emitInterim('calling');
+  services.dialCountdown.cancelCountdown();
+  recognizer.emitEnd('network');
+  await jest.advanceTimersByTimeAsync(100);
+
+  recognizer.emitFinal('one');
+  await jest.advanceTimersByTimeAsync(3_000);
+
+  expect(getPressedNumbers()).toEqual([1]);
+});
+
 test('dials on a new request after a cancellation', async () => {
   const { recognizer, getPressedNumbers } = await startDial();
   recognizer.emitFinal('cancel');

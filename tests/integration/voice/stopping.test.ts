@@ -4,7 +4,7 @@ test.each([
   ['"fertig"', ({ recognizer }) => recognizer.emitFinal('fertig')],
   ['Exit', ({ services }) => services.buttonActions.exitApp()],
   ["the notification's stop action", ({ platform }) => platform.microphoneService.pressStop()],
-  ['a fatal error', ({ recognizer }) => recognizer.emitEnd('audio')],
+  ['a fatal error', ({ recognizer }) => recognizer.emitEnd('permission')],
 ])('%s releases the microphone and its service', async (_cause, endSession) => {
   const session = await startVoiceSession();
 
@@ -41,6 +41,16 @@ test('resumes after a call', async () => {
   platform.audioModeSource.setAudioMode('normal');
 
   expect(recognizer.isListening()).toBe(true);
+});
+
+test('pauses if a call takes the microphone before the audio mode reports the call', async () => {
+  const { platform, recognizer, getStatus } = await startVoiceSession();
+  recognizer.emitEnd('audio');
+  await jest.advanceTimersByTimeAsync(400);
+
+  platform.audioModeSource.setAudioMode('inCall');
+
+  expect(getStatus()).toBe('paused');
 });
 
 test('never opens the microphone when started during a call', async () => {

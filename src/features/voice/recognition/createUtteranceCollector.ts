@@ -10,6 +10,8 @@ export interface UtteranceListener {
   onInterim: (transcripts: Transcripts) => void;
   /** Called once for each complete utterance. */
   onUtterance: (transcripts: Transcripts) => void;
+  /** Called when an error ends the recognition: no `onUtterance` follows for the words so far. */
+  onDiscard: () => void;
 }
 
 interface UtteranceCollector {

@@ -27,7 +27,7 @@ test('counts silence that is reported at once as an error', () => {
   expect(step).toEqual({ type: 'fail', failure: 'unknown' });
 });
 
-test.each(['audio', 'language', 'permission'])('fails on the first %s error', (errorCode) => {
+test.each(['language', 'permission'])('fails on the first %s error', (errorCode) => {
   expect(getNextStep(INITIAL_STATE, { ...IMMEDIATE_ERROR, errorCode })).toEqual({ type: 'fail', failure: errorCode });
 });
 

@@ -41,7 +41,8 @@ export function getNextStep({ errorCount, isOnDevice }: RetryState, outcome: Rec
   if (isOffline && !isOnDevice && (errorCode === 'network' || errorCode === 'language')) {
     return { type: 'fail', failure: 'offline' };
   }
-  if (errorCode === 'permission' || errorCode === 'audio' || errorCode === 'language') {
+  // `audio` is retried: a call can take the microphone before the audio mode reports it.
+  if (errorCode === 'permission' || errorCode === 'language') {
     return { type: 'fail', failure: errorCode };
   }
   if (!isImmediateError(outcome)) {

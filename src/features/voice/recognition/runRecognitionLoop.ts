@@ -58,9 +58,11 @@ export function runRecognitionLoop(
             collector.addResult(result);
           },
           onEnd(errorCode) {
-            // An error may have cut the utterance short, leaving "six" of "sixteen".
             if (errorCode === null) {
               collector.flushUtterance();
+            } else {
+              // The error may have cut the utterance short, leaving "six" of "sixteen".
+              listener.onDiscard();
             }
             void handleEnd({ errorCode, hasHeardSpeech, durationMs: scheduler.getElapsedMs() - startedAtMs });
           },
