@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { PendingDial } from '../../features/voice/createDialCountdown';
@@ -11,7 +11,8 @@ import { FittedValue } from '../text/FittedValue';
 import { usePalette } from '../theme/PaletteProvider';
 import { CORNER_RADIUS, ICON_SIZE, SPACING } from '../theme/tokens';
 
-const DIGIT_SIZE = { width: 140, height: 140 };
+/** As a fraction of the window's height. */
+const DIGIT_HEIGHT_RATIO = 0.25;
 
 /** Everything must fit a landscape phone without scrolling. */
 const MAX_FONT_SCALE = 1.2;
@@ -20,6 +21,7 @@ function CountdownModal({ name, remainingSec }: PendingDial): ReactNode {
   const { t } = useLingui();
   const { cancelCountdown } = useServices().dialCountdown;
   const palette = usePalette();
+  const { width, height } = useWindowDimensions();
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={cancelCountdown}>
@@ -30,10 +32,15 @@ function CountdownModal({ name, remainingSec }: PendingDial): ReactNode {
         onPress={cancelCountdown}
         style={[styles.screen, { backgroundColor: palette.background }]}
       >
-        <AppText variant="driving" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.title}>
+        <AppText
+          variant="driving"
+          numberOfLines={width > height ? 2 : 4}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.title}
+        >
           {t`Calling ${name}`}
         </AppText>
-        <FittedValue text={String(remainingSec)} maxSize={DIGIT_SIZE} />
+        <FittedValue text={String(remainingSec)} maxSize={{ width, height: height * DIGIT_HEIGHT_RATIO }} />
         <View style={[styles.cancelHint, { backgroundColor: palette.button }]}>
           <PhoneOff color={palette.errorText} size={ICON_SIZE.bar} style={styles.cancelIcon} />
           <AppText variant="driving" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.cancelText}>

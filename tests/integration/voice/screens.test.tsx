@@ -49,6 +49,14 @@ describe('Dock', () => {
     expect(renders.getRenderedTexts()).toEqual(['Not understood', '“keep left”']);
   });
 
+  test('shows the page as a number in a narrow bar with many pages', async () => {
+    const { platform } = await renderListeningApp({ settings: { pageCount: 8 } });
+
+    await sayPhrase(platform, 'page three');
+
+    expect(screen.getByText('3/8')).toBeOnTheScreen();
+  });
+
   test('shows a notice instead of the Assign sheet for an empty button', async () => {
     const { platform, services } = await renderListeningApp();
 
