@@ -10,18 +10,24 @@ import { AppText } from '../../../components/text/AppText';
 import { usePalette } from '../../../components/theme/PaletteProvider';
 import { CONTROL_SIZE, CORNER_RADIUS, ICON_SIZE, SPACING } from '../../../components/theme/tokens';
 import { ListeningIndicator } from '../../../components/voice/ListeningIndicator';
+import { PageNumber } from '../../../components/voice/PageNumber';
 import { VoiceStatusText } from '../../../components/voice/VoiceStatusText';
 import { useServices } from '../../../services/ServicesContext';
+import { useSetting } from '../../../services/useSetting';
 import { PageDots } from '../top-bar/PageDots';
 
 /** In dp. A narrower bar omits the stop button's label, to leave room for the phrase. */
 const MIN_WIDE_BAR_WIDTH = 480;
+
+/** In a narrow bar, more dots than this would truncate "Not understood". */
+const MAX_COMPACT_DOT_COUNT = 3;
 
 /** Replaces the top bar while voice control runs, so that it covers no button. */
 export function VoiceOverlay(): ReactNode {
   const { t } = useLingui();
   const { voice } = useServices();
   const palette = usePalette();
+  const [pageCount] = useSetting('pageCount');
   const isCompact = useSafeAreaSize().width < MIN_WIDE_BAR_WIDTH;
   const stopButtonColor = palette.button === palette.topBar ? palette.background : palette.button;
 
@@ -32,13 +38,13 @@ export function VoiceOverlay(): ReactNode {
         <View style={styles.status}>
           <VoiceStatusText isCompact={isCompact} />
         </View>
-        <PageDots />
+        {isCompact && pageCount > MAX_COMPACT_DOT_COUNT ? <PageNumber /> : <PageDots />}
         <PressableArea
           aria-label={t`Stop listening`}
           onPress={voice.stopListening}
           style={[styles.stopButton, { backgroundColor: stopButtonColor, borderColor: palette.topBar }]}
         >
-          <Square color={palette.label} size={ICON_SIZE.row} />
+          <Square color={palette.label} fill={palette.label} size={ICON_SIZE.row} />
           {!isCompact && (
             <AppText variant="title" maxFontSizeMultiplier={TOP_BAR_MAX_FONT_SCALE}>
               {t`Stop`}
