@@ -56,10 +56,10 @@ test('reports notifications that are switched off at API level 32 as denied', as
   expect(await permissions.getStatus('notifications')).toBe('denied');
 });
 
-test.each(['sms', 'overlay'])('reports %s as undeclared when the manifest omits it', async (name) => {
+test('reports sms as undeclared when the manifest omits it', async () => {
   const { permissions } = setUpPermissions({ isDeclared: false });
 
-  expect(await permissions.getStatus(name)).toBe('undeclared');
+  expect(await permissions.getStatus('sms')).toBe('undeclared');
 });
 
 test.each(['placeCalls', 'answerCalls', 'sms'])('reports %s as unsupported without telephony', async (name) => {

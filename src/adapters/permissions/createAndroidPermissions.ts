@@ -8,7 +8,6 @@ import type { PermissionHandler } from './PermissionHandler';
 import {
   createHomeRoleHandler,
   createLocationServicesHandler,
-  createOverlayHandler,
   createSpecialAccessHandler,
 } from './specialAccessHandlers';
 
@@ -50,7 +49,7 @@ function createHandlers(apiLevel: number): Record<PermissionName, PermissionHand
         ? createRuntimePermissionHandler({ names: ['POST_NOTIFICATIONS'] })
         : createSpecialAccessHandler('notifications'),
     notificationAccess: createSpecialAccessHandler('notificationAccess'),
-    overlay: createOverlayHandler(),
+    overlay: createSpecialAccessHandler('overlay'),
     unrestrictedBattery: createSpecialAccessHandler('unrestrictedBattery'),
   };
 }

@@ -46,15 +46,3 @@ export function createHomeRoleHandler(): PermissionHandler {
     },
   };
 }
-
-export function createOverlayHandler(): PermissionHandler {
-  const handler = createSpecialAccessHandler('overlay');
-  return {
-    ...handler,
-
-    async getStatus() {
-      const [state] = await permissionsModule.getPermissionStates(['android.permission.SYSTEM_ALERT_WINDOW']);
-      return state?.isDeclared ? handler.getStatus() : 'undeclared';
-    },
-  };
-}
