@@ -56,6 +56,10 @@ const config: ExpoConfig = {
     './plugins/withBlackWindowBackground.ts',
     './plugins/withoutDeviceTransfer.ts',
     './plugins/withSensorOrientation.ts',
+    './plugins/withNavigationConfigChange.ts',
+    './plugins/withReleaseBuildProperties.ts',
+    // Uploads the source map, and fails a release build that has no token.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
 };
 

@@ -95,6 +95,16 @@ test('rotates despite the system rotation lock', () => {
   expect(project.manifest.mainActivityAttributes['android:screenOrientation']).toBe('fullSensor');
 });
 
+test('keeps the activity when a Bluetooth input device connects', () => {
+  const configChanges = project.manifest.mainActivityAttributes['android:configChanges'].split('|');
+
+  expect(configChanges).toEqual(expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']));
+});
+
+test("drops the errors that Sentry's native SDK captures", () => {
+  expect(project.manifest.metadata['io.sentry.sample-rate']).toBe('0.0');
+});
+
 test('opts out of cloud backup and device transfer', () => {
   expect(project.manifest.applicationAttributes).toMatchObject({
     'android:allowBackup': 'false',
@@ -110,6 +120,14 @@ test("uses Google's test AdMob app id by default", () => {
 
 test('requires API level 26', () => {
   expect(project.gradleProperties).toMatch(/^android\.minSdkVersion=26$/m);
+});
+
+test('keeps the default constructors of kept classes in a minified build', () => {
+  expect(project.gradleProperties).toMatch(/^android\.r8\.strictFullModeForKeepRules=false$/m);
+});
+
+test('gives Gradle the memory for a release build', () => {
+  expect(project.gradleProperties).toMatch(/^org\.gradle\.jvmargs=-Xmx4096m -XX:MaxMetaspaceSize=1024m$/m);
 });
 
 test('has a black window background in the splash theme and the app theme', () => {
