@@ -1,0 +1,55 @@
+import { omit } from 'es-toolkit/object';
+
+import type { DocumentExchange } from '../../platform/DocumentExchange';
+import type { ImageStore } from '../../platform/ImageStore';
+import type { Button, ButtonImage } from '../buttons/Button';
+
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  type Backup,
+  type BackupButton,
+  type BackupImage,
+  type Setup,
+} from './format/Backup';
+
+export interface ExportDependencies {
+  documentExchange: DocumentExchange;
+  imageStore: ImageStore;
+}
+
+async function embedImage(image: ButtonImage, imageStore: ImageStore): Promise<BackupImage> {
+  if (image.kind !== 'gallery') {
+    return image;
+  }
+  // An image that is already lost must not prevent a backup of everything else.
+  const base64 = await imageStore.readImageBase64(image.imageId);
+  return base64 === null ? { kind: 'default' } : { kind: 'gallery', base64 };
+}
+
+async function createBackupButton(button: Button, imageStore: ImageStore): Promise<BackupButton> {
+  return {
+    ...omit(button, ['id', 'updatedAtMs']),
+    action: button.action.type === 'widget' ? omit(button.action, ['widgetId']) : button.action,
+    image: await embedImage(button.image, imageStore),
+  };
+}
+
+/** Uses the local date, in an order that sorts by age. */
+function buildFileName(date: Date): string {
+  const dateParts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
+  return `car-dock-backup-${dateParts.map((part) => String(part).padStart(2, '0')).join('-')}.json`;
+}
+
+export async function exportBackup(setup: Setup, { documentExchange, imageStore }: ExportDependencies): Promise<void> {
+  const now = new Date();
+  const backup: Backup = {
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    exportedAt: now.toISOString(),
+    settings: setup.settings,
+    colors: setup.colors,
+    buttons: await Promise.all(setup.buttons.map((button) => createBackupButton(button, imageStore))),
+  };
+  await documentExchange.shareJsonFile(buildFileName(now), JSON.stringify(backup, null, 2));
+}

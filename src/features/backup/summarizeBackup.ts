@@ -1,0 +1,84 @@
+import { sortBy, uniqBy } from 'es-toolkit/array';
+
+import type { InstalledApp } from '../../platform/AppLauncher';
+import type { IntentLauncher } from '../../platform/IntentLauncher';
+import type { ShortcutHost } from '../../platform/ShortcutHost';
+import { isVisiblePosition } from '../buttons/buttonLayout';
+import type { SettingsService } from '../settings/createSettingsService';
+import { applyDeviceCap, type DeviceCap } from '../settings/deviceCap';
+import { vetIntent } from '../shortcuts/vetIntent';
+
+import type { Backup, BackupAction, BackupButton } from './format/Backup';
+
+/** What importing a backup would mean on this device, beyond what the backup itself states. */
+export interface BackupSummary {
+  missingAppNames: string[];
+  dialingButtons: { button: BackupButton; phoneNumber: string }[];
+  /** Null if the backup's page and button counts are within the device cap. */
+  exceededCap: (DeviceCap & { hiddenButtons: BackupButton[] }) | null;
+}
+
+export interface SummaryDependencies {
+  intentLauncher: IntentLauncher;
+  shortcutHost: ShortcutHost;
+  settings: SettingsService;
+}
+
+/** A shortcut or widget does not store its app's name, so the package name identifies the app. */
+function listOwnerApps(action: BackupAction): InstalledApp[] {
+  if (action.type !== 'widget' && !('packageName' in action)) {
+    return [];
+  }
+  const packageName = action.type === 'widget' ? action.provider.replace(/\/.*/, '') : action.packageName;
+  return [{ packageName, name: `${action.name} (${packageName})` }];
+}
+
+async function listMissingAppNames({ buttons, settings }: Backup, shortcutHost: ShortcutHost): Promise<string[]> {
+  const actions = buttons.map(({ action }) => action);
+  const namedApps = [
+    ...actions.filter((action) => action.type === 'app'),
+    ...(settings.dockingApp ? [settings.dockingApp] : []),
+  ];
+  const apps = uniqBy([...namedApps, ...actions.flatMap(listOwnerApps)], (app) => app.packageName);
+  const installedFlags = await Promise.all(apps.map((app) => shortcutHost.isPackageInstalled(app.packageName)));
+  return apps.filter((_app, index) => !installedFlags[index]).map((app) => app.name);
+}
+
+async function findDialedNumber(action: BackupAction, intentLauncher: IntentLauncher): Promise<string | null> {
+  if (action.type === 'intentShortcut') {
+    const verdict = vetIntent(await intentLauncher.describeIntent(action.intentUri));
+    return verdict.kind === 'dial' ? verdict.phoneNumber : null;
+  }
+  return action.type === 'dial' ? action.phoneNumber : null;
+}
+
+async function listDialingButtons(
+  { buttons }: Backup,
+  intentLauncher: IntentLauncher,
+): Promise<BackupSummary['dialingButtons']> {
+  const phoneNumbers = await Promise.all(buttons.map(({ action }) => findDialedNumber(action, intentLauncher)));
+  return buttons.flatMap((button, index) => {
+    const phoneNumber = phoneNumbers[index];
+    return phoneNumber ? [{ button, phoneNumber }] : [];
+  });
+}
+
+function findExceededCap({ buttons, settings }: Backup, deviceCap: DeviceCap): BackupSummary['exceededCap'] {
+  const cappedSettings = applyDeviceCap(settings, deviceCap);
+  if (cappedSettings.pageCount === settings.pageCount && cappedSettings.buttonsPerPage === settings.buttonsPerPage) {
+    return null;
+  }
+  const hiddenButtons = buttons.filter(
+    (button) => isVisiblePosition(button, settings) && !isVisiblePosition(button, cappedSettings),
+  );
+  return { ...deviceCap, hiddenButtons: sortBy(hiddenButtons, ['pageIndex', 'slotIndex']) };
+}
+
+export async function summarizeBackup(backup: Backup, dependencies: SummaryDependencies): Promise<BackupSummary> {
+  const { intentLauncher, shortcutHost, settings } = dependencies;
+  return {
+    missingAppNames: await listMissingAppNames(backup, shortcutHost),
+    dialingButtons: await listDialingButtons(backup, intentLauncher),
+    exceededCap: findExceededCap(backup, settings.getDeviceCap()),
+  };
+}
