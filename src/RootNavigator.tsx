@@ -13,6 +13,8 @@ import { MediaAccessScreen } from './screens/assign/MediaAccessScreen';
 import { ShortcutPickerScreen } from './screens/assign/ShortcutPickerScreen';
 import { AutoAnswerScreen } from './screens/auto-response/AutoAnswerScreen';
 import { SmsReplyScreen } from './screens/auto-response/SmsReplyScreen';
+import { BackupScreen } from './screens/backup/BackupScreen';
+import { ImportSummaryScreen } from './screens/backup/ImportSummaryScreen';
 import { ButtonEditorScreen } from './screens/button-editor/ButtonEditorScreen';
 import { ButtonOrderScreen } from './screens/button-order/ButtonOrderScreen';
 import { CockpitScreen } from './screens/cockpit/CockpitScreen';
@@ -72,6 +74,8 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="AutoAnswerSettings" component={AutoAnswerScreen} />
           <Stack.Screen name="SmsReplySettings" component={SmsReplyScreen} />
           <Stack.Screen name="UnitSettings" component={UnitSettingsScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="ImportSummary" component={ImportSummaryScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
 
           <Stack.Screen name="VoiceHelp" component={VoiceHelpScreen} />

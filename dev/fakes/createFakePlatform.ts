@@ -14,6 +14,7 @@ import { createFakeConnectivity, type FakeConnectivity } from './createFakeConne
 import { createFakeDeviceInfo, type FakeDeviceInfo } from './createFakeDeviceInfo';
 import { createFakeDialer, type FakeDialer } from './createFakeDialer';
 import { createFakeDockWatcher, type FakeDockWatcher } from './createFakeDockWatcher';
+import { createFakeDocumentExchange, type FakeDocumentExchange } from './createFakeDocumentExchange';
 import { createFakeHomeScreen, type FakeHomeScreen } from './createFakeHomeScreen';
 import { createFakeImageStore, type FakeImageStore } from './createFakeImageStore';
 import { createFakeIntentLauncher, type FakeIntentLauncher } from './createFakeIntentLauncher';
@@ -51,6 +52,7 @@ export interface FakePlatform extends DevicePlatform {
   deviceInfo: FakeDeviceInfo;
   dialer: FakeDialer;
   dockWatcher: FakeDockWatcher;
+  documentExchange: FakeDocumentExchange;
   homeScreen: FakeHomeScreen;
   imageStore: FakeImageStore;
   intentLauncher: FakeIntentLauncher;
@@ -99,6 +101,7 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
     deviceInfo: createFakeDeviceInfo(),
     dialer: createFakeDialer(appLifecycle),
     dockWatcher: createFakeDockWatcher(bluetoothDevices, magnetometer),
+    documentExchange: createFakeDocumentExchange(),
     homeScreen: createFakeHomeScreen(appLifecycle),
     imageStore: createFakeImageStore(),
     intentLauncher: createFakeIntentLauncher(appLifecycle),

@@ -9,6 +9,7 @@ import { CallControls } from './CallControls';
 import { DeviceControls } from './DeviceControls';
 import { DockControls } from './DockControls';
 import { DriveControls } from './DriveControls';
+import { FileControls } from './FileControls';
 import { GalleryControls } from './GalleryControls';
 import { LightControls } from './LightControls';
 import { LocationControls } from './LocationControls';
@@ -59,6 +60,7 @@ export function Simulator({ platform, children }: PropsWithChildren<{ platform: 
         <DockControls platform={platform} />
         <CallControls platform={platform} />
         <GalleryControls platform={platform} />
+        <FileControls platform={platform} />
         <MediaControls platform={platform} />
         <VoiceControls platform={platform} />
         <LightControls platform={platform} />

@@ -14,6 +14,7 @@ import { createAndroidConnectivity } from './createAndroidConnectivity';
 import { createAndroidDeviceInfo } from './createAndroidDeviceInfo';
 import { createAndroidDialer } from './createAndroidDialer';
 import { createAndroidDockWatcher } from './createAndroidDockWatcher';
+import { createAndroidDocumentExchange } from './createAndroidDocumentExchange';
 import { createAndroidHomeScreen } from './createAndroidHomeScreen';
 import { createAndroidIntentLauncher } from './createAndroidIntentLauncher';
 import { createAndroidKeepAwake } from './createAndroidKeepAwake';
@@ -55,6 +56,7 @@ export function createAndroidPlatform(): DevicePlatform {
     deviceInfo: createAndroidDeviceInfo(),
     dialer: createAndroidDialer(),
     dockWatcher: createAndroidDockWatcher(),
+    documentExchange: createAndroidDocumentExchange(),
     homeScreen: createAndroidHomeScreen(),
     imageStore: createAndroidImageStore(),
     intentLauncher: createAndroidIntentLauncher(),

@@ -11,6 +11,7 @@ import type { Connectivity } from './Connectivity';
 import type { DeviceInfo } from './DeviceInfo';
 import type { Dialer } from './Dialer';
 import type { DockWatcher } from './DockWatcher';
+import type { DocumentExchange } from './DocumentExchange';
 import type { HomeScreen } from './HomeScreen';
 import type { ImageStore } from './ImageStore';
 import type { IntentLauncher } from './IntentLauncher';
@@ -50,6 +51,7 @@ export interface DevicePlatform {
   deviceInfo: DeviceInfo;
   dialer: Dialer;
   dockWatcher: DockWatcher;
+  documentExchange: DocumentExchange;
   homeScreen: HomeScreen;
   imageStore: ImageStore;
   intentLauncher: IntentLauncher;

@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PickedBackup } from '../features/backup/createBackupService';
 import type { Button, SlotPosition } from '../features/buttons/Button';
 import type { CockpitParams } from '../features/navigation/createNavigationService';
 import type { ColorElement, ThemeName } from '../features/theme/ThemeColors';
@@ -27,6 +28,8 @@ export type RouteParams = Record<PickerRouteName, SlotPosition> & {
   AutoAnswerSettings: undefined;
   SmsReplySettings: undefined;
   UnitSettings: undefined;
+  Backup: undefined;
+  ImportSummary: PickedBackup;
   About: undefined;
 
   VoiceHelp: undefined;

@@ -4,6 +4,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { AppService } from '../features/apps/createAppService';
 import type { AutoResponseService } from '../features/auto-response/createAutoResponseService';
 import type { BackgroundLocationService } from '../features/background-location/createBackgroundLocationService';
+import type { BackupService } from '../features/backup/createBackupService';
 import type { ButtonActionService } from '../features/button-actions/createButtonActionService';
 import type { ButtonEditorService } from '../features/buttons/createButtonEditorService';
 import type { ButtonService } from '../features/buttons/createButtonService';
@@ -50,6 +51,7 @@ export interface Services extends VoiceServices {
   audio: AudioService;
   automaticTheme: AutomaticThemeService;
   autoResponse: AutoResponseService;
+  backups: BackupService;
   backgroundLocation: BackgroundLocationService;
   buttonActions: ButtonActionService;
   buttonEditor: ButtonEditorService;

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createAppService } from '../features/apps/createAppService';
 import { createAutoResponseService } from '../features/auto-response/createAutoResponseService';
 import { createBackgroundLocationService } from '../features/background-location/createBackgroundLocationService';
+import { createBackupService } from '../features/backup/createBackupService';
 import { createButtonActionService } from '../features/button-actions/createButtonActionService';
 import { createButtonEditorService } from '../features/buttons/createButtonEditorService';
 import { createButtonService } from '../features/buttons/createButtonService';
@@ -167,6 +168,8 @@ export function createServices(platform: DevicePlatform): Services {
     texts: createVoiceTexts(i18n),
   });
 
+  const backups = createBackupService({ ...platform, buttons, colors, errors, notices, settings, storage });
+
   return {
     platform,
     startupStore: createStore<StartupState>(() => ({ status: 'starting' })),
@@ -175,6 +178,7 @@ export function createServices(platform: DevicePlatform): Services {
     audio,
     automaticTheme,
     autoResponse,
+    backups,
     backgroundLocation,
     buttonActions,
     buttonEditor,

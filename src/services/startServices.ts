@@ -9,6 +9,7 @@ async function loadStoredState(services: Services): Promise<void> {
   const statefulServices = [
     services.automaticTheme,
     services.autoResponse,
+    services.backups,
     services.buttons,
     services.coarsePosition,
     services.colors,

@@ -13,6 +13,10 @@ interface NoticeMessage {
 export const NOTICE_MESSAGES: Record<NoticeCode, NoticeMessage> = {
   actionFailed: { text: msg`That didn’t work. Please try again.` },
   appNotInstalled: { text: msg`App not installed` },
+  backupExportFailed: { text: msg`Couldn’t export. Free up storage space and try again.` },
+  backupImported: { text: msg`Backup imported` },
+  backupImportUndone: { text: msg`Import undone` },
+  backupUnreadable: { text: msg`Couldn’t read the file. Save it on this phone and try again.` },
   buttonCleared: { text: msg`Button cleared`, actionLabel: msg`Undo` },
   buttonCountCapped: { text: msg`This phone’s memory allows up to {maxButtonsPerPage} buttons per page.` },
   contactPickerFailed: { text: msg`Couldn’t open your contacts. Type the number instead.` },

@@ -1,6 +1,10 @@
 export type NoticeCode =
   | 'actionFailed'
   | 'appNotInstalled'
+  | 'backupExportFailed'
+  | 'backupImported'
+  | 'backupImportUndone'
+  | 'backupUnreadable'
   | 'buttonCleared'
   | 'buttonCountCapped'
   | 'contactPickerFailed'

@@ -10,6 +10,8 @@ export interface DeviceValue<Value> {
   loadValue: () => Promise<void>;
   /** `getNextValue` receives the value that all earlier writes left. Resolves to whether the write was committed. */
   updateValue: (getNextValue: (value: Value) => Value) => Promise<boolean>;
+  /** Prepares replacing the value as part of a larger transaction. */
+  prepareWrite: (value: Value) => PendingWrite;
 }
 
 export function createDeviceValue<Value>(
@@ -39,6 +41,7 @@ export function createDeviceValue<Value>(
   return {
     store,
     loadValue,
+    prepareWrite,
     updateValue: (getNextValue) => storage.commitWrite(() => prepareWrite(getNextValue(store.getState()))),
   };
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Section } from '../../components/rows/Section';
 
 import { AboutRow } from './AboutRow';
+import { BackupRow } from './BackupRow';
 import { DiagnosticsRow } from './DiagnosticsRow';
 import { HomeAppRow } from './HomeAppRow';
 
@@ -12,6 +13,7 @@ export function GeneralSection(): ReactNode {
   return (
     <Section title={t`General`}>
       <HomeAppRow />
+      <BackupRow />
       <DiagnosticsRow />
       <AboutRow />
     </Section>
