@@ -22,7 +22,7 @@ export const CREDITS: readonly Credit[] = [
   },
   {
     title: msg`Offline country map`,
-    attribution: 'Natural Earth, public domain; world-atlas, © Michael Bostock, ISC',
+    attribution: 'Natural Earth, public domain\nworld-atlas, © Michael Bostock, ISC',
     address: 'naturalearthdata.com',
   },
   { title: msg`Country names`, attribution: 'CLDR, © Unicode, Inc., Unicode License', address: 'cldr.unicode.org' },

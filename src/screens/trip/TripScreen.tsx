@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { SetupHeader, SetupScreenFrame } from '../../components/layout/SetupScreen';
 import { useSafeAreaSize } from '../../components/layout/useSafeAreaSize';
 import { CONTROL_SIZE } from '../../components/theme/tokens';
+import { ListeningIndicator } from '../../components/voice/ListeningIndicator';
+import { useIsVoiceActive } from '../../components/voice/useIsVoiceActive';
 import { GRID_GAP, type Size } from '../../features/buttons/gridLayout';
 import { formatSpeed } from '../../features/displays/gpsFormats';
 import { SPEED_UNIT_SYMBOLS } from '../../features/displays/units';
@@ -22,6 +24,16 @@ function calculateTileSize({ width, height }: Size, tileCount: number): Size {
     width: Math.floor((width - GRID_GAP) / columnCount) - GRID_GAP,
     height: Math.floor((height - CONTROL_SIZE - GRID_GAP) / rowCount) - GRID_GAP,
   };
+}
+
+function HeaderActions(): ReactNode {
+  const isVoiceActive = useIsVoiceActive();
+  return (
+    <>
+      {isVoiceActive && <ListeningIndicator />}
+      <ResetTripButton />
+    </>
+  );
 }
 
 export function TripScreen(): ReactNode {
@@ -42,7 +54,7 @@ export function TripScreen(): ReactNode {
   const tileSize = calculateTileSize(useSafeAreaSize(), tiles.length);
 
   return (
-    <SetupScreenFrame header={<SetupHeader title={t`Trip`} action={<ResetTripButton />} />}>
+    <SetupScreenFrame header={<SetupHeader title={t`Trip`} action={<HeaderActions />} />}>
       <View style={styles.grid}>
         {tiles.map((tile) => (
           <TripTile key={tile.caption} {...tile} size={tileSize} />

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { CALCULATOR_ACTION, createButtons } from '../../support/createButton';
 import { emitFixAfter, getPositionAt, holdSpeed } from '../../support/driving';
-import { renderApp } from '../../support/renderApp';
+import { advanceTime, renderApp } from '../../support/renderApp';
 import { longPressButton, pressButton, pressRow, selectMenuItem } from '../../support/userActions';
+import { sayPhrase, swipeDown } from '../../support/voiceActions';
 
 test('marks and colours only the speed display during a warning', async () => {
   const buttons = createButtons({ type: 'speed' }, { type: 'time' });
@@ -41,6 +43,19 @@ test('a trip button prompts for missing location access', async () => {
   expect(screen.getByRole('button', { name: 'Turn on location' })).toBeOnTheScreen();
 });
 
+test('saying the trip label opens the details, which show the microphone', async () => {
+  const { platform } = await renderApp({
+    buttons: createButtons({ type: 'trip' }),
+    permissions: { microphone: 'granted' },
+  });
+  await swipeDown();
+
+  await sayPhrase(platform, 'trip');
+
+  expect(screen.getByText('Top speed')).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: 'Microphone on' })).toBeOnTheScreen();
+});
+
 describe('the trip details, while driving 3 km with the driving lock on', () => {
   beforeEach(async () => {
     const { platform } = await renderApp({ settings: { drivingLock: true }, buttons: createButtons({ type: 'trip' }) });
@@ -60,6 +75,24 @@ describe('the trip details, while driving 3 km with the driving lock on', () => 
 
     expect(screen.getByText('0.0 km')).toBeOnTheScreen();
   });
+});
+
+test.each([
+  [10, true],
+  [11, false],
+])('with the driving lock at %i km/h, a long press starts a drag: %s', async (speedKmh, expected) => {
+  const buttons = createButtons(CALCULATOR_ACTION);
+  const { platform } = await renderApp({ settings: { drivingLock: true }, buttons });
+  await act(() => holdSpeed(platform, speedKmh));
+  const gesture = createGestureController(`drag-${buttons[0].id}`);
+
+  await act(() => {
+    gesture.begin();
+    gesture.activate({ x: 84, y: 130 });
+  });
+  await advanceTime(50);
+
+  expect(screen.queryByTestId('drop-target', { includeHiddenElements: true }) !== null).toBe(expected);
 });
 
 describe('with the driving lock at 50 km/h', () => {
