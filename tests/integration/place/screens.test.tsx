@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createPalettes } from '../../../src/components/theme/createPalette';
+import { DEFAULT_COLORS } from '../../../src/features/theme/ThemeColors';
 import { emitFixAfter } from '../../support/driving';
 import { renderApp } from '../../support/renderApp';
 import { pressButton, pressRow, selectChoice, selectMenuItem } from '../../support/userActions';
@@ -31,7 +33,9 @@ test('greys the last name while offline', async () => {
 
   await act(() => emitFixAfter(platform, 1_000, { latitude: 48.2, longitude: 11.575 }));
 
-  expect(screen.getByLabelText('Last known place: München')).toHaveStyle({ color: '#4f545b' });
+  expect(screen.getByLabelText('Last known place: München')).toHaveStyle({
+    color: createPalettes(DEFAULT_COLORS.day).topBar.secondaryText,
+  });
 });
 
 test.each(['Version 0.0.0-dev', /GeoNames/, /OpenStreetMap/, /BKG/, /Natural Earth/])(
