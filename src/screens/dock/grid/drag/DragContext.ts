@@ -2,6 +2,7 @@ import { createContext, use, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { useIsDrivingLocked } from '../../../../components/setup-gate/useIsDrivingLocked';
 import { createDragController, type DragController } from '../../../../features/buttons/createDragController';
 import type { Frame } from '../../../../features/buttons/gridLayout';
 import { useServices } from '../../../../services/ServicesContext';
@@ -10,7 +11,7 @@ import type { DragPointer } from './dragGeometry';
 
 /** What the drag handles and the drag layer share. It does not change during a drag. */
 interface DragContextValue {
-  /** False while the phone is locked, because a drag changes the setup. */
+  /** False while the phone is locked or the driving lock holds, because a drag changes the setup. */
   isEnabled: boolean;
   controller: DragController;
   /** The button whose gesture moves `pointer`. A second finger's gesture is ignored while it is set. */
@@ -24,7 +25,9 @@ export const DragContext = createContext<DragContextValue | null>(null);
 
 export function useDragContextValue(slotFrames: readonly Frame[], pageWidth: number): DragContextValue {
   const { buttons, lockScreen, navigation, platform } = useServices();
-  const isEnabled = useStore(lockScreen.store, (state) => !state.isLocked);
+  const isPhoneLocked = useStore(lockScreen.store, (state) => state.isLocked);
+  const isDrivingLocked = useIsDrivingLocked();
+  const isEnabled = !isPhoneLocked && !isDrivingLocked;
   const [controller] = useState(() => createDragController({ scheduler: platform.scheduler, buttons, navigation }));
   const activeButtonId = useSharedValue<string | null>(null);
   const pointer = useSharedValue({ startX: 0, startY: 0, translationX: 0, translationY: 0 });
