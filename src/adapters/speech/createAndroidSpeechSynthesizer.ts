@@ -1,13 +1,9 @@
-import { speak, stop } from 'expo-speech';
-
+import { speechOutputModule } from '../../../modules/car-dock/src/SpeechOutputModule';
 import type { SpeechSynthesizer } from '../../platform/SpeechSynthesizer';
 
 export function createAndroidSpeechSynthesizer(): SpeechSynthesizer {
   return {
-    speakText: (text, languageCode) =>
-      new Promise((resolve, reject) => {
-        speak(text, { language: languageCode, onDone: () => resolve(), onStopped: () => resolve(), onError: reject });
-      }),
-    stopSpeaking: stop,
+    speakText: (text, languageCode) => speechOutputModule.speakText(text, languageCode),
+    stopSpeaking: () => speechOutputModule.stopSpeaking(),
   };
 }
