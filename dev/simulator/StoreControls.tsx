@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { PAYMENT_OUTCOMES } from '../fakes/createFakeBilling';
+import type { FakePlatform } from '../fakes/createFakePlatform';
+
+import { Checkbox } from './Checkbox';
+
+export function StoreControls({ platform }: { platform: FakePlatform }): ReactNode {
+  const { adNetwork, appLifecycle, billing } = platform;
+  const { purchases, paymentOutcome } = useStore(billing.store);
+  const { isConsentRegion, answeredForms } = useStore(adNetwork.store);
+
+  function refundInPlayStore(): void {
+    appLifecycle.showOtherApp('Google Play: refunded');
+    billing.refundPurchases();
+  }
+
+  return (
+    <details>
+      <summary>Google Play and ads</summary>
+      {PAYMENT_OUTCOMES.map((outcome) => (
+        <label key={outcome}>
+          Next payment: {outcome}
+          <input
+            type="radio"
+            checked={outcome === paymentOutcome}
+            onChange={() => billing.store.setState({ paymentOutcome: outcome })}
+          />
+        </label>
+      ))}
+      {purchases.map(({ productId, state, isAcknowledged }) => (
+        <p key={productId}>
+          {productId}: {state}, {isAcknowledged ? 'acknowledged' : 'not acknowledged'}
+        </p>
+      ))}
+      <button onClick={billing.completePendingPayments}>Complete payment</button>
+      <button onClick={refundInPlayStore}>Refund</button>
+      <Checkbox
+        label="Ads need consent (after a reload)"
+        isChecked={isConsentRegion}
+        onChange={(isChecked) => adNetwork.store.setState({ isConsentRegion: isChecked, answeredForms: [] })}
+      />
+      {answeredForms.length > 0 && <p>Forms shown: {answeredForms.join(', ')}</p>}
+    </details>
+  );
+}

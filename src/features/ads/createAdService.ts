@@ -1,0 +1,110 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { AdConsent, AdNetwork } from '../../platform/AdNetwork';
+import type { Scheduler } from '../../platform/Scheduler';
+import type { ProService } from '../billing/createProService';
+import { hasPaid } from '../billing/entitlement';
+import type { LifecycleService } from '../lifecycle/createLifecycleService';
+import type { LocationAccessService } from '../location/createLocationAccessService';
+import type { LocationService } from '../location/createLocationService';
+import type { LockScreenService } from '../lock-screen/createLockScreenService';
+import type { NavigationService } from '../navigation/createNavigationService';
+import type { ErrorReporter } from '../notices/createErrorReporter';
+import type { NoticeCode } from '../notices/Notice';
+import type { ReadonlyStore } from '../state/ReadonlyStore';
+import { runStoreEffect } from '../state/runStoreEffect';
+
+/** Long enough for a first GPS fix, which tells whether the car is moving. */
+const CONSENT_FORM_DELAY_MS = 5_000;
+
+/** Above the drift of a stationary GPS receiver. */
+const MIN_MOVING_SPEED_MPS = 1.5;
+
+interface AdState extends AdConsent {
+  isSdkStarted: boolean;
+}
+
+export interface AdService {
+  store: ReadonlyStore<AdState>;
+  /** Without Pro: gathers consent, and then starts the SDK. */
+  startService: () => void;
+  /** Never rejects. */
+  showPrivacyOptions: () => Promise<void>;
+}
+
+interface Dependencies {
+  adNetwork: AdNetwork;
+  scheduler: Scheduler;
+  errors: ErrorReporter;
+  lifecycle: LifecycleService;
+  location: LocationService;
+  locationAccess: LocationAccessService;
+  lockScreen: LockScreenService;
+  navigation: NavigationService;
+  pro: ProService;
+}
+
+export function createAdService(dependencies: Dependencies): AdService {
+  const { adNetwork, scheduler, errors, lifecycle, location, locationAccess, lockScreen, navigation, pro } =
+    dependencies;
+  const store = createStore<AdState>(() => ({
+    canRequestAds: false,
+    isFormRequired: false,
+    hasPrivacyOptions: false,
+    isSdkStarted: false,
+  }));
+
+  /** Waits for the first purchase check, because after a reinstallation only the store knows about Pro. */
+  function canUseAdNetwork(): boolean {
+    const { isChecked, status } = pro.store.getState();
+    const isAppUsable = lifecycle.store.getState().isForeground && !lockScreen.store.getState().isLocked;
+    return isChecked && !hasPaid(status) && isAppUsable;
+  }
+
+  function needsConsentUpdate(): boolean {
+    const { canRequestAds, isFormRequired } = store.getState();
+    return !canRequestAds && !isFormRequired && canUseAdNetwork();
+  }
+
+  function needsConsentForm(): boolean {
+    const isMoving = (location.store.getState().reading?.speedMps ?? 0) >= MIN_MOVING_SPEED_MPS;
+    const isDockUncovered = navigation.store.getState().screenKind === 'dock' && !locationAccess.needsIntro();
+    return store.getState().isFormRequired && isDockUncovered && !isMoving && canUseAdNetwork();
+  }
+
+  function needsSdkStart(): boolean {
+    const { canRequestAds, isSdkStarted } = store.getState();
+    return canRequestAds && !isSdkStarted && canUseAdNetwork();
+  }
+
+  function storeConsent(requestConsent: () => Promise<AdConsent>, failureCode?: NoticeCode): Promise<void> {
+    return errors.runGuarded(async () => store.setState(await requestConsent()), failureCode);
+  }
+
+  async function startSdk(): Promise<void> {
+    await adNetwork.startSdk();
+    store.setState({ isSdkStarted: true });
+  }
+
+  /** A step that fails is repeated when the app next comes to the front. */
+  function startService(): void {
+    const stores = [store, lifecycle.store, lockScreen.store, pro.store];
+    runStoreEffect(stores, needsConsentUpdate, (isNeeded) => {
+      if (isNeeded) {
+        void storeConsent(adNetwork.updateConsent);
+      }
+    });
+    runStoreEffect([...stores, location.store, navigation.store], needsConsentForm, (isNeeded) =>
+      isNeeded
+        ? scheduler.scheduleTimeout(() => void storeConsent(adNetwork.showConsentForm), CONSENT_FORM_DELAY_MS)
+        : undefined,
+    );
+    runStoreEffect(stores, needsSdkStart, (isNeeded) => {
+      if (isNeeded) {
+        void errors.runGuarded(startSdk);
+      }
+    });
+  }
+
+  return { store, startService, showPrivacyOptions: () => storeConsent(adNetwork.showPrivacyOptions, 'actionFailed') };
+}

@@ -1,0 +1,62 @@
+import { useLingui } from '@lingui/react/macro';
+import { Suspense, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AD_STRIP_HEIGHT } from '../../components/layout/useGridSize';
+import { AppText } from '../../components/text/AppText';
+import { usePalette } from '../../components/theme/PaletteProvider';
+import { SPACING } from '../../components/theme/tokens';
+import { hasPaid } from '../../features/billing/entitlement';
+import { AD_BANNER_SIZE } from '../../platform/AdNetwork';
+import { useServices } from '../../services/ServicesContext';
+import { useProStatus } from '../../services/useProStatus';
+
+function BannerArea(): ReactNode {
+  const { t } = useLingui();
+  const { ads, errors, platform } = useServices();
+  const canShowAds = useStore(ads.store, (state) => state.isSdkStarted && state.canRequestAds);
+
+  return (
+    <View style={styles.bannerArea}>
+      <AppText variant="caption" color="secondaryText" allowFontScaling={false}>
+        {t`Advertisement`}
+      </AppText>
+      {canShowAds && (
+        <View style={StyleSheet.absoluteFill}>
+          <ErrorBoundary fallback={null} onError={(error) => errors.reportError(error)}>
+            <Suspense>
+              <platform.AdBanner />
+            </Suspense>
+          </ErrorBoundary>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Keeps its height with and without an ad, so that neither loading nor unlocking moves a button. */
+export function AdStrip(): ReactNode {
+  const palette = usePalette();
+  const isLocked = useStore(useServices().lockScreen.store, (state) => state.isLocked);
+
+  return (
+    !hasPaid(useProStatus()) && (
+      <View testID="ad-strip" style={[styles.strip, { borderColor: palette.outline }]}>
+        {!isLocked && <BannerArea />}
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    height: AD_STRIP_HEIGHT - SPACING.xs,
+    marginTop: SPACING.xs,
+    paddingTop: SPACING.sm,
+    alignItems: 'center',
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  bannerArea: { ...AD_BANNER_SIZE, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,76 @@
+import { createTestPlatform } from '../../support/createTestPlatform';
+import { createProPlatform, reopenApp, startCheckedServices } from '../../support/pro';
+
+const FORM_DELAY_MS = 5_000;
+
+async function startInConsentRegion(permissions = { location: 'granted' }) {
+  const platform = await createTestPlatform();
+  platform.adNetwork.store.setState({ isConsentRegion: true });
+  const { services } = await startCheckedServices({ platform, permissions });
+  return { platform, services, getAnsweredForms: () => platform.adNetwork.store.getState().answeredForms };
+}
+
+test('the SDK starts without a form where the law needs no consent', async () => {
+  const { platform } = await startCheckedServices();
+
+  expect(platform.adNetwork.isSdkStarted()).toBe(true);
+});
+
+test('the SDK waits for the consent form', async () => {
+  const { platform } = await startInConsentRegion();
+
+  expect(platform.adNetwork.isSdkStarted()).toBe(false);
+});
+
+test('the SDK starts once the consent form is answered', async () => {
+  const { platform, getAnsweredForms } = await startInConsentRegion();
+
+  await jest.advanceTimersByTimeAsync(FORM_DELAY_MS);
+
+  expect(getAnsweredForms()).toEqual(['consent']);
+  expect(platform.adNetwork.isSdkStarted()).toBe(true);
+});
+
+test.each([
+  ['the car is moving', ({ platform }) => platform.locationSource.emitFix({ speedMps: 14 })],
+  ['the phone is locked', ({ platform }) => platform.keyguard.setStatus('dismissible')],
+  ['another app is in front', ({ platform }) => platform.appLifecycle.showOtherApp('Maps')],
+  ['the Cockpit is open', ({ services }) => services.navigation.setScreenKind('cockpit')],
+])('the consent form waits while %s', async (_, enterSituation) => {
+  const session = await startInConsentRegion();
+
+  enterSituation(session);
+  await jest.advanceTimersByTimeAsync(FORM_DELAY_MS);
+
+  expect(session.getAnsweredForms()).toEqual([]);
+});
+
+test('the consent form does not cover the location question of the first start', async () => {
+  const { getAnsweredForms } = await startInConsentRegion({});
+
+  await jest.advanceTimersByTimeAsync(FORM_DELAY_MS);
+
+  expect(getAnsweredForms()).toEqual([]);
+});
+
+test('after an offline start, the SDK starts when the app next comes to the front', async () => {
+  const platform = await createTestPlatform();
+  platform.connectivity.store.setState({ isOnline: false });
+  await startCheckedServices({ platform });
+  platform.connectivity.store.setState({ isOnline: true });
+
+  await reopenApp(platform);
+
+  expect(platform.adNetwork.isSdkStarted()).toBe(true);
+});
+
+test('with Pro the ad network is never contacted, not even after a reinstallation', async () => {
+  const platform = await createProPlatform();
+  const updateConsent = jest.spyOn(platform.adNetwork, 'updateConsent');
+
+  await startCheckedServices({ platform });
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(updateConsent).not.toHaveBeenCalled();
+  expect(platform.adNetwork.isSdkStarted()).toBe(false);
+});
