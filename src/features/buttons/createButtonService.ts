@@ -1,6 +1,7 @@
 import { without } from 'es-toolkit/array';
 import { createStore } from 'zustand/vanilla';
 
+import type { NoticeService } from '../notices/createNoticeService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import type { PendingWrite, StorageService } from '../storage/createStorageService';
 
@@ -8,6 +9,7 @@ import { createButton, type Button, type SlotPosition } from './Button';
 import type { ButtonAction } from './ButtonAction';
 import { putButton } from './buttonLayout';
 import { buildButtonChangeStatements, parseButtonRow, SELECT_BUTTONS } from './buttonSql';
+import { findPageOverWidgetLimit } from './widgetLimit';
 
 interface ButtonState {
   /** Every assigned button, hidden ones included, in no particular order. */
@@ -30,10 +32,10 @@ export interface ButtonService {
   store: ReadonlyStore<ButtonState>;
   retentionStore: ReadonlyStore<RetentionState>;
   loadState: () => Promise<void>;
-  /** Commits the result of `getNextButtons` in one transaction. */
+  /** Commits the result of `getNextButtons` in one transaction. Refuses, with a notice, to exceed the widget limit. */
   updateButtons: (getNextButtons: ButtonUpdater) => Promise<boolean>;
   assignButton: (position: SlotPosition, action: ButtonAction) => Promise<boolean>;
-  /** Prepares replacing all buttons as part of a larger transaction. */
+  /** Prepares replacing all buttons as part of a larger transaction. Throws if `buttons` exceeds the widget limit. */
   prepareWrite: (buttons: readonly Button[]) => PendingWrite;
   /**
    * Keeps `startResourceCleanup` from deleting what `buttons` refer to, for a draft or an undo. Retain a button before
@@ -42,7 +44,12 @@ export interface ButtonService {
   retainButtons: (buttons: readonly Button[]) => ReleaseButtons;
 }
 
-export function createButtonService({ storage }: { storage: StorageService }): ButtonService {
+interface Dependencies {
+  notices: NoticeService;
+  storage: StorageService;
+}
+
+export function createButtonService({ notices, storage }: Dependencies): ButtonService {
   const store = createStore<ButtonState>(() => ({ buttons: [] }));
   const retentionStore = createStore<RetentionState>(() => ({ buttonLists: [] }));
 
@@ -51,6 +58,10 @@ export function createButtonService({ storage }: { storage: StorageService }): B
   }
 
   function prepareWrite(buttons: readonly Button[]): PendingWrite {
+    const pageIndex = findPageOverWidgetLimit(buttons);
+    if (pageIndex !== null) {
+      throw new RangeError(`buttons exceeds the widget limit at pageIndex ${pageIndex}`);
+    }
     return {
       statements: buildButtonChangeStatements(store.getState().buttons, buttons),
       onCommit: () => store.setState({ buttons }),
@@ -60,6 +71,10 @@ export function createButtonService({ storage }: { storage: StorageService }): B
   function updateButtons(getNextButtons: ButtonUpdater): Promise<boolean> {
     return storage.commitWrite(() => {
       const nextButtons = getNextButtons(store.getState().buttons);
+      if (nextButtons && findPageOverWidgetLimit(nextButtons) !== null) {
+        notices.showNotice({ code: 'widgetLimitReached' });
+        return null;
+      }
       return nextButtons && prepareWrite(nextButtons);
     });
   }

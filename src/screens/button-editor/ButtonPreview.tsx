@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ButtonFace } from '../../components/button-face/ButtonFace';
-import { useSafeAreaSize } from '../../components/layout/useSafeAreaSize';
+import { useGridSize } from '../../components/layout/useGridSize';
 import { Surface, usePalette } from '../../components/theme/PaletteProvider';
-import { CONTROL_SIZE, CORNER_RADIUS } from '../../components/theme/tokens';
+import { CORNER_RADIUS } from '../../components/theme/tokens';
 import type { Button } from '../../features/buttons/Button';
 import { calculateSlotFrames } from '../../features/buttons/gridLayout';
 import { useSetting } from '../../services/useSetting';
@@ -17,9 +17,8 @@ const MAX_PREVIEW_SIZE = { width: 240, height: 150 };
 export function ButtonPreview({ button }: { button: Button }): ReactNode {
   const { t } = useLingui();
   const palette = usePalette('tile');
-  const screenSize = useSafeAreaSize();
   const [buttonsPerPage] = useSetting('buttonsPerPage');
-  const slotFrames = calculateSlotFrames(buttonsPerPage, { ...screenSize, height: screenSize.height - CONTROL_SIZE });
+  const slotFrames = calculateSlotFrames(buttonsPerPage, useGridSize());
   const { width, height } = slotFrames[button.slotIndex] ?? MAX_PREVIEW_SIZE;
   const scale = Math.min(1, MAX_PREVIEW_SIZE.width / width, MAX_PREVIEW_SIZE.height / height);
 

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 
 import type { Frame } from '../../../features/buttons/gridLayout';
+import { useTileFrames } from '../../../services/useTileFrames';
 
 import { DockSlot, type SlotOverlayComponent } from './DockSlot';
 
@@ -11,7 +12,8 @@ interface Props {
 }
 
 export const DockPage = memo(function DockPage({ pageIndex, slotFrames, slotOverlay }: Props): ReactNode {
-  return slotFrames.map((frame, slotIndex) => (
-    <DockSlot key={slotIndex} position={{ pageIndex, slotIndex }} frame={frame} overlay={slotOverlay} />
-  ));
+  return useTileFrames(pageIndex, slotFrames).map(
+    (frame, slotIndex) =>
+      frame && <DockSlot key={slotIndex} position={{ pageIndex, slotIndex }} frame={frame} overlay={slotOverlay} />,
+  );
 });

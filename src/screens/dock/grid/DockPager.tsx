@@ -43,7 +43,7 @@ export function DockPager({ width, height, slotOverlay, onSwipeDown, onSwipeUp }
     () => calculateSlotFrames(buttonsPerPage, { width, height }),
     [buttonsPerPage, width, height],
   );
-  const dragContextValue = useDragContextValue(slotFrames, width);
+  const dragContextValue = useDragContextValue(pageIndex, slotFrames, width);
   const draggedButton = useStore(dragContextValue.controller.store, (state) => state.draggedButton);
   const mountedPageIndexes = useMountedPageIndexes(pageIndex, pageCount, draggedButton?.pageIndex);
   // The finger is still down when a long press opens another screen, and must not go on to swipe.

@@ -5,11 +5,13 @@ import { useStore } from 'zustand';
 import type { Button, SlotPosition } from '../../../features/buttons/Button';
 import { findButton, isSamePosition } from '../../../features/buttons/buttonLayout';
 import type { Frame, Size } from '../../../features/buttons/gridLayout';
+import { isWidgetButton } from '../../../features/widgets/WidgetButton';
 import { useServices } from '../../../services/ServicesContext';
 
 import { AssignedTile } from './AssignedTile';
 import { useDragContext } from './drag/DragContext';
 import { EmptyTile } from './EmptyTile';
+import { WidgetTile } from './WidgetTile';
 
 export interface SlotOverlayProps {
   position: SlotPosition;
@@ -27,6 +29,14 @@ interface Props {
   overlay?: SlotOverlayComponent;
 }
 
+function ButtonTile({ button, frame }: { button: Button; frame: Frame }): ReactNode {
+  return isWidgetButton(button) ? (
+    <WidgetTile button={button} frame={frame} />
+  ) : (
+    <AssignedTile button={button} frame={frame} />
+  );
+}
+
 export function DockSlot({ position, frame, overlay: Overlay }: Props): ReactNode {
   const button = useStore(useServices().buttons.store, (state) => findButton(state.buttons, position));
   const isDragged = useStore(
@@ -37,7 +47,7 @@ export function DockSlot({ position, frame, overlay: Overlay }: Props): ReactNod
   return (
     // Not collapsable: a change of opacity would otherwise reparent the tile's native view, which cancels its gesture.
     <View collapsable={false} style={[styles.slot, frame, isDragged && styles.dragged]}>
-      {button ? <AssignedTile button={button} frame={frame} /> : <EmptyTile position={position} />}
+      {button ? <ButtonTile button={button} frame={frame} /> : <EmptyTile position={position} />}
       {Overlay && (
         <View style={styles.overlay}>
           <Overlay position={position} tileSize={frame} button={button} />

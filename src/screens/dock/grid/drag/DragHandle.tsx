@@ -25,7 +25,7 @@ interface Props extends PropsWithChildren {
  * nested inside a `Touchable` stops that area from being tapped.
  */
 export function DragHandle({ buttonId, frame, handleHeight, children }: Props): ReactNode {
-  const { isEnabled, controller, activeButtonId, pointer, slotFrames, pageWidth } = useDragContext();
+  const { isEnabled, controller, activeButtonId, pointer, dropFrames, pageWidth } = useDragContext();
   const { startDrag, setEdgeDirection, endDrag } = controller;
 
   const gesture = usePanGesture({
@@ -59,7 +59,7 @@ export function DragHandle({ buttonId, frame, handleHeight, children }: Props): 
       'worklet';
       if (activeButtonId.get() === buttonId) {
         activeButtonId.set(null);
-        scheduleOnRN(endDrag, canceled ? null : findDropSlotIndex(pointer.get(), slotFrames));
+        scheduleOnRN(endDrag, canceled ? null : findDropSlotIndex(pointer.get(), dropFrames.get()));
       }
     },
   });

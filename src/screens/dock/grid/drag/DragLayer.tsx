@@ -6,6 +6,7 @@ import { ButtonFace } from '../../../../components/button-face/ButtonFace';
 import { Surface, usePalette } from '../../../../components/theme/PaletteProvider';
 import { CORNER_RADIUS } from '../../../../components/theme/tokens';
 import type { Button } from '../../../../features/buttons/Button';
+import { useTileFrames } from '../../../../services/useTileFrames';
 
 import { useDragContext } from './DragContext';
 import { findDropSlotIndex } from './dragGeometry';
@@ -14,12 +15,12 @@ import { findDropSlotIndex } from './dragGeometry';
 const DRAGGED_TILE_SCALE = 0.85;
 
 function DropTarget(): ReactNode {
-  const { pointer, slotFrames } = useDragContext();
+  const { pointer, dropFrames } = useDragContext();
   const { accent, pressedOverlay } = usePalette();
-  const slotIndex = useDerivedValue(() => findDropSlotIndex(pointer.get(), slotFrames));
+  const slotIndex = useDerivedValue(() => findDropSlotIndex(pointer.get(), dropFrames.get()));
   const frameStyle = useAnimatedStyle(() => {
     const index = slotIndex.get();
-    return index === null ? { opacity: 0 } : { opacity: 1, ...slotFrames[index] };
+    return index === null ? { opacity: 0 } : { opacity: 1, ...dropFrames.get()[index] };
   });
 
   return (
@@ -33,7 +34,7 @@ function DropTarget(): ReactNode {
 function DraggedTile({ button }: { button: Button }): ReactNode {
   const { pointer, slotFrames } = useDragContext();
   const palette = usePalette('tile');
-  const frame = slotFrames[button.slotIndex];
+  const frame = useTileFrames(button.pageIndex, slotFrames)[button.slotIndex];
   const translationStyle = useAnimatedStyle(() => {
     const { translationX, translationY } = pointer.get();
     return { transform: [{ translateX: translationX }, { translateY: translationY }, { scale: DRAGGED_TILE_SCALE }] };

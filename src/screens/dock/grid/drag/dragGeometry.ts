@@ -1,5 +1,6 @@
 import type { EdgeDirection } from '../../../../features/buttons/createDragController';
-import { GRID_GAP, type Frame } from '../../../../features/buttons/gridLayout';
+import { GRID_GAP } from '../../../../features/buttons/gridLayout';
+import type { TileFrames } from '../../../../features/widgets/widgetLayout';
 
 /** In dp. */
 const EDGE_ZONE_WIDTH = 32;
@@ -15,14 +16,18 @@ export interface DragPointer {
   translationY: number;
 }
 
-/** Returns the slot under the finger, or null outside the grid. A gap counts as part of an adjacent slot. */
-export function findDropSlotIndex(pointer: DragPointer, slotFrames: readonly Frame[]): number | null {
+/** Returns the slot of the tile under the finger, or null outside the grid. A gap belongs to an adjacent tile. */
+export function findDropSlotIndex(pointer: DragPointer, tileFrames: TileFrames): number | null {
   'worklet';
   const x = pointer.startX + pointer.translationX;
   const y = pointer.startY + pointer.translationY;
-  const slotIndex = slotFrames.findIndex(
-    ({ left, top, width, height }) =>
-      x >= left - GRID_GAP && x <= left + width + GRID_GAP && y >= top - GRID_GAP && y <= top + height + GRID_GAP,
+  const slotIndex = tileFrames.findIndex(
+    (frame) =>
+      frame !== null &&
+      x >= frame.left - GRID_GAP &&
+      x <= frame.left + frame.width + GRID_GAP &&
+      y >= frame.top - GRID_GAP &&
+      y <= frame.top + frame.height + GRID_GAP,
   );
   return slotIndex === -1 ? null : slotIndex;
 }
