@@ -5,6 +5,11 @@ import { validateBuildSettings } from './plugins/validateBuildSettings.ts';
 /** Google's sample app id, which serves test ads only. The ads SDK crashes at start without an id. */
 const TEST_ADMOB_APP_ID = 'ca-app-pub-3940256099942544~3347511713';
 
+const ADMOB_APP_ID = process.env.ADMOB_APP_ID || TEST_ADMOB_APP_ID;
+
+/** Google's consent SDK fails if minification removes these classes. */
+const CONSENT_SDK_KEEP_RULE = '-keep class com.google.android.gms.internal.consent_sdk.** { *; }';
+
 /** Added by Expo's template or by a library. The app's own are in the manifest of `modules/car-dock`. */
 const UNUSED_PERMISSIONS = [
   'android.permission.ACTIVITY_RECOGNITION',
@@ -43,7 +48,7 @@ const config: ExpoConfig = {
     intentFilters: [{ action: 'MAIN', category: ['HOME', 'DEFAULT'] }],
   },
   plugins: [
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['expo-build-properties', { android: { minSdkVersion: 26, extraProguardRules: CONSENT_SDK_KEEP_RULE } }],
     ['expo-localization', { supportedLocales: ['en', 'de'], supportsRTL: false }],
     'expo-speech-recognition',
     // Transparent, so that the theme's background shows behind it, with light icons on the black start window.
@@ -51,7 +56,7 @@ const config: ExpoConfig = {
     [
       'react-native-google-mobile-ads',
       // The plugin prints a warning without `iosAppId`, even in an Android-only project.
-      { androidAppId: TEST_ADMOB_APP_ID, iosAppId: TEST_ADMOB_APP_ID, delayAppMeasurementInit: true },
+      { androidAppId: ADMOB_APP_ID, iosAppId: TEST_ADMOB_APP_ID, delayAppMeasurementInit: true },
     ],
     './plugins/withBlackWindowBackground.ts',
     './plugins/withoutDeviceTransfer.ts',

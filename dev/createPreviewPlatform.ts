@@ -23,9 +23,12 @@ function persistStore<State>(key: string, store: StoreApi<State>): void {
 /** Returns the fake device, with the state that a phone keeps across restarts kept across reloads. */
 export async function createPreviewPlatform(): Promise<FakePlatform> {
   const platform = createFakePlatform(await openPersistedDatabase());
+  persistStore('adNetwork', platform.adNetwork.store);
+  persistStore('billing', platform.billing.store);
   persistStore('deviceInfo', platform.deviceInfo.store);
   persistStore('imageStore', platform.imageStore.store);
   persistStore('lightSensor', platform.lightSensor.store);
   persistStore('permissions', platform.permissions.store);
+  persistStore('widgetHost', platform.widgetHost.store);
   return platform;
 }

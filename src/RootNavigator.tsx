@@ -11,6 +11,7 @@ import { DestinationFormScreen } from './screens/assign/DestinationFormScreen';
 import { DialFormScreen } from './screens/assign/DialFormScreen';
 import { MediaAccessScreen } from './screens/assign/MediaAccessScreen';
 import { ShortcutPickerScreen } from './screens/assign/ShortcutPickerScreen';
+import { WidgetPickerScreen } from './screens/assign/WidgetPickerScreen';
 import { AutoAnswerScreen } from './screens/auto-response/AutoAnswerScreen';
 import { SmsReplyScreen } from './screens/auto-response/SmsReplyScreen';
 import { BackupScreen } from './screens/backup/BackupScreen';
@@ -28,6 +29,7 @@ import { DockingActionsScreen } from './screens/dock-mode/DockingActionsScreen';
 import { DockingAppPickerScreen } from './screens/dock-mode/DockingAppPickerScreen';
 import { MagnetTriggerScreen } from './screens/dock-mode/MagnetTriggerScreen';
 import { TriggersScreen } from './screens/dock-mode/TriggersScreen';
+import { ProScreen } from './screens/pro/ProScreen';
 import type { RouteParams } from './screens/routes';
 import { SettingsScreen } from './screens/settings/SettingsScreen';
 import { UnitSettingsScreen } from './screens/settings/UnitSettingsScreen';
@@ -57,6 +59,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Assign" component={AssignScreen} options={{ animation: 'slide_from_bottom' }} />
           <Stack.Screen name="AppPicker" component={AppPickerScreen} />
           <Stack.Screen name="ShortcutPicker" component={ShortcutPickerScreen} />
+          <Stack.Screen name="WidgetPicker" component={WidgetPickerScreen} />
           <Stack.Screen name="DialForm" component={DialFormScreen} />
           <Stack.Screen name="DestinationForm" component={DestinationFormScreen} />
           <Stack.Screen name="MediaAccess" component={MediaAccessScreen} />
@@ -79,6 +82,8 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="About" component={AboutScreen} />
 
           <Stack.Screen name="VoiceHelp" component={VoiceHelpScreen} />
+
+          <Stack.Screen name="Pro" component={ProScreen} />
 
           <Stack.Screen name="DayNight" component={DayNightScreen} />
           <Stack.Screen name="Colors" component={ColorsScreen} />

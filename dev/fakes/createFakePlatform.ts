@@ -1,6 +1,7 @@
 import type { DevicePlatform } from '../../src/platform/DevicePlatform';
 import type { SqlDriver } from '../../src/platform/SqlDriver';
 
+import { createFakeAdNetwork, FakeAdBanner, type FakeAdNetwork } from './createFakeAdNetwork';
 import { createFakeAlertTone, type FakeAlertTone } from './createFakeAlertTone';
 import { createFakeAppActivity, type FakeAppActivity } from './createFakeAppActivity';
 import { createFakeAppLauncher, type FakeAppLauncher } from './createFakeAppLauncher';
@@ -9,6 +10,7 @@ import { createFakeAppWindow, createFakeSystemBars, type FakeAppWindow } from '.
 import { createFakeAudioModeSource, type FakeAudioModeSource } from './createFakeAudioModeSource';
 import { createFakeAudioOutput, type FakeAudioOutput } from './createFakeAudioOutput';
 import { createFakeBackButton, type FakeBackButton } from './createFakeBackButton';
+import { createFakeBilling, type FakeBilling } from './createFakeBilling';
 import { createFakeBluetoothDevices, type FakeBluetoothDevices } from './createFakeBluetoothDevices';
 import { createFakeConnectivity, type FakeConnectivity } from './createFakeConnectivity';
 import { createFakeDeviceInfo, type FakeDeviceInfo } from './createFakeDeviceInfo';
@@ -36,9 +38,12 @@ import { createFakeSmsMessenger, type FakeSmsMessenger } from './createFakeSmsMe
 import { createFakeSpeechRecognizer, type FakeSpeechRecognizer } from './createFakeSpeechRecognizer';
 import { createFakeSpeechSynthesizer, type FakeSpeechSynthesizer } from './createFakeSpeechSynthesizer';
 import { createFakeTelephony, type FakeTelephony } from './createFakeTelephony';
+import { createFakeWidgetHost, type FakeWidgetHost } from './createFakeWidgetHost';
+import { createFakeWidgetView } from './createFakeWidgetView';
 
 /** A `DevicePlatform` with the controls that tests and the simulator panel use. */
 export interface FakePlatform extends DevicePlatform {
+  adNetwork: FakeAdNetwork;
   alertTone: FakeAlertTone;
   appActivity: FakeAppActivity;
   appLauncher: FakeAppLauncher;
@@ -47,6 +52,7 @@ export interface FakePlatform extends DevicePlatform {
   audioModeSource: FakeAudioModeSource;
   audioOutput: FakeAudioOutput;
   backButton: FakeBackButton;
+  billing: FakeBilling;
   bluetoothDevices: FakeBluetoothDevices;
   connectivity: FakeConnectivity;
   deviceInfo: FakeDeviceInfo;
@@ -74,6 +80,7 @@ export interface FakePlatform extends DevicePlatform {
   speechRecognizer: FakeSpeechRecognizer;
   speechSynthesizer: FakeSpeechSynthesizer;
   telephony: FakeTelephony;
+  widgetHost: FakeWidgetHost;
 }
 
 /** Returns a phone on which the app has just been installed and opened. */
@@ -86,8 +93,10 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
   const bluetoothDevices = createFakeBluetoothDevices(appLifecycle, permissions);
   const magnetometer = createFakeMagnetometer();
   const connectivity = createFakeConnectivity();
+  const widgetHost = createFakeWidgetHost(appLauncher);
 
   return {
+    adNetwork: createFakeAdNetwork(connectivity),
     alertTone: createFakeAlertTone(),
     appActivity: createFakeAppActivity(appLifecycle, permissions),
     appLauncher,
@@ -96,6 +105,7 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
     appWindow,
     audioOutput: createFakeAudioOutput(),
     backButton: createFakeBackButton(),
+    billing: createFakeBilling(connectivity),
     bluetoothDevices,
     connectivity,
     deviceInfo: createFakeDeviceInfo(),
@@ -124,6 +134,9 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
     speechSynthesizer: createFakeSpeechSynthesizer(),
     sqlDriver,
     telephony: createFakeTelephony(audioModeSource),
+    widgetHost,
+    AdBanner: FakeAdBanner,
     SystemBars: createFakeSystemBars(appWindow),
+    WidgetView: createFakeWidgetView(widgetHost),
   };
 }

@@ -16,7 +16,9 @@ import { LocationControls } from './LocationControls';
 import { MediaControls } from './MediaControls';
 import { PermissionControls } from './PermissionControls';
 import { PlaceControls } from './PlaceControls';
+import { StoreControls } from './StoreControls';
 import { VoiceControls } from './VoiceControls';
+import { WidgetControls } from './WidgetControls';
 
 /** With `?panel=off` the app fills the window, for browser tests and screenshots. */
 const IS_PANEL_HIDDEN = new URLSearchParams(location.search).get('panel') === 'off';
@@ -64,6 +66,8 @@ export function Simulator({ platform, children }: PropsWithChildren<{ platform: 
         <MediaControls platform={platform} />
         <VoiceControls platform={platform} />
         <LightControls platform={platform} />
+        <StoreControls platform={platform} />
+        <WidgetControls platform={platform} />
         <PermissionControls platform={platform} />
       </aside>
     </div>

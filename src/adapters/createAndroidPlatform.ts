@@ -1,6 +1,10 @@
 import type { DevicePlatform } from '../platform/DevicePlatform';
 
+import { createAndroidAdBanner } from './ads/createAndroidAdBanner';
+import { createAndroidAdNetwork } from './ads/createAndroidAdNetwork';
 import { AndroidSystemBars } from './AndroidSystemBars';
+import { AndroidWidgetView } from './AndroidWidgetView';
+import { createAndroidBilling } from './billing/createAndroidBilling';
 import { createAndroidAlertTone } from './createAndroidAlertTone';
 import { createAndroidAppActivity } from './createAndroidAppActivity';
 import { createAndroidAppLauncher } from './createAndroidAppLauncher';
@@ -30,6 +34,7 @@ import { createAndroidShortcutHost } from './createAndroidShortcutHost';
 import { createAndroidSmsMessenger } from './createAndroidSmsMessenger';
 import { createAndroidSqlDriver } from './createAndroidSqlDriver';
 import { createAndroidTelephony } from './createAndroidTelephony';
+import { createAndroidWidgetHost } from './createAndroidWidgetHost';
 import { createHttpPlaceLookup } from './createHttpPlaceLookup';
 import { createAndroidImageStore } from './image-store/createAndroidImageStore';
 import { createAndroidMonitor } from './monitor/createAndroidMonitor';
@@ -43,6 +48,7 @@ export function createAndroidPlatform(): DevicePlatform {
   const scheduler = createAndroidScheduler();
 
   return {
+    adNetwork: createAndroidAdNetwork(),
     alertTone: createAndroidAlertTone(),
     appActivity: createAndroidAppActivity(),
     appLauncher: createAndroidAppLauncher(),
@@ -51,6 +57,7 @@ export function createAndroidPlatform(): DevicePlatform {
     audioModeSource: createAndroidAudioModeSource(scheduler),
     audioOutput: createAndroidAudioOutput(),
     backButton: createAndroidBackButton(),
+    billing: createAndroidBilling(),
     bluetoothDevices: createAndroidBluetoothDevices(),
     connectivity: createAndroidConnectivity(),
     deviceInfo: createAndroidDeviceInfo(),
@@ -79,6 +86,9 @@ export function createAndroidPlatform(): DevicePlatform {
     speechSynthesizer: createAndroidSpeechSynthesizer(),
     sqlDriver: createAndroidSqlDriver(),
     telephony: createAndroidTelephony(),
+    widgetHost: createAndroidWidgetHost(),
+    AdBanner: createAndroidAdBanner(process.env.EXPO_PUBLIC_ADMOB_BANNER_UNIT_ID),
     SystemBars: AndroidSystemBars,
+    WidgetView: AndroidWidgetView,
   };
 }

@@ -1,3 +1,4 @@
+import type { AdBanner, AdNetwork } from './AdNetwork';
 import type { AlertTone } from './AlertTone';
 import type { AppActivity } from './AppActivity';
 import type { AppLauncher } from './AppLauncher';
@@ -6,6 +7,7 @@ import type { AppWindow } from './AppWindow';
 import type { AudioModeSource } from './AudioModeSource';
 import type { AudioOutput } from './AudioOutput';
 import type { BackButton } from './BackButton';
+import type { Billing } from './Billing';
 import type { BluetoothDevices } from './BluetoothDevices';
 import type { Connectivity } from './Connectivity';
 import type { DeviceInfo } from './DeviceInfo';
@@ -35,9 +37,11 @@ import type { SpeechSynthesizer } from './SpeechSynthesizer';
 import type { SqlDriver } from './SqlDriver';
 import type { SystemBars } from './SystemBars';
 import type { Telephony } from './Telephony';
+import type { WidgetHost, WidgetView } from './WidgetHost';
 
 /** Everything that the app needs from the device. An entry point creates one and hands it to `createServices`. */
 export interface DevicePlatform {
+  adNetwork: AdNetwork;
   alertTone: AlertTone;
   appActivity: AppActivity;
   appLauncher: AppLauncher;
@@ -46,6 +50,7 @@ export interface DevicePlatform {
   audioModeSource: AudioModeSource;
   audioOutput: AudioOutput;
   backButton: BackButton;
+  billing: Billing;
   bluetoothDevices: BluetoothDevices;
   connectivity: Connectivity;
   deviceInfo: DeviceInfo;
@@ -74,5 +79,8 @@ export interface DevicePlatform {
   speechSynthesizer: SpeechSynthesizer;
   sqlDriver: SqlDriver;
   telephony: Telephony;
+  widgetHost: WidgetHost;
+  AdBanner: AdBanner;
   SystemBars: SystemBars;
+  WidgetView: WidgetView;
 }

@@ -6,7 +6,8 @@ import type { CockpitParams } from '../features/navigation/createNavigationServi
 import type { ColorElement, ThemeName } from '../features/theme/ThemeColors';
 
 /** The routes on which the user chooses the target of a new button. */
-export type PickerRouteName = 'AppPicker' | 'ShortcutPicker' | 'DialForm' | 'DestinationForm' | 'MediaAccess';
+export type PickerRouteName =
+  'AppPicker' | 'ShortcutPicker' | 'WidgetPicker' | 'DialForm' | 'DestinationForm' | 'MediaAccess';
 
 /** The parameters of each route. */
 export type RouteParams = Record<PickerRouteName, SlotPosition> & {
@@ -33,6 +34,9 @@ export type RouteParams = Record<PickerRouteName, SlotPosition> & {
   About: undefined;
 
   VoiceHelp: undefined;
+
+  /** With `widgetPosition`, the screen leads on to the widget picker once Pro is active. */
+  Pro: { widgetPosition: SlotPosition } | undefined;
 
   DayNight: undefined;
   Colors: undefined;

@@ -1,10 +1,12 @@
 import type { I18n } from '@lingui/core';
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { AdService } from '../features/ads/createAdService';
 import type { AppService } from '../features/apps/createAppService';
 import type { AutoResponseService } from '../features/auto-response/createAutoResponseService';
 import type { BackgroundLocationService } from '../features/background-location/createBackgroundLocationService';
 import type { BackupService } from '../features/backup/createBackupService';
+import type { ProService } from '../features/billing/createProService';
 import type { ButtonActionService } from '../features/button-actions/createButtonActionService';
 import type { ButtonEditorService } from '../features/buttons/createButtonEditorService';
 import type { ButtonService } from '../features/buttons/createButtonService';
@@ -36,6 +38,7 @@ import type { ColorService } from '../features/theme/createColorService';
 import type { ThemeService } from '../features/theme/createThemeService';
 import type { TripService } from '../features/trip/createTripService';
 import type { VoiceServices } from '../features/voice/createVoiceServices';
+import type { WidgetService } from '../features/widgets/createWidgetService';
 import type { DevicePlatform } from '../platform/DevicePlatform';
 
 export interface StartupState {
@@ -47,6 +50,7 @@ export interface Services extends VoiceServices {
   platform: DevicePlatform;
   startupStore: StoreApi<StartupState>;
   i18n: I18n;
+  ads: AdService;
   apps: AppService;
   audio: AudioService;
   automaticTheme: AutomaticThemeService;
@@ -75,10 +79,12 @@ export interface Services extends VoiceServices {
   notices: NoticeService;
   permissions: PermissionService;
   place: PlaceService;
+  pro: ProService;
   settings: SettingsService;
   shortcuts: ShortcutService;
   speedAlert: SpeedAlertService;
   storage: StorageService;
   theme: ThemeService;
   trip: TripService;
+  widgets: WidgetService;
 }

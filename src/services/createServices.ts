@@ -1,9 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createAdService } from '../features/ads/createAdService';
 import { createAppService } from '../features/apps/createAppService';
 import { createAutoResponseService } from '../features/auto-response/createAutoResponseService';
 import { createBackgroundLocationService } from '../features/background-location/createBackgroundLocationService';
 import { createBackupService } from '../features/backup/createBackupService';
+import { createProService } from '../features/billing/createProService';
 import { createButtonActionService } from '../features/button-actions/createButtonActionService';
 import { createButtonEditorService } from '../features/buttons/createButtonEditorService';
 import { createButtonService } from '../features/buttons/createButtonService';
@@ -35,6 +37,7 @@ import { createColorService } from '../features/theme/createColorService';
 import { createThemeService } from '../features/theme/createThemeService';
 import { createTripService } from '../features/trip/createTripService';
 import { createVoiceServices } from '../features/voice/createVoiceServices';
+import { createWidgetService } from '../features/widgets/createWidgetService';
 import { createDockNotificationTexts } from '../i18n/createDockNotificationTexts';
 import { createI18n } from '../i18n/createI18n';
 import { createVoiceTexts } from '../i18n/createVoiceTexts';
@@ -66,7 +69,7 @@ export function createServices(platform: DevicePlatform): Services {
 
   const calls = createCallService(platform);
 
-  const buttons = createButtonService({ storage });
+  const buttons = createButtonService({ notices, storage });
   const buttonEditor = createButtonEditorService({ ...platform, buttons, errors, notices, settings });
 
   const lockScreen = createLockScreenService({ ...platform, errors, lifecycle });
@@ -135,6 +138,28 @@ export function createServices(platform: DevicePlatform): Services {
   });
   const theme = createThemeService({ ...platform, automaticTheme, lifecycle, settings, storage });
 
+  const pro = createProService({ ...platform, errors, lifecycle, navigation, notices, storage });
+  const ads = createAdService({
+    ...platform,
+    errors,
+    lifecycle,
+    location,
+    locationAccess,
+    lockScreen,
+    navigation,
+    pro,
+  });
+  const widgets = createWidgetService({
+    ...platform,
+    buttons,
+    errors,
+    lifecycle,
+    lockScreen,
+    navigation,
+    notices,
+    pro,
+  });
+
   const shortcuts = createShortcutService({ ...platform, buttons, dial, errors, notices, permissions });
   const buttonActions = createButtonActionService({
     ...platform,
@@ -151,6 +176,7 @@ export function createServices(platform: DevicePlatform): Services {
     settings,
     shortcuts,
     theme,
+    widgets,
   });
 
   const voiceServices = createVoiceServices({
@@ -174,6 +200,7 @@ export function createServices(platform: DevicePlatform): Services {
     platform,
     startupStore: createStore<StartupState>(() => ({ status: 'starting' })),
     i18n,
+    ads,
     apps,
     audio,
     automaticTheme,
@@ -202,12 +229,14 @@ export function createServices(platform: DevicePlatform): Services {
     notices,
     permissions,
     place,
+    pro,
     settings,
     shortcuts,
     speedAlert,
     storage,
     theme,
     trip,
+    widgets,
     ...voiceServices,
   };
 }

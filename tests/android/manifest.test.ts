@@ -46,6 +46,7 @@ test('blocks no permission that the module manifest declares', async () => {
 
 test('queries exactly these intents', () => {
   expect(project.manifest.queries).toEqual([
+    'android.appwidget.action.APPWIDGET_UPDATE',
     'android.intent.action.CREATE_SHORTCUT',
     'android.intent.action.MAIN android.intent.category.HOME',
     'android.intent.action.MAIN android.intent.category.LAUNCHER',

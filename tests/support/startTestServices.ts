@@ -48,7 +48,7 @@ export async function startTestServices(setup: TestSetup = {}) {
   return { platform, services };
 }
 
-/** Returns the same phone for a new process: it keeps the database, images and permissions, but no listener or timer. */
+/** Returns the same phone for a new process: it keeps whatever the phone stores, but no listener or timer. */
 export function createRestartedPlatform(platform: FakePlatform) {
   const elapsedMs = performance.now();
   // Clearing the timers also rewinds the fake clock, which a restart must not do.
@@ -57,5 +57,7 @@ export function createRestartedPlatform(platform: FakePlatform) {
   const restartedPlatform = createFakePlatform(platform.sqlDriver);
   restartedPlatform.permissions.store.setState(platform.permissions.store.getState());
   restartedPlatform.imageStore.store.setState(platform.imageStore.store.getState());
+  restartedPlatform.billing.store.setState(platform.billing.store.getState());
+  restartedPlatform.widgetHost.store.setState(platform.widgetHost.store.getState());
   return restartedPlatform;
 }

@@ -1,12 +1,12 @@
-import { startTestServices, type TestSetup } from './startTestServices';
+import { startCheckedServices } from './pro';
+import type { TestSetup } from './startTestServices';
 
 /** Starts the services with the Dock in front and the microphone granted, and records each pressed button's number. */
 export async function startVoiceServices(setup: TestSetup = {}) {
-  const { platform, services } = await startTestServices({
+  const { platform, services } = await startCheckedServices({
     ...setup,
     permissions: { microphone: 'granted', ...setup.permissions },
   });
-  services.navigation.setScreenKind('dock');
   const pressButton = jest.spyOn(services.buttonActions, 'pressButton');
 
   return {

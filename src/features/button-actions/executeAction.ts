@@ -10,6 +10,7 @@ import type { NoticeService } from '../notices/createNoticeService';
 import type { PermissionService } from '../permissions/createPermissionService';
 import type { ShortcutService } from '../shortcuts/createShortcutService';
 import type { ThemeService } from '../theme/createThemeService';
+import type { WidgetService } from '../widgets/createWidgetService';
 
 export interface ActionDependencies {
   intentLauncher: IntentLauncher;
@@ -22,6 +23,7 @@ export interface ActionDependencies {
   permissions: PermissionService;
   shortcuts: ShortcutService;
   theme: ThemeService;
+  widgets: WidgetService;
   exitApp: () => Promise<void>;
 }
 
@@ -45,7 +47,7 @@ function offerMediaAccess({ notices, permissions }: ActionDependencies): void {
 /** Hands the button's action to the service that performs it. */
 export async function executeAction(button: Button, dependencies: ActionDependencies): Promise<void> {
   const { action, formatOverrides } = button;
-  const { apps, audio, dial, media, navigation, shortcuts, theme, exitApp } = dependencies;
+  const { apps, audio, dial, media, navigation, shortcuts, theme, widgets, exitApp } = dependencies;
 
   switch (action.type) {
     case 'app':
@@ -59,6 +61,8 @@ export async function executeAction(button: Button, dependencies: ActionDependen
       return dial.dialNumber(action.phoneNumber);
     case 'destination':
       return openDestination(action.destination, dependencies);
+    case 'widget':
+      return widgets.pressWidget({ ...button, action });
     case 'speed':
     case 'direction':
     case 'altitude':
@@ -95,7 +99,5 @@ export async function executeAction(button: Button, dependencies: ActionDependen
       return;
     case 'exit':
       return exitApp();
-    case 'widget':
-      throw new RangeError(`action.type has no handler, received ${action.type}`);
   }
 }

@@ -17,7 +17,7 @@ export interface CockpitParams {
 
 /** The routes that a service can open. Screens open all others themselves. */
 export type RouteRequest =
-  { name: 'Dock' } | { name: 'Cockpit'; params: CockpitParams } | { name: 'Trip'; params?: undefined };
+  { name: 'Dock' } | { name: 'Cockpit'; params: CockpitParams } | { name: 'Trip' | 'Pro'; params?: undefined };
 
 /** The driving screens, and `setup` for every other screen. */
 export type ScreenKind = 'dock' | 'cockpit' | 'trip' | 'setup';

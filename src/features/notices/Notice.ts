@@ -16,6 +16,10 @@ export type NoticeCode =
   | 'navigationAppMissing'
   | 'pageCountCapped'
   | 'phoneAppMissing'
+  | 'proUnverified'
+  | 'purchaseNotCompleted'
+  | 'purchaseNotFound'
+  | 'purchasePending'
   | 'saveFailed'
   | 'shortcutMissing'
   | 'shortcutNeedsHomeRole'
@@ -31,9 +35,14 @@ export type NoticeCode =
   | 'speechOffline'
   | 'speechPackFailed'
   | 'speechPackRequested'
+  | 'storeUnreachable'
   | 'undoPageFull'
   | 'voiceButtonEmpty'
-  | 'voiceCommandMissing';
+  | 'voiceCommandMissing'
+  | 'widgetHasNoApp'
+  | 'widgetLimitReached'
+  | 'widgetMissing'
+  | 'widgetSetupFailed';
 
 /** A short message to the user. Features raise a code; `NoticeBanner` translates it. */
 export interface Notice {

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -15,6 +16,7 @@ import type { ScreenProps } from '../routes';
 
 import { ASSIGN_GROUPS, type AssignOption } from './assignGroups';
 import { useAssignAction } from './useAssignAction';
+import { useWidgetOption } from './useWidgetOption';
 
 /** In dp at a font scale of 1: the screen width that a column needs for the longest word of any title. */
 const MIN_COLUMN_WIDTH = 180;
@@ -29,10 +31,13 @@ export function AssignScreen({ navigation, route }: ScreenProps<'Assign'>): Reac
   const { t } = useLingui();
   const { permissions } = useServices();
   const assignAction = useAssignAction(route.params);
+  const widgetOption = useWidgetOption(route.params);
   const columnCount = useColumnCount();
 
   function selectOption(option: AssignOption): void {
-    if ('pickerRoute' in option) {
+    if (option.type === 'widget') {
+      widgetOption.selectOption();
+    } else if ('pickerRoute' in option) {
       navigation.navigate(option.pickerRoute, route.params);
     } else if (option.type === 'nowPlaying' && !permissions.isGranted('notificationAccess')) {
       navigation.navigate('MediaAccess', route.params);
@@ -52,7 +57,11 @@ export function AssignScreen({ navigation, route }: ScreenProps<'Assign'>): Reac
                 onPress={() => selectOption(option)}
                 style={{ width: `${Math.floor(100 / columnCount)}%` }}
               >
-                <RowContent icon={ACTION_ICONS[option.type]} title={t(ACTION_TITLES[option.type])} />
+                {option.type === 'widget' && widgetOption.isLocked ? (
+                  <RowContent icon={Lock} title={t(ACTION_TITLES.widget)} description={t`Needs Pro`} />
+                ) : (
+                  <RowContent icon={ACTION_ICONS[option.type]} title={t(ACTION_TITLES[option.type])} />
+                )}
               </PressableArea>
             ))}
           </View>

@@ -20,6 +20,7 @@ export const ASSIGN_GROUPS: readonly AssignGroup[] = [
       { type: 'appShortcut', pickerRoute: 'ShortcutPicker' },
       { type: 'dial', pickerRoute: 'DialForm' },
       { type: 'destination', pickerRoute: 'DestinationForm' },
+      { type: 'widget', pickerRoute: 'WidgetPicker' },
     ],
   },
   {

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useSafeAreaSize } from '../../components/layout/useSafeAreaSize';
-import { CONTROL_SIZE } from '../../components/theme/tokens';
+import { useGridSize } from '../../components/layout/useGridSize';
 import { useServices } from '../../services/ServicesContext';
 
+import { AdStrip } from './AdStrip';
 import { DockHeader } from './DockHeader';
 import { DockPager } from './grid/DockPager';
 import { LocationIntro } from './LocationIntro';
@@ -15,20 +15,21 @@ import { NumberBadge } from './voice/NumberBadge';
 export function DockScreen(): ReactNode {
   const { voice } = useServices();
   const insets = useSafeAreaInsets();
-  const { width, height } = useSafeAreaSize();
+  const { width, height } = useGridSize();
   useHomeBackHandler();
 
   return (
     <View style={styles.screen}>
       <DockHeader />
-      <View style={{ marginLeft: insets.left }}>
+      <View style={{ width, marginLeft: insets.left }}>
         <DockPager
           width={width}
-          height={height - CONTROL_SIZE}
+          height={height}
           slotOverlay={NumberBadge}
           onSwipeDown={() => void voice.startListening()}
           onSwipeUp={voice.stopListening}
         />
+        <AdStrip />
       </View>
       <LocationIntro />
     </View>

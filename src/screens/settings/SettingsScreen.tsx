@@ -9,6 +9,7 @@ import { DrivingSection } from './DrivingSection';
 import { GeneralSection } from './GeneralSection';
 import { LayoutSection } from './LayoutSection';
 import { LocationSection } from './LocationSection';
+import { ProSection } from './ProSection';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useLingui();
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
       <DisplaySection />
       <LocationSection />
       <DrivingSection />
+      <ProSection />
       <GeneralSection />
     </SetupScreen>
   );

@@ -1,14 +1,18 @@
 import { act } from '@testing-library/react-native';
 
 import { CALCULATOR_ACTION, createButtons } from '../../support/createButton';
+import { CHECK_DELAY_MS } from '../../support/pro';
 import { recordRenders } from '../../support/recordRenders';
 import { advanceTime, renderApp } from '../../support/renderApp';
 
 const FIX = { speedMps: 10, headingDeg: 90, mslAltitudeM: 34 };
 
-function renderFullDock() {
+/** Returns once the ad has loaded. */
+async function renderFullDock() {
   const displayActions = ['speed', 'altitude', 'direction', 'time', 'date'].map((type) => ({ type }));
-  return renderApp({ buttons: createButtons(...displayActions, CALCULATOR_ACTION) });
+  const app = await renderApp({ buttons: createButtons(...displayActions, CALCULATOR_ACTION) });
+  await advanceTime(CHECK_DELAY_MS);
+  return app;
 }
 
 test('a fix renders only the display whose text changed', async () => {
@@ -26,7 +30,7 @@ test('an idle Dock renders nothing between minutes', async () => {
   await renderFullDock();
   const renders = recordRenders();
 
-  await advanceTime(59_999);
+  await advanceTime(59_999 - CHECK_DELAY_MS);
 
   expect(renders.getRenderedTexts()).toEqual([]);
   expect(renders.getViewRenderCount()).toBe(0);

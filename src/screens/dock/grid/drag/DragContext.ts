@@ -1,11 +1,13 @@
-import { createContext, use, useMemo, useState } from 'react';
+import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useIsDrivingLocked } from '../../../../components/setup-gate/useIsDrivingLocked';
 import { createDragController, type DragController } from '../../../../features/buttons/createDragController';
 import type { Frame } from '../../../../features/buttons/gridLayout';
+import type { TileFrames } from '../../../../features/widgets/widgetLayout';
 import { useServices } from '../../../../services/ServicesContext';
+import { useTileFrames } from '../../../../services/useTileFrames';
 
 import type { DragPointer } from './dragGeometry';
 
@@ -17,13 +19,19 @@ interface DragContextValue {
   /** The button whose gesture moves `pointer`. A second finger's gesture is ignored while it is set. */
   activeButtonId: SharedValue<string | null>;
   pointer: SharedValue<DragPointer>;
+  /** The tiles of the current page. A spread widget is one drop target. */
+  dropFrames: SharedValue<TileFrames>;
   slotFrames: readonly Frame[];
   pageWidth: number;
 }
 
 export const DragContext = createContext<DragContextValue | null>(null);
 
-export function useDragContextValue(slotFrames: readonly Frame[], pageWidth: number): DragContextValue {
+export function useDragContextValue(
+  pageIndex: number,
+  slotFrames: readonly Frame[],
+  pageWidth: number,
+): DragContextValue {
   const { buttons, lockScreen, navigation, platform } = useServices();
   const isPhoneLocked = useStore(lockScreen.store, (state) => state.isLocked);
   const isDrivingLocked = useIsDrivingLocked();
@@ -31,10 +39,14 @@ export function useDragContextValue(slotFrames: readonly Frame[], pageWidth: num
   const [controller] = useState(() => createDragController({ scheduler: platform.scheduler, buttons, navigation }));
   const activeButtonId = useSharedValue<string | null>(null);
   const pointer = useSharedValue({ startX: 0, startY: 0, translationX: 0, translationY: 0 });
+  const tileFrames = useTileFrames(pageIndex, slotFrames);
+  const dropFrames = useSharedValue(tileFrames);
+
+  useEffect(() => dropFrames.set(tileFrames), [dropFrames, tileFrames]);
 
   return useMemo(
-    () => ({ isEnabled, controller, activeButtonId, pointer, slotFrames, pageWidth }),
-    [isEnabled, controller, activeButtonId, pointer, slotFrames, pageWidth],
+    () => ({ isEnabled, controller, activeButtonId, pointer, dropFrames, slotFrames, pageWidth }),
+    [isEnabled, controller, activeButtonId, pointer, dropFrames, slotFrames, pageWidth],
   );
 }
 
