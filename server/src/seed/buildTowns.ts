@@ -1,18 +1,13 @@
 import type { Position } from '../places/grid.ts';
 import type { Translations } from '../places/languages.ts';
 
+import { createCityFinder } from './findCity.ts';
+import { createSeatFinder } from './findSeat.ts';
 import type { GeoNamesRecord } from './readGeoNames.ts';
 
-/** City districts (central Berlin is not "Mitte"), and historical, abandoned or destroyed places. */
-const EXCLUDED_FEATURE_CODES = new Set(['PPLX', 'PPLA5', 'PPLH', 'PPLQ', 'PPLW']);
-const SEAT_FEATURE_CODES = new Set(['PPLC', 'PPLA', 'PPLA2', 'PPLA3', 'PPLA4']);
-
-/** The level of GeoNames' administrative divisions that holds a country's municipalities. */
-const MUNICIPALITY_LEVEL_BY_COUNTRY: Record<string, number> = { AT: 3, CH: 3, ES: 3, FR: 4, IT: 3 };
-
-/** New York City spans five counties, and GeoNames lists its boroughs and neighborhoods as towns. */
-const NEW_YORK_CITY_ID = '5128581';
-const NEW_YORK_CITY_COUNTIES = new Set(['US.NY.005', 'US.NY.047', 'US.NY.061', 'US.NY.081', 'US.NY.085']);
+/** Historical, abandoned and destroyed places. */
+const FORMER_PLACE_FEATURE_CODES = new Set(['PPLH', 'PPLQ', 'PPLW']);
+const DISTRICT_FEATURE_CODES = new Set(['PPLX', 'PPLA5']);
 
 // A town's radius grows with roughly this power of its population. Small and unknown populations count as the minimum.
 const POPULATION_EXPONENT = 0.33;
@@ -25,39 +20,29 @@ export interface Town extends Position {
   translations: Translations | null;
 }
 
-/** Selects the towns. One that is known to be part of a municipality takes the name of the municipality's seat. */
+/**
+ * Selects the towns. A part of a municipality or city takes the name of the whole. A district of an unknown city is
+ * left out, so that central Berlin is not "Mitte".
+ */
 export function buildTowns(records: GeoNamesRecord[], translationsById: Map<string, Translations>): Town[] {
-  const townRecords = records.filter((record) => !EXCLUDED_FEATURE_CODES.has(record.featureCode));
-  // Of several seats in one municipality, the map keeps the last, which is the largest.
-  const seats = townRecords.filter(isSeat).sort((first, second) => first.population - second.population);
-  const seatByMunicipality = new Map(seats.map((seat) => [getMunicipalityKey(seat), seat]));
+  const currentRecords = records.filter((record) => !FORMER_PLACE_FEATURE_CODES.has(record.featureCode));
+  const townRecords = currentRecords.filter((record) => !isDistrict(record));
+  const findSeat = createSeatFinder(townRecords);
+  const findCity = createCityFinder(townRecords);
 
-  return townRecords.map((record) => {
-    const seat = seatByMunicipality.get(getMunicipalityKey(record)) ?? record;
-    return {
+  return currentRecords
+    .map((record) => ({ record, nameSource: findSeat(record) ?? findCity(record) ?? record }))
+    .filter(({ nameSource }) => !isDistrict(nameSource))
+    .map(({ record, nameSource }) => ({
       latitude: record.latitude,
       longitude: record.longitude,
       weight: Math.max(record.population, MIN_POPULATION) ** POPULATION_EXPONENT,
       countryCode: record.countryCode,
-      name: seat.name,
-      translations: translationsById.get(seat.id) ?? null,
-    };
-  });
+      name: nameSource.name,
+      translations: translationsById.get(nameSource.id) ?? null,
+    }));
 }
 
-function isSeat(record: GeoNamesRecord): boolean {
-  return SEAT_FEATURE_CODES.has(record.featureCode) || record.id === NEW_YORK_CITY_ID;
-}
-
-/** Returns a key that the towns of one municipality share, or the record's own id if its municipality is unknown. */
-function getMunicipalityKey(record: GeoNamesRecord): string {
-  if (NEW_YORK_CITY_COUNTIES.has(getDivisionKey(record, 2))) {
-    return NEW_YORK_CITY_ID;
-  }
-  const level = MUNICIPALITY_LEVEL_BY_COUNTRY[record.countryCode];
-  return level !== undefined && record.adminCodes[level - 1] ? getDivisionKey(record, level) : record.id;
-}
-
-function getDivisionKey(record: GeoNamesRecord, level: number): string {
-  return [record.countryCode, ...record.adminCodes.slice(0, level)].join('.');
+function isDistrict(record: GeoNamesRecord): boolean {
+  return DISTRICT_FEATURE_CODES.has(record.featureCode);
 }

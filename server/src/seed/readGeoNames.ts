@@ -26,6 +26,11 @@ export interface GeoNamesRecord {
   population: number;
 }
 
+/** Identifies the record's administrative division at `level`, for example `US.NY.047` at level 2. */
+export function getDivisionKey(record: GeoNamesRecord, level: number): string {
+  return [record.countryCode, ...record.adminCodes.slice(0, level)].join('.');
+}
+
 export async function readGeoNamesRecords(file: string | URL): Promise<GeoNamesRecord[]> {
   const rows = await readTabSeparatedRows(file);
   return rows.map((row) => ({
