@@ -38,3 +38,13 @@ for (const [name, value] of [
 test('rejects a DATABASE_URL without a scheme', () => {
   assert.throws(() => readDatabaseUrl({ DATABASE_URL: 'localhost:5432' }), /DATABASE_URL is not a postgres:\/\/ URL/);
 });
+
+test('rejects a DATABASE_URL whose password is not percent-encoded', () => {
+  assert.throws(() => readDatabaseUrl({ DATABASE_URL: 'postgres://user:p#ss@localhost/cardock' }), /percent-encode/);
+});
+
+test('accepts a DATABASE_URL for a socket directory', () => {
+  const databaseUrl = 'postgres://user@/cardock?host=/var/run/postgresql';
+
+  assert.equal(readDatabaseUrl({ DATABASE_URL: databaseUrl }), databaseUrl);
+});

@@ -13,7 +13,7 @@ export interface ServerSettings {
   host: string;
   port: number;
   rateLimitPerMinute: number;
-  /** Addresses and ranges of the proxies whose `X-Forwarded-For` header is believed. */
+  /** Addresses and ranges of the proxies whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string[];
 }
 
@@ -30,6 +30,12 @@ export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
     const problem = databaseUrl === null ? 'is not set' : 'is not a postgres:// URL';
     throw new OperatorError(
       `DATABASE_URL ${problem}. Set it, in the environment or in .env, to postgres://USER:PASSWORD@HOST:5432/DATABASE.`,
+    );
+  }
+  // Unlike `URL`, node-postgres accepts an empty host after the credentials.
+  if (!URL.canParse(databaseUrl.replace('@/', '@localhost/'))) {
+    throw new OperatorError(
+      'DATABASE_URL is malformed. Check its port, and percent-encode #, / and ? in its password.',
     );
   }
   return databaseUrl;

@@ -2,9 +2,11 @@ import type pg from 'pg';
 
 import { PRECEDENCE } from '../places/areas.ts';
 
-/** Gives each row of `staged_areas` its country and deletes the unusable rows. Returns their counts by reason. */
-export async function cleanStagedAreas(client: pg.Client): Promise<Record<string, number>> {
-  const emptyCount = await deleteStagedAreas(client, 'ST_IsEmpty(geom)');
+import type { Skipped } from './skipReport.ts';
+
+/** Gives each row of `staged_areas` its country and deletes the unusable rows, which it returns. */
+export async function cleanStagedAreas(client: pg.Client): Promise<Skipped[]> {
+  const emptyAreas = await deleteStagedAreas(client, 'polygon has no area', 'ST_IsEmpty(geom)');
 
   // The country that covers most of the area decides, since an outline never matches the border exactly.
   await client.query(
@@ -19,11 +21,12 @@ export async function cleanStagedAreas(client: pg.Client): Promise<Record<string
     )`,
     [PRECEDENCE.country],
   );
-  const outsideCount = await deleteStagedAreas(client, 'country_code IS NULL');
+  const outsideAreas = await deleteStagedAreas(client, 'outside every country', 'country_code IS NULL');
 
   // Who's On First describes most towns twice, as a locality and as a local administration.
-  const duplicateCount = await deleteStagedAreas(
+  const duplicateAreas = await deleteStagedAreas(
     client,
+    'duplicate',
     `id IN (
       SELECT id FROM (
         SELECT id, row_number() OVER (
@@ -36,10 +39,10 @@ export async function cleanStagedAreas(client: pg.Client): Promise<Record<string
     )`,
   );
 
-  return { 'polygon has no area': emptyCount, 'outside every country': outsideCount, duplicate: duplicateCount };
+  return [...emptyAreas, ...outsideAreas, ...duplicateAreas];
 }
 
-async function deleteStagedAreas(client: pg.Client, condition: string): Promise<number> {
-  const { rowCount } = await client.query(`DELETE FROM staged_areas WHERE ${condition}`);
-  return rowCount ?? 0;
+async function deleteStagedAreas(client: pg.Client, skipReason: string, condition: string): Promise<Skipped[]> {
+  const { rows } = await client.query<{ name: string }>(`DELETE FROM staged_areas WHERE ${condition} RETURNING name`);
+  return rows.map(({ name }) => ({ skipReason, name }));
 }

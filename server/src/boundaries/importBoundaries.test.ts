@@ -85,7 +85,12 @@ test('counts imported, repaired and skipped features', async () => {
     importedCount: 2,
     repairedCount: 1,
     replacedCount: 0,
-    skippedCountByReason: { duplicate: 1, 'polygon has no area': 2, 'outside every country': 1, 'no name': 1 },
+    skipReport: {
+      duplicate: { count: 1, names: ['Bischheim'] },
+      'polygon has no area': { count: 2, names: ['Vittel', 'Vittel'] },
+      'outside every country': { count: 1, names: ['Atlantis'] },
+      'no name': { count: 1, names: [] },
+    },
   });
 });
 
@@ -119,7 +124,7 @@ test('refuses to replace another region only because the file names are equal', 
 
 for (const [problem, content, expectedError] of [
   ['is truncated', `{"features":[${JSON.stringify(PASING)},`, /Cannot read/],
-  ['has no municipality', createCollection(createFeature({ name: '' })), /1 skipped: no name/],
+  ['has no municipality', createCollection(createFeature({ name: '' })), /Skipped, no name: 1/],
 ]) {
   test(`keeps the earlier import when the new file ${problem}`, async () => {
     await importFeatures([BISCHHEIM]);

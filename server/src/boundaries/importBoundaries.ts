@@ -9,6 +9,7 @@ import { requirePlaceData } from '../places/findPlace.ts';
 
 import { cleanStagedAreas } from './cleanStagedAreas.ts';
 import { type BoundaryInput, readBoundaries } from './readBoundaries.ts';
+import { formatSkipReport, recordSkip, type SkipReport } from './skipReport.ts';
 
 interface ImportOptions extends BoundaryInput {
   /** The name under which a later import replaces this one. Defaults to the last segment of `inputPath`. */
@@ -21,7 +22,7 @@ export interface ImportSummary {
   importedCount: number;
   repairedCount: number;
   replacedCount: number;
-  skippedCountByReason: Record<string, number>;
+  skipReport: SkipReport;
 }
 
 /** Adds the municipalities at `options.inputPath` and removes the earlier ones of that source, in one transaction. */
@@ -30,12 +31,12 @@ export async function importBoundaries(client: pg.Client, options: ImportOptions
 
   return updatePlaceData(client, async () => {
     await requirePlaceData(client);
-    const skippedCountByReason = await stageBoundaries(client, options);
+    const skipReport = await stageBoundaries(client, options);
     const { rows: countries } = await client.query<{ country_code: string; repaired_count: number }>(`
       SELECT country_code, count(*) FILTER (WHERE NOT is_valid)::integer AS repaired_count
       FROM staged_areas GROUP BY country_code ORDER BY country_code`);
     if (countries.length === 0) {
-      throw createEmptyImportError(options.inputPath, skippedCountByReason);
+      throw createEmptyImportError(options.inputPath, skipReport);
     }
     if (options.source === undefined) {
       await rejectUnrelatedSource(client, source);
@@ -45,7 +46,7 @@ export async function importBoundaries(client: pg.Client, options: ImportOptions
     const importedCount = await publishStagedAreas(client, PRECEDENCE.importedMunicipality, source);
     const countryCodes = countries.map((country) => country.country_code);
     const repairedCount = countries.reduce((sum, country) => sum + country.repaired_count, 0);
-    return { source, countryCodes, importedCount, repairedCount, replacedCount, skippedCountByReason };
+    return { source, countryCodes, importedCount, repairedCount, replacedCount, skipReport };
   });
 }
 
@@ -62,14 +63,14 @@ export async function removeBoundaries(client: pg.Client, source: string): Promi
   return removedCount;
 }
 
-/** Fills `staged_areas`, and returns the number of skipped features by reason. */
-async function stageBoundaries(client: pg.Client, input: BoundaryInput): Promise<Record<string, number>> {
-  const countByReason: Record<string, number> = {};
+/** Fills `staged_areas`, and reports the features that it skipped. */
+async function stageBoundaries(client: pg.Client, input: BoundaryInput): Promise<SkipReport> {
+  const skipReport: SkipReport = {};
 
   async function* readAreas(): AsyncGenerator<Area> {
     for await (const result of readBoundaries(input)) {
       if ('skipReason' in result) {
-        countByReason[result.skipReason] = (countByReason[result.skipReason] ?? 0) + 1;
+        recordSkip(skipReport, result);
       } else {
         yield result;
       }
@@ -77,8 +78,10 @@ async function stageBoundaries(client: pg.Client, input: BoundaryInput): Promise
   }
 
   await stageAreas(client, readAreas());
-  Object.assign(countByReason, await cleanStagedAreas(client));
-  return Object.fromEntries(Object.entries(countByReason).filter(([, count]) => count > 0));
+  for (const skipped of await cleanStagedAreas(client)) {
+    recordSkip(skipReport, skipped);
+  }
+  return skipReport;
 }
 
 /** Keeps `fr/boundaries.geojson` from replacing `de/boundaries.geojson` only because their file names are equal. */
@@ -103,8 +106,8 @@ async function deleteSource(client: pg.Client, source: string): Promise<number> 
   return rowCount ?? 0;
 }
 
-function createEmptyImportError(inputPath: string, skippedCountByReason: Record<string, number>): OperatorError {
-  const reasons = Object.entries(skippedCountByReason).map(([reason, count]) => `${count} skipped: ${reason}`);
+function createEmptyImportError(inputPath: string, skipReport: SkipReport): OperatorError {
+  const reasons = formatSkipReport(skipReport);
   return new OperatorError(
     `${inputPath} holds no usable municipality, so nothing was changed. ${reasons.join('; ') || 'It has no features'}. ` +
       'For plain GeoJSON, --name-property chooses the name.',

@@ -1,6 +1,8 @@
 import { type } from 'arktype';
 import type { MultiPolygon } from 'geojson';
 
+import type { Skipped } from './skipReport.ts';
+
 const positionSchema = type(['number', 'number', '...', 'unknown[]']);
 const polygonSchema = positionSchema.array().array();
 const geometrySchema = type({ type: "'Polygon'", coordinates: polygonSchema }).or({
@@ -9,10 +11,6 @@ const geometrySchema = type({ type: "'Polygon'", coordinates: polygonSchema }).o
 });
 
 type Ring = (typeof positionSchema.infer)[];
-
-export interface Skipped {
-  skipReason: string;
-}
 
 /** Closes open rings and drops altitudes and rings without area. PostGIS repairs self-intersections afterwards. */
 export function parseGeometry(geometry: unknown): MultiPolygon | Skipped {

@@ -1,6 +1,6 @@
 import { collectTranslations, type Language, type Translations } from '../places/languages.ts';
 
-import type { Skipped } from './parseGeometry.ts';
+import type { Skipped } from './skipReport.ts';
 
 const WOF_PLACE_TYPES = ['locality', 'localadmin'];
 const WOF_LANGUAGE_CODES = { en: 'eng', de: 'deu', fr: 'fra', es: 'spa', it: 'ita', nl: 'nld', pt: 'por' };

@@ -72,9 +72,15 @@ for (const [skipReason, feature] of [
   ['not a GeoJSON feature', null],
 ]) {
   test(`skips a feature with the reason: ${skipReason}`, async () => {
-    assert.deepEqual(await readNames(writeFile('a.geojson', createCollection(feature))), [{ skipReason }]);
+    assert.partialDeepStrictEqual(await readNames(writeFile('a.geojson', createCollection(feature))), [{ skipReason }]);
   });
 }
+
+test('names a municipality that is skipped for its geometry', async () => {
+  const [skipped] = await readNames(writeFile('a.geojson', createFeature(OSM_TAGS, null)));
+
+  assert.equal(skipped.name, 'Genève');
+});
 
 for (const [title, properties, expected] of [
   ['reads an unchecked', { 'mz:is_current': -1, 'edtf:deprecated': 'uuuu', 'wof:superseded_by': [] }, GENEVA],

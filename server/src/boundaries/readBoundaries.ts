@@ -6,7 +6,7 @@ import { type } from 'arktype';
 import { OperatorError } from '../errors.ts';
 import type { Area } from '../places/areas.ts';
 
-import { parseGeometry, type Skipped } from './parseGeometry.ts';
+import { parseGeometry } from './parseGeometry.ts';
 import {
   type ParsedNames,
   parseOpenStreetMapNames,
@@ -15,6 +15,7 @@ import {
   type Properties,
 } from './parseNames.ts';
 import { readFeatureCollection, readFeatureDirectory, readFeatureSequence } from './readFeatures.ts';
+import type { Skipped } from './skipReport.ts';
 
 /** The level of municipalities in most countries. */
 const DEFAULT_ADMIN_LEVELS = [8];
@@ -77,5 +78,5 @@ function parseFeature(feature: unknown, format: BoundaryFormat): Area | Skipped 
     return names;
   }
   const geometry = parseGeometry(feature.geometry);
-  return 'skipReason' in geometry ? geometry : { ...names, geometry };
+  return 'skipReason' in geometry ? { ...geometry, name: names.name } : { ...names, geometry };
 }

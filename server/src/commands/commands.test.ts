@@ -60,3 +60,25 @@ test('evaluate-accuracy names the case and the field that is invalid', async () 
 
   assert.match(output, /cases\.json, case 1: latitude must be at most 90/);
 });
+
+test('a command prints an error from PostgreSQL as one line', async () => {
+  const { output } = await executeCommand('seed', { ...environment, PGOPTIONS: '-c role=pg_read_all_data' });
+
+  assert.match(output, /^PostgreSQL reported an error: .*areas.*\n$/);
+});
+
+test('migrate says to create a database that does not exist', async () => {
+  const url = Object.assign(new URL(environment.DATABASE_URL), { pathname: '/cardock_test_missing' });
+
+  const { output } = await executeCommand('migrate', { DATABASE_URL: url.href });
+
+  assert.match(output, /cardock_test_missing.*\. Create it with createdb, or correct DATABASE_URL\.\n$/);
+});
+
+test('import-boundaries rejects --admin-level for plain GeoJSON', async () => {
+  const commandArguments = ['austria.geojsonseq', '--name-property', 'name:de', '--admin-level', '8'];
+
+  const { output } = await executeCommand('importBoundaries', environment, commandArguments);
+
+  assert.match(output, /^--name-property imports every named polygon, so it cannot be combined with --admin-level/);
+});

@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { importBoundaries, type ImportSummary, removeBoundaries } from '../boundaries/importBoundaries.ts';
+import { formatSkipReport } from '../boundaries/skipReport.ts';
 import { OperatorError } from '../errors.ts';
 import { parseInteger } from '../settings.ts';
 
@@ -16,8 +17,8 @@ function printSummary(summary: ImportSummary): void {
   console.log(`  Municipalities: ${summary.importedCount}`);
   console.log(`  Invalid polygons repaired: ${summary.repairedCount}`);
   console.log(`  Replaced from an earlier import: ${summary.replacedCount}`);
-  for (const [reason, count] of Object.entries(summary.skippedCountByReason)) {
-    console.log(`  Skipped, ${reason}: ${count}`);
+  for (const line of formatSkipReport(summary.skipReport)) {
+    console.log(`  ${line}`);
   }
 }
 
@@ -41,6 +42,11 @@ await runCommand(async () => {
   }
   if (removedSource !== undefined || inputPath === undefined || extraPaths.length > 0) {
     throw new OperatorError(USAGE);
+  }
+  if (nameProperty !== undefined && adminLevelList !== undefined) {
+    throw new OperatorError(
+      '--name-property imports every named polygon, so it cannot be combined with --admin-level.',
+    );
   }
 
   const adminLevels = adminLevelList

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type pg from 'pg';
+import pg from 'pg';
 
 import { runWithClient } from '../database/connection.ts';
 import { verifySchema } from '../database/schema.ts';
@@ -13,10 +13,13 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
   try {
     await command();
   } catch (error) {
-    if (!(error instanceof OperatorError || getErrorCode(error)?.startsWith('ERR_PARSE_ARGS'))) {
+    if (error instanceof pg.DatabaseError) {
+      console.error(`PostgreSQL reported an error: ${error.message}`);
+    } else if (error instanceof OperatorError || getErrorCode(error)?.startsWith('ERR_PARSE_ARGS')) {
+      console.error(getErrorMessage(error));
+    } else {
       throw error;
     }
-    console.error(getErrorMessage(error));
     process.exitCode = 1;
   }
 }

@@ -1,12 +1,14 @@
 import pg from 'pg';
 
-import { getErrorMessage, OperatorError } from '../errors.ts';
+import { getErrorCode, getErrorMessage, OperatorError } from '../errors.ts';
 
 // A request waits for a connection and then for its query. Together they stay under the 3 s promised for a 503.
 const POOL_CONNECTION_TIMEOUT_MS = 1200;
 const POOL_QUERY_TIMEOUT_MS = 1500;
 const POOL_IDLE_TIMEOUT_MS = 300_000;
 const COMMAND_CONNECTION_TIMEOUT_MS = 10_000;
+/** The SQLSTATE for a database that does not exist. */
+const INVALID_CATALOG_NAME = '3D000';
 
 export type Database = pg.Pool | pg.Client;
 
@@ -57,8 +59,9 @@ async function connectClient(databaseUrl: string): Promise<pg.Client> {
     await client.connect();
     return client;
   } catch (error) {
+    const action = getErrorCode(error) === INVALID_CATALOG_NAME ? 'Create it with createdb' : 'Start it';
     throw new OperatorError(
-      `Cannot connect to PostgreSQL: ${getErrorMessage(error)}. Start it, or correct DATABASE_URL.`,
+      `Cannot connect to PostgreSQL: ${getErrorMessage(error)}. ${action}, or correct DATABASE_URL.`,
     );
   }
 }

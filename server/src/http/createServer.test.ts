@@ -36,7 +36,7 @@ test('answers 400 naming a repeated parameter', async () => {
   assert.equal(response.json().message, 'lon must be given only once');
 });
 
-for (const url of [PLACE_URL, '/place', '/health', '/unknown']) {
+for (const url of [PLACE_URL, '/place', '/health', '/unknown', '/%zz']) {
   test(`forbids caching the response to ${url}`, async () => {
     const { sendRequest } = await createTestServer();
 

@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import { fastify, type FastifyInstance } from 'fastify';
+import { fastify, type FastifyInstance, type FastifyReply } from 'fastify';
 
 import type { FindPlace, PlaceQuery } from '../places/findPlace.ts';
 import type { ServerSettings } from '../settings.ts';
@@ -30,6 +30,10 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     logger: false,
     trustProxy: options.trustedProxies.length > 0 ? options.trustedProxies : false,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // A malformed URL is rejected before any hook runs.
+    frameworkErrors(error, _request, reply: FastifyReply) {
+      reply.headers(RESPONSE_HEADERS).send(error);
+    },
   });
 
   server.addHook('onRequest', (_request, reply, done) => {
