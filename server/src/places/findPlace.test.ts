@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import * as fc from 'fast-check';
+
 import { createSeededDatabase } from '../../tests/testDatabase.ts';
+import { parsePlaceQuery } from '../http/parsePlaceQuery.ts';
 
 const { findPlace, findName } = await createSeededDatabase();
 
@@ -79,4 +82,17 @@ test('gives each of several simultaneous lookups its own answer', async () => {
   ]);
 
   assert.deepEqual(names, ['Berlin', null, 'Munich', 'Kehl']);
+});
+
+test('answers for any coordinates that pass validation, so that no request can fail its batch', async () => {
+  const property = fc.asyncProperty(
+    fc.double({ min: -90, max: 90, noNaN: true }).map(String),
+    fc.double({ min: -180, max: 180, noNaN: true }).map(String),
+    async (lat, lon) => {
+      const { latitude, longitude } = parsePlaceQuery({ lat, lon, lang: 'auto' });
+      await assert.doesNotReject(findPlace(latitude, longitude));
+    },
+  );
+
+  await fc.assert(property, { seed: 1, numRuns: 200 });
 });

@@ -1,6 +1,5 @@
-import DataLoader from 'dataloader';
-
 import type { Database } from '../database/connection.ts';
+import { createBatchedQuery } from '../database/createBatchedQuery.ts';
 import { OperatorError } from '../errors.ts';
 
 import { EARTH_RADIUS_KM, getCellId, getUnitVector, MAX_TOWN_DISTANCE_KM, type Position } from './grid.ts';
@@ -9,8 +8,6 @@ import type { RequestedLanguage } from './languages.ts';
 // The dot product of two unit vectors is the cosine of their angle, and their distance is proportional to
 // sqrt(1 - cosine). The query therefore needs no trigonometry.
 const MIN_TOWN_COSINE = Math.cos(MAX_TOWN_DISTANCE_KM / EARTH_RADIUS_KM);
-/** Small enough that a burst of requests still spreads over several connections. */
-const MAX_BATCH_SIZE = 8;
 
 export type PolygonTable = 'area_pieces' | 'areas';
 
@@ -37,13 +34,7 @@ export function createPlaceFinder(database: Database, polygonTable: PolygonTable
     return queries.map((_query, index) => rows[index] ?? null);
   }
 
-  // Requests that arrive in one turn of the event loop share a round trip, which costs more than a lookup does.
-  const loader = new DataLoader(findPlaces, {
-    cache: false,
-    maxBatchSize: MAX_BATCH_SIZE,
-    batchScheduleFn: setImmediate,
-  });
-  return (query) => loader.load(query);
+  return createBatchedQuery(findPlaces);
 }
 
 /** The statement returns one row for each element of `$1`, in order, or no rows if there is no place data. */
