@@ -20,6 +20,8 @@ export interface DockState {
   presentTriggers: readonly Trigger[];
   /** The triggers that were present when the user ended dock mode. */
   ignoredTriggers: readonly IgnoredTrigger[];
+  /** The triggers that held dock mode before the process restarted. Relevant only while `isRestoring`. */
+  restoredTriggers: readonly Trigger[];
   /** Regardless of whether the power trigger is switched on. */
   isPowerConnected: boolean;
   isScreenOn: boolean;
@@ -32,6 +34,7 @@ export interface DockState {
 /** The part of `DockState` that survives a process restart. */
 export interface StoredDockState {
   startCause: StartCause | null;
+  holdingTriggers: readonly Trigger[];
   ignoredTriggers: readonly Trigger[];
 }
 
@@ -39,6 +42,7 @@ export const INITIAL_DOCK_STATE: DockState = {
   startCause: null,
   presentTriggers: [],
   ignoredTriggers: [],
+  restoredTriggers: [],
   isPowerConnected: false,
   isScreenOn: true,
   magnetDeadlineMs: null,
@@ -63,6 +67,11 @@ export function isHeld({ startCause, endDeadlinesMs }: DockState): boolean {
   return startCause !== null && graceDeadlineMs === undefined;
 }
 
+/** Returns true while a run from before a process restart waits for one of its triggers. */
+export function isRestoring(state: DockState): boolean {
+  return state.endDeadlinesMs.restartTimeout !== undefined;
+}
+
 /** Returns null if the state cannot change without an input. */
 export function getNextDeadlineMs(state: DockState): number | null {
   const deadlinesMs = [
@@ -73,16 +82,26 @@ export function getNextDeadlineMs(state: DockState): number | null {
   return deadlinesMs.length > 0 ? Math.min(...deadlinesMs) : null;
 }
 
+export function getStoredState(state: DockState): StoredDockState {
+  return {
+    startCause: state.startCause,
+    holdingTriggers: getHoldingTriggers(state),
+    ignoredTriggers: getIgnoredTriggers(state),
+  };
+}
+
 /**
- * The process may have been dead for hours, so a stored run resumes in a grace period: it goes on only if a trigger
- * turns out to be present. An ignored trigger counts as present until the first signals arrive.
+ * The process may have been dead for hours, so a stored run resumes in a grace period: it goes on only if one of its
+ * triggers turns out to be present. An ignored trigger counts as present until the first signals arrive.
  */
-export function restoreDockState({ startCause, ignoredTriggers }: StoredDockState, nowMs: number): DockState {
+export function restoreDockState(storedState: StoredDockState, nowMs: number): DockState {
+  const { startCause, holdingTriggers, ignoredTriggers } = storedState;
   return {
     ...INITIAL_DOCK_STATE,
     startCause,
     presentTriggers: ignoredTriggers,
     ignoredTriggers: ignoredTriggers.map((trigger) => ({ trigger, deadlineMs: null })),
+    restoredTriggers: holdingTriggers,
     endDeadlinesMs: startCause ? { restartTimeout: nowMs + GRACE_PERIOD_MS } : {},
   };
 }

@@ -10,17 +10,14 @@ import type { StorageService } from '../storage/createStorageService';
 
 import type { DockEventLog } from './createDockEventLog';
 import {
-  getIgnoredTriggers,
   getNextDeadlineMs,
+  getStoredState,
   INITIAL_DOCK_STATE,
   restoreDockState,
   type DockState,
   type StoredDockState,
 } from './DockState';
 import { reduceDockState, type DockInput } from './reduceDockState';
-
-/** Keeps the CPU running past a deadline, for the writes and media keys that follow it. */
-const WAKE_LOCK_MARGIN_MS = 3_000;
 
 /** Runs `reduceDockState` on the clock, and keeps its state across a process restart but not across a boot. */
 export interface DockStateMachine {
@@ -35,10 +32,6 @@ interface Dependencies {
   dockEvents: DockEventLog;
   errors: ErrorReporter;
   storage: StorageService;
-}
-
-function getStoredState(state: DockState): StoredDockState {
-  return { startCause: state.startCause, ignoredTriggers: getIgnoredTriggers(state) };
 }
 
 export function createDockStateMachine(dependencies: Dependencies): DockStateMachine {
@@ -57,20 +50,10 @@ export function createDockStateMachine(dependencies: Dependencies): DockStateMac
     }
   }
 
-  function handleTimeout(): void {
-    cancelTimeout = undefined;
-    dispatchInput({ type: 'timeout' });
-  }
-
   function scheduleDeadline(deadlineMs: number | null, nowMs: number): void {
-    const wasScheduled = cancelTimeout !== undefined;
     cancelTimeout?.();
-    cancelTimeout = undefined;
     if (deadlineMs !== null) {
-      cancelTimeout = scheduler.scheduleTimeout(handleTimeout, deadlineMs - nowMs);
-      void errors.runGuarded(() => dockWatcher.acquireWakeLock(deadlineMs - nowMs + WAKE_LOCK_MARGIN_MS));
-    } else if (wasScheduled) {
-      void errors.runGuarded(dockWatcher.releaseWakeLock);
+      cancelTimeout = scheduler.scheduleTimeout(() => dispatchInput({ type: 'timeout' }), deadlineMs - nowMs);
     }
   }
 

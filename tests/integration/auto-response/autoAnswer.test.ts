@@ -31,6 +31,16 @@ describe('answers a call', () => {
     expect(platform.telephony.getAnswerCount()).toBe(1);
   });
 
+  test('after power has returned within the grace period', async () => {
+    const { platform } = await startDockedServices();
+    platform.dockWatcher.setPowerConnected(false);
+    platform.dockWatcher.setPowerConnected(true);
+
+    await receiveCall(platform, 5_000);
+
+    expect(platform.telephony.getAnswerCount()).toBe(1);
+  });
+
   test('on time if Android reports the ringing twice', async () => {
     const { platform } = await startDockedServices();
     await receiveCall(platform, 3_000);

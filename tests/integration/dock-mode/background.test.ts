@@ -38,25 +38,6 @@ describe('the foreground service', () => {
 
     expect(getWatchOptions(platform).watchesBluetooth).toBe(false);
   });
-
-  test('holds the wake lock to the end of the grace period', async () => {
-    const { platform, setPower } = await startInBackground({ settings });
-    await setPower(true);
-
-    await setPower(false, 14_999);
-
-    expect(platform.dockWatcher.isWakeLockHeld()).toBe(true);
-  });
-
-  test('releases the wake lock when the trigger returns', async () => {
-    const { platform, setPower } = await startInBackground({ settings });
-    await setPower(true);
-    await setPower(false, 3_000);
-
-    await setPower(true);
-
-    expect(platform.dockWatcher.isWakeLockHeld()).toBe(false);
-  });
 });
 
 describe('the ongoing notification', () => {
