@@ -1,8 +1,11 @@
+import { difference } from 'es-toolkit/array';
+
 import { TIMEOUT_CAUSES, TRIGGERS, type Trigger, type UserEndCause, type UserStartCause } from './DockEvent';
 import {
   getHoldingTriggers,
   GRACE_PERIOD_MS,
   isHeld,
+  isRestoring,
   isTrigger,
   SCREEN_OFF_TIMEOUT_MS,
   type DockState,
@@ -76,13 +79,17 @@ function startByUser(state: DockState, cause: UserStartCause, nowMs: number): Tr
   };
 }
 
-/** Also ignores a magnet that is still within its hold time, which would otherwise start a new run at once. */
-function endByUser(state: DockState, cause: UserEndCause): Transition {
+/**
+ * Besides the holding triggers it ignores two kinds that would otherwise start a new run at once: a magnet within its
+ * hold time, and the triggers of a restored run that have not been reported yet.
+ */
+function endByUser(state: DockState, cause: UserEndCause, nowMs: number): Transition {
   const pendingTriggers: Trigger[] = state.magnetDeadlineMs === null ? [] : ['magnet'];
-  const newEntries = [...getHoldingTriggers(state), ...pendingTriggers].map((trigger) => ({
-    trigger,
-    deadlineMs: null,
-  }));
+  const unreportedTriggers = isRestoring(state) ? difference(state.restoredTriggers, pendingTriggers) : [];
+  const newEntries = [
+    ...[...getHoldingTriggers(state), ...pendingTriggers].map((trigger) => ({ trigger, deadlineMs: null })),
+    ...unreportedTriggers.map((trigger) => ({ trigger, deadlineMs: nowMs + GRACE_PERIOD_MS })),
+  ];
   return {
     state: {
       ...state,
@@ -110,7 +117,7 @@ function getInputSteps(input: DockInput, nowMs: number): Step[] {
     case 'start':
       return [(state) => startByUser(state, input.cause, nowMs)];
     case 'end':
-      return [(state) => endByUser(state, input.cause)];
+      return [(state) => endByUser(state, input.cause, nowMs)];
     case 'timeout':
       return [];
   }

@@ -1,7 +1,14 @@
 import { without } from 'es-toolkit/array';
 
 import type { DockEvent, Trigger } from './DockEvent';
-import { getHoldingTriggers, getIgnoredTriggers, GRACE_PERIOD_MS, MAGNET_HOLD_MS, type DockState } from './DockState';
+import {
+  getHoldingTriggers,
+  getIgnoredTriggers,
+  GRACE_PERIOD_MS,
+  isRestoring,
+  MAGNET_HOLD_MS,
+  type DockState,
+} from './DockState';
 
 export interface Transition {
   state: DockState;
@@ -21,6 +28,16 @@ export function addTrigger(previousState: DockState, trigger: Trigger): Transiti
   const state = { ...previousState, presentTriggers: [...previousState.presentTriggers, trigger] };
   if (getIgnoredTriggers(state).includes(trigger)) {
     return { state: setIgnoreDeadline(state, trigger, null), events: [{ cause: trigger, outcome: 'ignored' }] };
+  }
+  // A run restored from the charger at night must not absorb the start by the car's Bluetooth in the morning.
+  if (isRestoring(state) && !state.restoredTriggers.includes(trigger)) {
+    return {
+      state: { ...state, startCause: trigger, endDeadlinesMs: {} },
+      events: [
+        { cause: 'restartTimeout', outcome: 'ended' },
+        { cause: trigger, outcome: 'started' },
+      ],
+    };
   }
   return {
     state: { ...state, startCause: state.startCause ?? trigger, endDeadlinesMs: {} },

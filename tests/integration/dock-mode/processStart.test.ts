@@ -1,6 +1,14 @@
-import { createBackgroundPlatform, rebootPhone, restartInBackground, startInBackground } from '../../support/dockMode';
+import { CAR_DEVICE } from '../../../dev/fakes/createFakeBluetoothDevices';
+import {
+  ALL_TRIGGERS,
+  createBackgroundPlatform,
+  killProcess,
+  rebootPhone,
+  restartInBackground,
+  startInBackground,
+} from '../../support/dockMode';
 
-const settings = { triggerOnPower: true };
+const settings = ALL_TRIGGERS;
 
 async function dockOnPower() {
   const phone = await startInBackground({ settings });
@@ -40,6 +48,38 @@ test('ends a restored run whose trigger went while no process ran', async () => 
 
   const { isActive } = await restartInBackground(platform, { isPowerConnected: false });
   await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(isActive()).toBe(false);
+});
+
+test("opens the Dock when the car's Bluetooth starts a process that was killed on a charger", async () => {
+  const platform = await killProcess((await dockOnPower()).platform, { isPowerConnected: false });
+  platform.bluetoothDevices.setConnected(CAR_DEVICE.id, true);
+
+  await startInBackground({ platform });
+
+  expect(platform.appLifecycle.isForeground()).toBe(true);
+});
+
+test('ends dock mode if Stop was pressed before JavaScript was running', async () => {
+  const platform = await killProcess((await dockOnPower()).platform);
+  platform.dockWatcher.pressStop();
+
+  const { isActive } = await startInBackground({ platform });
+
+  expect(isActive()).toBe(false);
+});
+
+test('ignores Bluetooth that is first reported after Stop has ended a restored run', async () => {
+  const oldPhone = await startInBackground({ settings });
+  await oldPhone.setCarBluetooth(true);
+  const platform = await killProcess(oldPhone.platform);
+  // A restarted service reads the existing Bluetooth links asynchronously.
+  platform.bluetoothDevices.setConnected(CAR_DEVICE.id, false);
+  platform.dockWatcher.pressStop();
+  const { isActive, setCarBluetooth } = await startInBackground({ platform });
+
+  await setCarBluetooth(true);
 
   expect(isActive()).toBe(false);
 });
