@@ -1,9 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Keyguard } from '../../platform/Keyguard';
-import type { LifecycleService } from '../lifecycle/createLifecycleService';
-import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
+
+import { runUnlockOnStart, type UnlockOnStartDependencies } from './runUnlockOnStart';
 
 interface LockScreenState {
   /** True while the lock screen is up, even if the Dock covers it. */
@@ -16,17 +15,10 @@ export interface LockScreenService {
   startService: () => void;
   /** Asks for the PIN if there is one. The result arrives in `store`. */
   requestUnlock: () => Promise<void>;
-  /** Dismisses the lock screen only if that needs no PIN. */
-  unlockWithoutPrompt: () => Promise<void>;
 }
 
-interface Dependencies {
-  keyguard: Keyguard;
-  errors: ErrorReporter;
-  lifecycle: LifecycleService;
-}
-
-export function createLockScreenService({ keyguard, errors, lifecycle }: Dependencies): LockScreenService {
+export function createLockScreenService(dependencies: UnlockOnStartDependencies): LockScreenService {
+  const { keyguard, errors, lifecycle } = dependencies;
   const store = createStore<LockScreenState>(() => ({ isLocked: false }));
 
   function refreshState(): void {
@@ -37,6 +29,7 @@ export function createLockScreenService({ keyguard, errors, lifecycle }: Depende
     keyguard.subscribeToChanges(refreshState);
     lifecycle.addResumeListener(refreshState);
     refreshState();
+    runUnlockOnStart(dependencies);
   }
 
   async function requestUnlock(): Promise<void> {
@@ -45,16 +38,5 @@ export function createLockScreenService({ keyguard, errors, lifecycle }: Depende
     refreshState();
   }
 
-  async function dismissIfDismissible(): Promise<void> {
-    if (keyguard.getStatus() === 'dismissible') {
-      await keyguard.requestDismissal();
-    }
-  }
-
-  return {
-    store,
-    startService,
-    requestUnlock,
-    unlockWithoutPrompt: () => errors.runGuarded(dismissIfDismissible),
-  };
+  return { store, startService, requestUnlock };
 }

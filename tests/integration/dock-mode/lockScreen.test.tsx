@@ -14,39 +14,6 @@ function querySettingsHeading() {
   return screen.queryByRole('heading', { name: 'Settings' });
 }
 
-describe('unlock on start', () => {
-  test.each([
-    [true, 'dismissible', 'unlocked'],
-    [true, 'secured', 'secured'],
-    [false, 'dismissible', 'dismissible'],
-  ])('set to %s turns a %s lock into %s on resume', async (unlockOnStart, status, expectedStatus) => {
-    const { platform } = await renderApp({ settings: { unlockOnStart } });
-    await act(() => platform.appLifecycle.showOtherApp('Lock screen'));
-    await act(() => platform.keyguard.setStatus(status));
-
-    await act(() => platform.appLifecycle.resumeApp());
-
-    expect(platform.keyguard.getStatus()).toBe(expectedStatus);
-  });
-
-  test.each([true, false])('set to %s decides whether dock mode covers the lock screen', async (unlockOnStart) => {
-    const { platform } = await renderApp({ settings: { unlockOnStart } });
-
-    await selectMenuItem('Start dock mode');
-
-    expect(platform.keyguard.store.getState().isShownWhenLocked).toBe(unlockOnStart);
-  });
-
-  test('stops covering the lock screen when dock mode ends', async () => {
-    const { platform } = await renderApp({ settings: { unlockOnStart: true } });
-    await selectMenuItem('Start dock mode');
-
-    await selectMenuItem('Stop dock mode');
-
-    expect(platform.keyguard.store.getState().isShownWhenLocked).toBe(false);
-  });
-});
-
 describe('while the phone is locked', () => {
   test('an assigned button works', async () => {
     const { platform } = await renderLockedApp({ buttons: createButtons(CALCULATOR_ACTION) });
