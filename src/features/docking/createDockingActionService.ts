@@ -2,20 +2,17 @@ import pLimit from 'p-limit';
 
 import type { AudioModeSource } from '../../platform/AudioModeSource';
 import type { AudioOutput } from '../../platform/AudioOutput';
-import type { CancelTimeout, Scheduler } from '../../platform/Scheduler';
-import type { AppService } from '../apps/createAppService';
+import type { CancelTimeout } from '../../platform/Scheduler';
 import type { DockEventLog } from '../dock-mode/createDockEventLog';
 import type { DockModeService } from '../dock-mode/createDockModeService';
 import type { DockEvent } from '../dock-mode/DockEvent';
-import type { LifecycleService } from '../lifecycle/createLifecycleService';
 import type { MediaService } from '../media/createMediaService';
-import type { NavigationService } from '../navigation/createNavigationService';
 import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { SettingsService } from '../settings/createSettingsService';
 import type { StorageService } from '../storage/createStorageService';
 
 import { createDockingVolume } from './createDockingVolume';
-import { runAfterResume } from './runAfterResume';
+import { scheduleAppLaunch, type AppLaunchDependencies } from './scheduleAppLaunch';
 
 /** A Bluetooth device connects a few seconds before Android routes the audio to it. */
 const BLUETOOTH_AUDIO_DELAY_MS = 4_000;
@@ -26,24 +23,20 @@ export interface DockingActionService {
   startService: () => void;
 }
 
-interface Dependencies {
+interface Dependencies extends AppLaunchDependencies {
   audioModeSource: AudioModeSource;
   audioOutput: AudioOutput;
-  scheduler: Scheduler;
-  apps: AppService;
   dockEvents: DockEventLog;
   dockMode: DockModeService;
   errors: ErrorReporter;
-  lifecycle: LifecycleService;
   media: MediaService;
-  navigation: NavigationService;
   settings: SettingsService;
   storage: StorageService;
 }
 
 export function createDockingActionService(dependencies: Dependencies): DockingActionService {
   const { audioModeSource, audioOutput, scheduler } = dependencies;
-  const { apps, dockEvents, dockMode, errors, lifecycle, media, navigation, settings, storage } = dependencies;
+  const { dockEvents, dockMode, errors, media, settings, storage } = dependencies;
   const volume = createDockingVolume(audioOutput, storage);
   const runInOrder = pLimit(1);
   let cancelAudioStart: CancelTimeout | undefined;
@@ -73,10 +66,8 @@ export function createDockingActionService(dependencies: Dependencies): DockingA
     cancelAudioStart = scheduler.scheduleTimeout(startAudio, cause === 'bluetooth' ? BLUETOOTH_AUDIO_DELAY_MS : 0);
 
     const { dockingApp } = settings.store.getState();
-    // Switching on a trigger that is already present starts dock mode, and must not take the user out of Settings.
-    const isSetupInUse = lifecycle.store.getState().isForeground && navigation.store.getState().screenKind === 'setup';
-    if (dockingApp && !isSetupInUse) {
-      cancelAppLaunch = runAfterResume(dependencies, () => void apps.launchApp(dockingApp.packageName));
+    if (dockingApp) {
+      cancelAppLaunch = scheduleAppLaunch(dependencies, dockingApp.packageName);
     }
   }
 

@@ -4,7 +4,7 @@ import type { StorageService } from '../storage/createStorageService';
 
 interface SavedVolume {
   volume: number;
-  isHeadsetConnected: boolean;
+  isMediaDeviceConnected: boolean;
 }
 
 /** Changes the media volume and remembers the previous one, also across a process restart. */
@@ -19,8 +19,8 @@ export function createDockingVolume(audioOutput: AudioOutput, storage: StorageSe
   const savedValue = createDeviceValue<SavedVolume | null>(storage, 'volumeBeforeDocking', null);
 
   async function applyVolume(dockingVolume: number): Promise<void> {
-    const { volume, isHeadsetConnected } = await audioOutput.getState();
-    const isSaved = await savedValue.updateValue(() => ({ volume, isHeadsetConnected }));
+    const { volume, isMediaDeviceConnected } = await audioOutput.getState();
+    const isSaved = await savedValue.updateValue(() => ({ volume, isMediaDeviceConnected }));
     if (isSaved) {
       await audioOutput.setVolume(dockingVolume);
     }
@@ -32,8 +32,8 @@ export function createDockingVolume(audioOutput: AudioOutput, storage: StorageSe
       return;
     }
     // Android keeps one volume for each output. The car's volume must not be written to the phone's speaker.
-    const { isHeadsetConnected } = await audioOutput.getState();
-    if (isHeadsetConnected === saved.isHeadsetConnected) {
+    const { isMediaDeviceConnected } = await audioOutput.getState();
+    if (isMediaDeviceConnected === saved.isMediaDeviceConnected) {
       await audioOutput.setVolume(saved.volume);
     }
     await savedValue.updateValue(() => null);
