@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { sortBy, union, without } from 'es-toolkit/array';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -51,6 +52,20 @@ function DeviceSection({ pairedDevices }: { pairedDevices: PairedDevice[] }): Re
   );
 }
 
+/** Lets the user switch the trigger off while its devices cannot be listed. */
+function TriggerSwitchSection(): ReactNode {
+  const { t } = useLingui();
+  const [chosenIds, setChosenIds] = useSetting('triggerBluetoothIds');
+
+  return (
+    chosenIds.length > 0 && (
+      <Section>
+        <SwitchRow icon={Bluetooth} title={t`Start with Bluetooth`} value onChange={() => setChosenIds([])} />
+      </Section>
+    )
+  );
+}
+
 export function BluetoothTriggerScreen(): ReactNode {
   const { t } = useLingui();
   const { errors, permissions, platform } = useServices();
@@ -60,6 +75,7 @@ export function BluetoothTriggerScreen(): ReactNode {
   if (status !== 'granted') {
     return (
       <SetupScreen title={t`Bluetooth`}>
+        <TriggerSwitchSection />
         <Section footnote={t`Car Dock needs this to list your paired devices and to notice when your car connects.`}>
           <RequirementRow permissionName="bluetooth" status={status} features={['bluetoothStart']} />
         </Section>
@@ -69,6 +85,7 @@ export function BluetoothTriggerScreen(): ReactNode {
 
   return (
     <SetupScreen title={t`Bluetooth`}>
+      {pairedDevices === null && <TriggerSwitchSection />}
       {pairedDevices && <DeviceSection pairedDevices={pairedDevices} />}
       <Section>
         <LinkRow

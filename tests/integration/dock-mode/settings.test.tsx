@@ -80,6 +80,20 @@ describe('the Bluetooth screen', () => {
     expect(getSettings().triggerBluetoothIds).toEqual([]);
   });
 
+  test.each([
+    ['without the permission', 'blocked', true],
+    ['while Bluetooth is off', 'granted', false],
+  ])('lets the user switch the trigger off %s', async (_description, bluetooth, isEnabled) => {
+    const settings = { triggerBluetoothIds: [CAR_DEVICE.id] };
+    const { platform, getSettings } = await openSettingsRow('Start with', { settings, permissions: { bluetooth } });
+    platform.bluetoothDevices.store.setState({ isEnabled });
+    await pressRow('Bluetooth');
+
+    await pressRow('Start with Bluetooth', 'switch');
+
+    expect(getSettings().triggerBluetoothIds).toEqual([]);
+  });
+
   test('says when Bluetooth is off', async () => {
     const { platform } = await openSettingsRow('Start with', { permissions: TRIGGER_PERMISSIONS });
     platform.bluetoothDevices.store.setState({ isEnabled: false });
