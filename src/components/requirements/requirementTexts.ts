@@ -37,6 +37,7 @@ export const FEATURE_TITLES: Record<FeatureName, MessageDescriptor> = {
   tripButton: msg`Trip`,
   speedAlert: msg`Speed alert`,
   drivingLock: msg`Driving lock`,
+  sunTheme: msg`Sunrise and sunset`,
   dialButtons: msg`Direct dial`,
   appShortcuts: msg`App shortcuts`,
   nowPlayingButton: msg`Now playing`,

@@ -18,6 +18,7 @@ test.each([
   [{ smsReply: true }, ['sms', 'notifications']],
   [{ speedAlert: true }, ['location', 'locationServices']],
   [{ drivingLock: true }, ['location', 'locationServices']],
+  [{ themeMode: 'sun' }, ['location', 'locationServices']],
 ])('the settings %j need %j', (settings, expectedNames) => {
   expect(listPermissionNames(settings)).toEqual(expectedNames);
 });

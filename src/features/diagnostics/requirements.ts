@@ -41,6 +41,7 @@ const FEATURE_NEEDS = [
   { feature: 'tripButton', needs: LOCATION, isUsed: ({ actionTypes }) => actionTypes.includes('trip') },
   { feature: 'speedAlert', needs: LOCATION, isUsed: ({ settings }) => settings.speedAlert },
   { feature: 'drivingLock', needs: LOCATION, isUsed: ({ settings }) => settings.drivingLock },
+  { feature: 'sunTheme', needs: LOCATION, isUsed: ({ settings }) => settings.themeMode === 'sun' },
   { feature: 'dialButtons', needs: ['placeCalls'], isUsed: ({ actionTypes }) => actionTypes.includes('dial') },
   { feature: 'appShortcuts', needs: ['homeRole'], isUsed: ({ actionTypes }) => actionTypes.includes('appShortcut') },
   {
