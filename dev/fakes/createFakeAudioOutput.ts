@@ -12,6 +12,7 @@ interface FakeAudioState {
   isMuted: boolean;
   isSpeakerOn: boolean;
   isHeadsetConnected: boolean;
+  isMusicOnlyDeviceConnected: boolean;
   /** Makes `setSpeakerOn` have no effect, as during a call that the phone app routes. */
   isSpeakerLocked: boolean;
 }
@@ -34,6 +35,7 @@ export function createFakeAudioOutput(): FakeAudioOutput {
     isMuted: false,
     isSpeakerOn: false,
     isHeadsetConnected: false,
+    isMusicOnlyDeviceConnected: false,
     isSpeakerLocked: false,
   }));
   const changes = createEmitter();
@@ -42,8 +44,13 @@ export function createFakeAudioOutput(): FakeAudioOutput {
   return {
     store,
     async getState() {
-      const { volumeIndex, isMuted, isSpeakerOn, isHeadsetConnected } = store.getState();
-      return { volume: isMuted ? 0 : volumeIndex / MAX_VOLUME_INDEX, isSpeakerOn, isHeadsetConnected };
+      const { volumeIndex, isMuted, isSpeakerOn, isHeadsetConnected, isMusicOnlyDeviceConnected } = store.getState();
+      return {
+        volume: isMuted ? 0 : volumeIndex / MAX_VOLUME_INDEX,
+        isSpeakerOn,
+        isHeadsetConnected,
+        isMediaDeviceConnected: isHeadsetConnected || isMusicOnlyDeviceConnected,
+      };
     },
     subscribeToChanges: changes.addListener,
     adjustVolume: async (adjustment) => store.setState(VOLUME_UPDATES[adjustment]),

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DockSignals, DockWatcher, DockWatchOptions, NotificationText } from '../../src/platform/DockWatcher';
+import type { Unsubscribe } from '../../src/platform/Unsubscribe';
 
-import { createEmitter } from './createEmitter';
 import type { FakeBluetoothDevices } from './createFakeBluetoothDevices';
 import type { FakeMagnetometer } from './createFakeMagnetometer';
 
@@ -23,6 +23,33 @@ export interface FakeDockWatcher extends DockWatcher {
   isWakeLockHeld: () => boolean;
 }
 
+interface EventRelay<Event> {
+  setListener: (listener: (event: Event) => void) => Unsubscribe;
+  emitEvent: (event: Event) => void;
+}
+
+/** Keeps the latest event while JavaScript is not running, and delivers it shortly after the subscription. */
+function createEventRelay<Event>(): EventRelay<Event> {
+  let listener: ((event: Event) => void) | null = null;
+  let pendingEvents: Event[] = [];
+
+  function emitEvent(event: Event): void {
+    pendingEvents = listener ? [] : [event];
+    listener?.(event);
+  }
+
+  return {
+    setListener(newListener) {
+      listener = newListener;
+      void Promise.resolve().then(() => pendingEvents.forEach(emitEvent));
+      return () => {
+        listener = null;
+      };
+    },
+    emitEvent,
+  };
+}
+
 /** Like the real service, it reports nothing while stopped and only what its options ask for. */
 export function createFakeDockWatcher(
   bluetooth: FakeBluetoothDevices,
@@ -35,8 +62,8 @@ export function createFakeDockWatcher(
     isScreenOn: true,
     bootCount: 1,
   }));
-  const signals = createEmitter<[DockSignals]>();
-  const stopPresses = createEmitter();
+  const signals = createEventRelay<DockSignals>();
+  const stopPresses = createEventRelay<undefined>();
   let wakeLockDeadlineMs = 0;
 
   function reportSignals(): void {
@@ -64,8 +91,8 @@ export function createFakeDockWatcher(
       await Promise.resolve();
       store.setState({ options: null });
     },
-    subscribeToSignals: signals.addListener,
-    subscribeToStopPresses: stopPresses.addListener,
+    subscribeToSignals: signals.setListener,
+    subscribeToStopPresses: stopPresses.setListener,
     getBootCount: () => store.getState().bootCount,
     acquireWakeLock(timeoutMs) {
       wakeLockDeadlineMs = performance.now() + timeoutMs;
@@ -77,7 +104,7 @@ export function createFakeDockWatcher(
     dismissOpenPrompt: async () => store.setState({ openPrompt: null }),
     setPowerConnected: (isPowerConnected) => store.setState({ isPowerConnected }),
     setScreenOn: (isScreenOn) => store.setState({ isScreenOn }),
-    pressStop: stopPresses.emitEvent,
+    pressStop: () => stopPresses.emitEvent(undefined),
     isWakeLockHeld: () => performance.now() < wakeLockDeadlineMs,
   };
 }

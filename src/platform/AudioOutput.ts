@@ -7,6 +7,8 @@ interface AudioOutputState {
   isSpeakerOn: boolean;
   /** Whether a wired, USB or Bluetooth device that can carry a call is connected. */
   isHeadsetConnected: boolean;
+  /** Whether a headset or a music-only device, such as a Bluetooth adapter, is connected. */
+  isMediaDeviceConnected: boolean;
 }
 
 /** `unmute` restores the volume from before `mute`, which is 0 if the user had lowered it to 0. */

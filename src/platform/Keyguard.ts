@@ -13,6 +13,6 @@ export interface Keyguard {
   subscribeToChanges: (listener: () => void) => Unsubscribe;
   /** Dismisses a `dismissible` lock and asks for the credential of a `secured` one. Has no effect without an activity. */
   requestDismissal: () => Promise<void>;
-  /** Lets the activity turn the screen on and cover the lock screen. Has no effect without an activity. */
+  /** Lets the activity, also one that is created later, turn the screen on and cover the lock screen. */
   setShowWhenLocked: (isEnabled: boolean) => Promise<void>;
 }

@@ -14,6 +14,7 @@ import { createClockService } from '../features/clock/createClockService';
 import { createDialService } from '../features/dial/createDialService';
 import { createDockEventLog } from '../features/dock-mode/createDockEventLog';
 import { createDockModeService } from '../features/dock-mode/createDockModeService';
+import { createWakeLockScheduler } from '../features/dock-mode/createWakeLockScheduler';
 import { createDockingActionService } from '../features/docking/createDockingActionService';
 import { createDrivingLockService } from '../features/driving-lock/createDrivingLockService';
 import { createLifecycleService } from '../features/lifecycle/createLifecycleService';
@@ -72,10 +73,11 @@ export function createServices(platform: DevicePlatform): Services {
   const buttons = createButtonService({ notices, storage });
   const buttonEditor = createButtonEditorService({ ...platform, buttons, errors, notices, settings });
 
-  const lockScreen = createLockScreenService({ ...platform, errors, lifecycle });
+  const wakeLockScheduler = createWakeLockScheduler({ ...platform, errors });
   const dockEvents = createDockEventLog({ ...platform, errors, storage });
   const dockMode = createDockModeService({
     ...platform,
+    scheduler: wakeLockScheduler,
     dockEvents,
     errors,
     lifecycle,
@@ -85,13 +87,16 @@ export function createServices(platform: DevicePlatform): Services {
     settings,
     storage,
   });
+  const lockScreen = createLockScreenService({ ...platform, dockMode, errors, lifecycle, settings });
   const dockingActions = createDockingActionService({
     ...platform,
+    scheduler: wakeLockScheduler,
     apps,
     dockEvents,
     dockMode,
     errors,
     lifecycle,
+    lockScreen,
     media,
     navigation,
     settings,
@@ -99,6 +104,7 @@ export function createServices(platform: DevicePlatform): Services {
   });
   const autoResponse = createAutoResponseService({
     ...platform,
+    scheduler: wakeLockScheduler,
     dockMode,
     errors,
     getDefaultReplyText: () => i18n.t(DEFAULT_SMS_REPLY),

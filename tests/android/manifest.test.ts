@@ -78,7 +78,7 @@ test('declares exactly these receivers', () => {
 });
 
 test('exports exactly these components to other apps', () => {
-  expect(project.manifest.exportedComponents).toEqual(['MainActivity']);
+  expect(project.manifest.exportedComponents).toEqual(['DockRestartReceiver', 'MainActivity']);
 });
 
 test('offers the main activity as an app and as a home screen', () => {

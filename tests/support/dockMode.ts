@@ -43,8 +43,8 @@ export async function startInBackground(setup: TestSetup = {}) {
   };
 }
 
-/** Kills the process and starts a new one in the background. `signalChanges` happen while no process runs. */
-export async function restartInBackground(oldPlatform: FakePlatform, signalChanges = {}) {
+/** Returns the phone after its process was killed in the background and `signalChanges` have happened. */
+export async function killProcess(oldPlatform: FakePlatform, signalChanges = {}) {
   await jest.advanceTimersByTimeAsync(0);
   const platform = createRestartedPlatform(oldPlatform);
   platform.appLifecycle.showOtherApp('Other launcher');
@@ -52,7 +52,11 @@ export async function restartInBackground(oldPlatform: FakePlatform, signalChang
   platform.bluetoothDevices.store.setState(oldPlatform.bluetoothDevices.store.getState());
   platform.magnetometer.store.setState(oldPlatform.magnetometer.store.getState());
   platform.audioOutput.store.setState(oldPlatform.audioOutput.store.getState());
-  return startInBackground({ platform });
+  return platform;
+}
+
+export async function restartInBackground(oldPlatform: FakePlatform, signalChanges = {}) {
+  return startInBackground({ platform: await killProcess(oldPlatform, signalChanges) });
 }
 
 export function rebootPhone(oldPlatform: FakePlatform, signalChanges = {}) {

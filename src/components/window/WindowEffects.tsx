@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { ThemedSystemBars } from './ThemedSystemBars';
 import { useKeepAwake } from './useKeepAwake';
 import { useOrientationLock } from './useOrientationLock';
-import { useUnlockOnStart } from './useUnlockOnStart';
 import { useWindowBrightness } from './useWindowBrightness';
 
 /** Applies the state that belongs to the activity's window. A recreated activity mounts it again. */
@@ -11,6 +10,5 @@ export function WindowEffects(): ReactNode {
   useKeepAwake();
   useOrientationLock();
   useWindowBrightness();
-  useUnlockOnStart();
   return <ThemedSystemBars />;
 }
