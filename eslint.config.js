@@ -22,7 +22,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     ignores: TEST_FILES,
     extends: [typescriptEslint.configs.strictTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
