@@ -11,8 +11,8 @@ test.each([
   expect(parseDestination(text)).toEqual({ kind: 'coordinates', latitude: 48.137, longitude: 11.576 });
 });
 
-test('reads southern and western coordinates', () => {
-  expect(parseDestination('-33.45, -70.67')).toEqual({ kind: 'coordinates', latitude: -33.45, longitude: -70.67 });
+test.each(['-33.45, -70.67', '\u221233.45, \u221270.67'])('reads %j as southern and western coordinates', (text) => {
+  expect(parseDestination(text)).toEqual({ kind: 'coordinates', latitude: -33.45, longitude: -70.67 });
 });
 
 test.each(['80331', '10, 80331 München', '48°08′14″N 11°34′32″E'])('leaves %j to the navigation app', (address) => {

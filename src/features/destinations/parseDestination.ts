@@ -1,11 +1,11 @@
 /** Two decimal numbers, each with a decimal point or comma, optionally in brackets as map apps copy them. */
-const COORDINATES_PATTERN = /^\(?([+-]?\d{1,3}[.,]\d+)°?[\s,;]+([+-]?\d{1,3}[.,]\d+)°?\)?$/;
+const COORDINATES_PATTERN = /^\(?([+−-]?\d{1,3}[.,]\d+)°?[\s,;]+([+−-]?\d{1,3}[.,]\d+)°?\)?$/;
 
 export type Destination =
   { kind: 'address'; address: string } | { kind: 'coordinates'; latitude: number; longitude: number };
 
 function parseDecimal(text: string): number {
-  return Number(text.replace(',', '.'));
+  return Number(text.replace(',', '.').replace('−', '-'));
 }
 
 /** Returns null if `text` is blank or holds coordinates that are out of range. Any other text is an address. */
