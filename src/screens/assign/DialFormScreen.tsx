@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 
 import { TextButton } from '../../components/controls/TextButton';
 import { TextField } from '../../components/controls/TextField';
-import { canCallDirectly, isPhoneNumber } from '../../features/dial/phoneNumbers';
+import { PhoneNumberField } from '../../components/target-fields/PhoneNumberField';
+import { isPhoneNumber } from '../../features/dial/phoneNumbers';
 import { useServices } from '../../services/ServicesContext';
 import type { ScreenProps } from '../routes';
 
@@ -17,8 +18,6 @@ export function DialFormScreen({ route }: ScreenProps<'DialForm'>): ReactNode {
   const [phoneNumber, setPhoneNumber] = useState('');
   const [name, setName] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const isValid = isPhoneNumber(phoneNumber);
-  const isServiceCode = isValid && !canCallDirectly(phoneNumber);
 
   async function pickContact(): Promise<void> {
     const contact = await dial.pickContactNumber();
@@ -30,7 +29,7 @@ export function DialFormScreen({ route }: ScreenProps<'DialForm'>): ReactNode {
 
   function saveButton(): void {
     setIsSubmitted(true);
-    if (isValid) {
+    if (isPhoneNumber(phoneNumber)) {
       void assignAction({ type: 'dial', name: name.trim() || phoneNumber.trim(), phoneNumber: phoneNumber.trim() });
     }
   }
@@ -38,14 +37,7 @@ export function DialFormScreen({ route }: ScreenProps<'DialForm'>): ReactNode {
   return (
     <TargetForm title={t`Direct dial`} hasInput={phoneNumber !== '' || name !== ''} onSave={saveButton}>
       <TextButton variant="outlined" label={t`Choose contact`} onPress={() => void pickContact()} />
-      <TextField
-        label={t`Phone number`}
-        inputMode="tel"
-        value={phoneNumber}
-        onChangeText={setPhoneNumber}
-        hint={isServiceCode ? t`A code that starts with * or # opens the dialer instead of calling.` : undefined}
-        errorMessage={isSubmitted && !isValid ? t`Enter a phone number in digits, or choose a contact.` : undefined}
-      />
+      <PhoneNumberField phoneNumber={phoneNumber} shouldValidate={isSubmitted} onChange={setPhoneNumber} />
       <TextField label={t`Name (optional)`} value={name} onChangeText={setName} onSubmitEditing={saveButton} />
     </TargetForm>
   );

@@ -64,7 +64,7 @@ describe('the direct dial form', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByText('Enter a phone number in digits, or choose a contact.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a phone number in digits.')).toBeOnTheScreen();
   });
 });
 
