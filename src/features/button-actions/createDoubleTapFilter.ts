@@ -1,6 +1,7 @@
 import type { Scheduler } from '../../platform/Scheduler';
 import type { Button } from '../buttons/Button';
 import type { ActionType } from '../buttons/ButtonAction';
+import { isDisplayType } from '../displays/DisplayType';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
@@ -15,22 +16,45 @@ const SINGLE_PRESS_TYPES: readonly ActionType[] = [
   'appShortcut',
   'intentShortcut',
   'destination',
+  'widget',
   'voiceCommand',
 ];
 
-/** Returns a function that records a press and returns false if it is the second tap that a road bump causes. */
-export function createDoubleTapFilter(scheduler: Scheduler): (button: Button) => boolean {
-  const acceptedAtMsByButtonId = new Map<string, number>();
+/** Each method records a tap, and returns false if it is the second tap that a road bump causes. */
+interface DoubleTapFilter {
+  acceptPress: (button: Button) => boolean;
+  acceptCockpitClose: () => boolean;
+}
 
-  return ({ id, action }) => {
-    if (!SINGLE_PRESS_TYPES.includes(action.type)) {
-      return true;
-    }
-    const nowMs = scheduler.getElapsedMs();
-    if (nowMs - (acceptedAtMsByButtonId.get(id) ?? -Infinity) < DOUBLE_TAP_INTERVAL_MS) {
+export function createDoubleTapFilter(scheduler: Scheduler): DoubleTapFilter {
+  const pressedAtMsByButtonId = new Map<string, number>();
+  let cockpitOpenedAtMs: number | undefined;
+  let cockpitClosedAtMs: number | undefined;
+
+  function isWithinInterval(tappedAtMs: number | undefined): boolean {
+    return tappedAtMs !== undefined && scheduler.getElapsedMs() - tappedAtMs < DOUBLE_TAP_INTERVAL_MS;
+  }
+
+  function acceptPress({ id, action }: Button): boolean {
+    // Once the Cockpit has closed, the second tap hits whichever button is under the finger.
+    if (isWithinInterval(cockpitClosedAtMs) || isWithinInterval(pressedAtMsByButtonId.get(id))) {
       return false;
     }
-    acceptedAtMsByButtonId.set(id, nowMs);
+    if (SINGLE_PRESS_TYPES.includes(action.type)) {
+      pressedAtMsByButtonId.set(id, scheduler.getElapsedMs());
+    } else if (isDisplayType(action.type)) {
+      cockpitOpenedAtMs = scheduler.getElapsedMs();
+    }
     return true;
-  };
+  }
+
+  function acceptCockpitClose(): boolean {
+    if (isWithinInterval(cockpitOpenedAtMs)) {
+      return false;
+    }
+    cockpitClosedAtMs = scheduler.getElapsedMs();
+    return true;
+  }
+
+  return { acceptPress, acceptCockpitClose };
 }
