@@ -4,18 +4,18 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { hasLiveValue } from '../../components/button-face/hasLiveValue';
 import { RadioGroup } from '../../components/rows/RadioGroup';
 import { Section } from '../../components/rows/Section';
 import type { ButtonImage } from '../../features/buttons/Button';
 import type { ButtonAction } from '../../features/buttons/ButtonAction';
 import type { ButtonDraft } from '../../features/buttons/createButtonDraft';
-import { isDisplayType } from '../../features/displays/DisplayType';
 
 import { IconPickerDialog } from './IconPickerDialog';
 
 function getDefaultImageTitle(action: ButtonAction): MessageDescriptor {
-  if (isDisplayType(action.type)) {
-    return msg`Live value`;
+  if (hasLiveValue(action)) {
+    return msg`No image`;
   }
   return 'packageName' in action ? msg`App icon` : msg`Default icon`;
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DAMAGED_PHOTO_BASE64, SAMPLE_PHOTO_BASE64 } from '../../../dev/fakes/createFakeImageStore';
+import { createButton } from '../../support/createButton';
 import { startTestServices } from '../../support/startTestServices';
 import { getRow, pressButton, pressRow, selectChoice, selectMenuItem } from '../../support/userActions';
 
@@ -46,6 +47,18 @@ test('the Dock shows a saved gallery image', async () => {
   await saveGalleryImage();
 
   expect(screen.getByTestId('gallery-image')).toHaveProp('source', PHOTO_SOURCE);
+});
+
+test.each([
+  { type: 'time', expectedValue: /\d:\d\d/ },
+  { type: 'trip', expectedValue: /0\.0 km/ },
+])('a $type button shows its value together with a custom image', async ({ type, expectedValue }) => {
+  await openEditor(expectedValue, { buttons: [createButton({ type })] });
+
+  await pressRow('Gallery image', 'radio');
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: expectedValue })).toContainElement(screen.getByTestId('gallery-image'));
 });
 
 test('an unreadable image gives a notice and keeps the previous one', async () => {
