@@ -5,6 +5,7 @@ import type { DialService } from '../dial/createDialService';
 import type { NoticeService } from '../notices/createNoticeService';
 import type { Notice } from '../notices/Notice';
 
+import { createShortcutIcons, type ShortcutIcons } from './createShortcutIcons';
 import { createShortcutPins, type PinDependencies } from './createShortcutPins';
 import { vetIntent } from './vetIntent';
 
@@ -15,7 +16,7 @@ interface IntentShortcut {
 }
 
 /** A shortcut that cannot start gives a notice with the reason. The `launch` methods reject if a device call fails. */
-export interface ShortcutService {
+export interface ShortcutService extends ShortcutIcons {
   startService: () => void;
   /** Lists the providers and, with the home role, the app shortcuts. Never rejects. */
   listShortcuts: () => Promise<(ShortcutProvider | AppShortcut)[]>;
@@ -105,6 +106,7 @@ export function createShortcutService(dependencies: Dependencies): ShortcutServi
   }
 
   return {
+    ...createShortcutIcons(dependencies),
     startService: pins.startPinning,
     listShortcuts,
     createProviderAction,

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppIcon } from '../../components/button-face/AppIcon';
+import { ShortcutIcon } from '../../components/button-face/ShortcutIcon';
 import { TextButton } from '../../components/controls/TextButton';
 import { SearchScreen } from '../../components/search/SearchScreen';
 import { AppText } from '../../components/text/AppText';
@@ -81,10 +82,13 @@ export function ShortcutPickerScreen({ navigation, route }: ScreenProps<'Shortcu
   }
 
   function renderIcon({ shortcut }: ShortcutItem, size: number): ReactNode {
-    return shortcut ? (
-      <AppIcon packageName={shortcut.packageName} size={size} />
+    if (!shortcut) {
+      return <Phone color={palette.label} size={size} strokeWidth={1.6} />;
+    }
+    return 'shortcutId' in shortcut ? (
+      <ShortcutIcon shortcutKey={shortcut} size={size} />
     ) : (
-      <Phone color={palette.label} size={size} strokeWidth={1.6} />
+      <AppIcon packageName={shortcut.packageName} size={size} />
     );
   }
 
