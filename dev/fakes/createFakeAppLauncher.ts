@@ -20,7 +20,7 @@ export interface FakeAppLauncher extends AppLauncher {
 }
 
 /** Draws the app's initial on a colour derived from its package name. */
-function createIconUri({ name, packageName }: InstalledApp): string {
+export function createIconUri({ name, packageName }: InstalledApp): string {
   const hue = Array.from(packageName).reduce((sum, character) => (sum * 7 + character.charCodeAt(0)) % 360, 0);
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 48">
     <circle cx="24" cy="24" r="24" fill="hsl(${hue} 60% 40%)"/>

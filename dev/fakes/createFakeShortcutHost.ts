@@ -8,7 +8,7 @@ import type {
   ShortcutProvider,
 } from '../../src/platform/ShortcutHost';
 
-import type { FakeAppLauncher } from './createFakeAppLauncher';
+import { createIconUri, type FakeAppLauncher } from './createFakeAppLauncher';
 import type { FakeAppLifecycle } from './createFakeAppLifecycle';
 import { PLAYLIST_INTENT_URI } from './createFakeIntentLauncher';
 import type { FakePermissions } from './createFakePermissions';
@@ -68,6 +68,10 @@ export function createFakeShortcutHost({ appLauncher, appLifecycle, permissions 
     listProviders: async () => PROVIDERS,
     runProvider: async () => store.getState().providerResult,
     listAppShortcuts: async () => (isHomeApp() ? store.getState().publishedShortcuts : []),
+    async getShortcutIconUri(key) {
+      const shortcut = store.getState().publishedShortcuts.find((candidate) => includesKey([candidate], key));
+      return shortcut && isHomeApp() ? createIconUri(shortcut) : null;
+    },
     listPinnedShortcuts: async () => (isHomeApp() ? store.getState().pinnedKeys : []),
     async setPinnedShortcuts(packageName, shortcutIds) {
       if (!isHomeApp()) {

@@ -20,3 +20,11 @@ test('starts an app shortcut by its package name and id', async () => {
 
   expect(startAppShortcut).toHaveBeenCalledWith('com.example.maps', 'home');
 });
+
+test("requests a shortcut's icon by its package name and id", async () => {
+  const { getIconUri } = mockNativeModule('CarDockShortcutIcons', { getIconUri: jest.fn() });
+
+  await createAndroidShortcutHost().getShortcutIconUri({ packageName: 'com.example.maps', shortcutId: 'home' });
+
+  expect(getIconUri).toHaveBeenCalledWith('com.example.maps', 'home');
+});

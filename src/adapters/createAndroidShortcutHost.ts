@@ -1,3 +1,4 @@
+import { shortcutIconsModule } from '../../modules/car-dock/src/ShortcutIconsModule';
 import { shortcutsModule } from '../../modules/car-dock/src/ShortcutsModule';
 import type { ShortcutHost } from '../platform/ShortcutHost';
 
@@ -8,6 +9,8 @@ export function createAndroidShortcutHost(): ShortcutHost {
     runProvider: ({ packageName, className }) => shortcutsModule.runProvider(packageName, className),
 
     listAppShortcuts: () => shortcutsModule.listAppShortcuts(),
+
+    getShortcutIconUri: ({ packageName, shortcutId }) => shortcutIconsModule.getIconUri(packageName, shortcutId),
 
     listPinnedShortcuts: () => shortcutsModule.listPinnedShortcuts(),
 

@@ -30,6 +30,8 @@ export interface ShortcutHost {
   runProvider: (provider: ShortcutProvider) => Promise<ProviderResult>;
   /** Empty without the home role. */
   listAppShortcuts: () => Promise<AppShortcut[]>;
+  /** Null if the shortcut has no icon. Without the home role, only an icon that was loaded earlier is available. */
+  getShortcutIconUri: (key: ShortcutKey) => Promise<string | null>;
   /** The shortcuts that this app has pinned. Empty without the home role. */
   listPinnedShortcuts: () => Promise<ShortcutKey[]>;
   /**

@@ -2,7 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 
 import { createButton, createButtons } from '../support/createButton';
 import { createTestPlatform } from '../support/createTestPlatform';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 import { pressButton, selectChoice, selectMenuItem } from '../support/userActions';
 
 test('check 1: a fresh install shows one page of 8 empty buttons and no place name before a fix', async () => {
@@ -64,6 +64,8 @@ describe('check 4: a time button opens the Cockpit', () => {
   });
 
   test('and a tap returns to the Dock', async () => {
+    await advanceTime(1_000);
+
     await pressButton('Close Cockpit');
 
     expect(screen.queryByTestId('cockpit-center')).not.toBeOnTheScreen();

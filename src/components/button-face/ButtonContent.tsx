@@ -10,48 +10,52 @@ import { ACTION_ICONS } from './actionIcons';
 import { AppIcon } from './AppIcon';
 import { CustomImage } from './CustomImage';
 import type { FaceLayout } from './faceLayout';
+import { hasLiveValue } from './hasLiveValue';
 import { NowPlayingContent } from './NowPlayingContent';
 import { PlaybackIcon } from './PlaybackIcon';
+import { ShortcutIcon } from './ShortcutIcon';
 
 interface Props {
   button: Button;
   layout: FaceLayout;
 }
 
-function ValueOrImage({ button, layout }: Props): ReactNode {
+function FaceImage({ button: { action, image }, layout: { imageSize } }: Props): ReactNode {
   const palette = usePalette();
-  const { action } = button;
 
-  if (button.image.kind !== 'default') {
-    return <CustomImage image={button.image} size={layout.imageSize} />;
+  if (image.kind !== 'default') {
+    return <CustomImage image={image} size={imageSize} />;
   }
-
-  if (isDisplayType(action.type)) {
-    return <DisplayValue type={action.type} formatOverrides={button.formatOverrides} maxSize={layout.maxValueSize} />;
+  if (hasLiveValue(action)) {
+    return null;
   }
-
-  if (action.type === 'trip') {
-    return <TripDistance maxSize={layout.maxValueSize} />;
+  if (action.type === 'appShortcut') {
+    return <ShortcutIcon shortcutKey={action} size={imageSize} />;
   }
-
   if ('packageName' in action) {
-    return <AppIcon packageName={action.packageName} size={layout.imageSize} />;
+    return <AppIcon packageName={action.packageName} size={imageSize} />;
   }
-
   if (action.type === 'playPause') {
-    return <PlaybackIcon size={layout.imageSize} />;
+    return <PlaybackIcon size={imageSize} />;
   }
-
   const Icon = ACTION_ICONS[action.type];
-  return <Icon color={palette.label} size={layout.imageSize} strokeWidth={1.6} />;
+  return <Icon color={palette.label} size={imageSize} strokeWidth={1.6} />;
 }
 
-/** What a button shows above its label: a live value, the current track or an image. */
+/** What a button shows above its label: an image, a live value or both, or the current track. */
 export function ButtonContent({ button, layout }: Props): ReactNode {
-  const content = <ValueOrImage button={button} layout={layout} />;
-  return button.action.type === 'nowPlaying' ? (
-    <NowPlayingContent maxSize={layout.maxValueSize} fallback={content} />
-  ) : (
-    content
+  const { type } = button.action;
+  const maxSize = layout.maxValueSize;
+  const image = <FaceImage button={button} layout={layout} />;
+
+  if (type === 'nowPlaying') {
+    return <NowPlayingContent maxSize={maxSize} fallback={image} />;
+  }
+  return (
+    <>
+      {image}
+      {isDisplayType(type) && <DisplayValue type={type} formatOverrides={button.formatOverrides} maxSize={maxSize} />}
+      {type === 'trip' && <TripDistance maxSize={maxSize} />}
+    </>
   );
 }

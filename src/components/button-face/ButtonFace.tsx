@@ -8,6 +8,7 @@ import { AppText } from '../text/AppText';
 import { BadgeClearance } from './BadgeClearance';
 import { ButtonContent } from './ButtonContent';
 import { FACE_PADDING, LABEL_GAP } from './faceLayout';
+import { hasLiveValue } from './hasLiveValue';
 import { ToggleIndicator } from './ToggleIndicator';
 import { useButtonLabel } from './useButtonLabel';
 import { useFaceLayout } from './useFaceLayout';
@@ -20,12 +21,12 @@ interface Props {
 /** A button's value or image and its label, fitted to `tileSize`. It draws no background and handles no touches. */
 export function ButtonFace({ button, tileSize }: Props): ReactNode {
   const label = useButtonLabel(button);
-  const layout = useFaceLayout(label, tileSize);
+  const isStacked = hasLiveValue(button.action) && button.image.kind !== 'default';
+  const layout = useFaceLayout(label, tileSize, isStacked);
 
   return (
     <View style={styles.face}>
-      {/* Values and images get the same height, so that the labels of one row share a baseline. */}
-      <View style={[styles.content, { height: Math.max(layout.imageSize, layout.maxValueSize.height) }]}>
+      <View style={[styles.content, { height: layout.contentHeight }]}>
         <BadgeClearance tileSize={tileSize} layout={layout}>
           <ButtonContent button={button} layout={layout} />
         </BadgeClearance>

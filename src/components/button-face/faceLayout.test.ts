@@ -28,3 +28,9 @@ test.each([
 ])('gives "$label" $expectedLineCount lines', ({ label, expectedLineCount }) => {
   expect(calculateFaceLayout({ ...INPUT, label }).labelLineCount).toBe(expectedLineCount);
 });
+
+test('fits the largest image and a value above the label of the smallest tile', () => {
+  const input = { ...INPUT, tileSize: { width: 76, height: 76 }, buttonsPerPage: 16, imageScale: 5, isStacked: true };
+
+  expect(calculateFaceLayout(input)).toMatchObject({ imageSize: 21, maxValueSize: { height: 20 }, contentHeight: 41 });
+});

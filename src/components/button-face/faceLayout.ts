@@ -28,6 +28,9 @@ const IMAGE_STEP_FACTOR = 0.76;
 /** The share of the tile's inner size that a display's value may take. */
 const MAX_VALUE_RATIO = { width: 0.92, height: 0.52 };
 
+/** The share of the content's height that an image above a value takes at `MAX_IMAGE_SCALE`. */
+const MAX_STACKED_IMAGE_RATIO = 0.5;
+
 interface FaceInput {
   tileSize: Size;
   label: string;
@@ -35,6 +38,8 @@ interface FaceInput {
   imageScale: number;
   /** The system font scale. */
   fontScale: number;
+  /** True if the face shows both an image and, below it, a value. */
+  isStacked?: boolean;
 }
 
 /** All sizes are in dp, with the system font scale already applied. */
@@ -45,6 +50,8 @@ export interface FaceLayout {
   labelLineCount: number;
   imageSize: number;
   maxValueSize: Size;
+  /** The height of the area above the label. */
+  contentHeight: number;
 }
 
 function getBaseFontSize({ tileSize, buttonsPerPage }: FaceInput): number {
@@ -64,7 +71,7 @@ function needsSecondLine(label: string, lineWidthEm: number): boolean {
 }
 
 export function calculateFaceLayout(input: FaceInput): FaceLayout {
-  const { tileSize, label, imageScale, fontScale } = input;
+  const { tileSize, label, imageScale, fontScale, isStacked } = input;
   const innerWidth = tileSize.width - 2 * FACE_PADDING;
   const innerHeight = tileSize.height - 2 * FACE_PADDING - LABEL_GAP;
   const maxLabelHeight = innerHeight * MAX_LABEL_HEIGHT_RATIO;
@@ -78,19 +85,25 @@ export function calculateFaceLayout(input: FaceInput): FaceLayout {
   const isWrapped = 2 * labelLineHeight <= maxLabelHeight && needsSecondLine(label, innerWidth / labelFontSize);
   const labelLineCount = label === '' ? 0 : 1 + Number(isWrapped);
 
-  const contentHeight = Math.max(0, innerHeight - labelLineCount * labelLineHeight);
+  const maxContentHeight = Math.max(0, innerHeight - labelLineCount * labelLineHeight);
   const imageRatio = IMAGE_STEP_FACTOR ** (MAX_IMAGE_SCALE - imageScale);
   // Based on a one-line label, so that neighbouring images have the same size.
   const fullImageSize = clamp(Math.min(innerWidth, innerHeight - labelLineHeight), 0, MAX_IMAGE_SIZE);
+  const imageSize = Math.round(
+    isStacked
+      ? Math.min(fullImageSize, maxContentHeight) * MAX_STACKED_IMAGE_RATIO * imageRatio
+      : Math.min(fullImageSize * imageRatio, maxContentHeight),
+  );
+  const valueTop = isStacked ? imageSize : 0;
+  const valueHeight = Math.min(maxContentHeight - valueTop, innerHeight * MAX_VALUE_RATIO.height);
 
   return {
     labelFontSize,
     labelLineHeight,
     labelLineCount,
-    imageSize: Math.round(Math.min(fullImageSize * imageRatio, contentHeight)),
-    maxValueSize: {
-      width: innerWidth * MAX_VALUE_RATIO.width,
-      height: Math.min(contentHeight, innerHeight * MAX_VALUE_RATIO.height),
-    },
+    imageSize,
+    maxValueSize: { width: innerWidth * MAX_VALUE_RATIO.width, height: valueHeight },
+    // A value and an image get the same height, so that the labels of one row share a baseline.
+    contentHeight: Math.max(imageSize, valueTop + valueHeight),
   };
 }

@@ -5,9 +5,9 @@ import { useSetting } from '../../services/useSetting';
 
 import { calculateFaceLayout, type FaceLayout } from './faceLayout';
 
-export function useFaceLayout(label: string, tileSize: Size): FaceLayout {
+export function useFaceLayout(label: string, tileSize: Size, isStacked = false): FaceLayout {
   const [buttonsPerPage] = useSetting('buttonsPerPage');
   const [imageScale] = useSetting('imageScale');
   const { fontScale } = useWindowDimensions();
-  return calculateFaceLayout({ tileSize, label, buttonsPerPage, imageScale, fontScale });
+  return calculateFaceLayout({ tileSize, label, buttonsPerPage, imageScale, fontScale, isStacked });
 }

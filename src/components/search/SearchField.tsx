@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { IconButton } from '../controls/IconButton';
@@ -11,13 +11,19 @@ import { CONTROL_SIZE, ICON_SIZE, SPACING } from '../theme/tokens';
 
 interface Props {
   label: string;
-  query: string;
+  /** Called in a transition, so that rendering the results does not delay typing. */
   onChange: (query: string) => void;
 }
 
-export function SearchField({ label, query, onChange }: Props): ReactNode {
+export function SearchField({ label, onChange }: Props): ReactNode {
   const { t } = useLingui();
   const palette = usePalette();
+  const [query, setQuery] = useState('');
+
+  function updateQuery(nextQuery: string): void {
+    setQuery(nextQuery);
+    startTransition(() => onChange(nextQuery));
+  }
 
   return (
     <>
@@ -26,7 +32,7 @@ export function SearchField({ label, query, onChange }: Props): ReactNode {
         aria-label={label}
         placeholder={label}
         value={query}
-        onChangeText={onChange}
+        onChangeText={updateQuery}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -42,7 +48,7 @@ export function SearchField({ label, query, onChange }: Props): ReactNode {
           <Search color={palette.secondaryText} size={ICON_SIZE.row} />
         </View>
       ) : (
-        <IconButton icon={X} label={t`Clear search`} onPress={() => onChange('')} />
+        <IconButton icon={X} label={t`Clear search`} onPress={() => updateQuery('')} />
       )}
     </>
   );

@@ -42,7 +42,7 @@ export function SearchScreen<Item extends SearchItem>(props: Props<Item>): React
   );
 
   return (
-    <SetupScreenFrame header={<SearchField label={searchLabel} query={query} onChange={setQuery} />}>
+    <SetupScreenFrame header={<SearchField label={searchLabel} onChange={setQuery} />}>
       <FlatList
         data={results}
         keyExtractor={getKey}

@@ -18,6 +18,8 @@ export interface ButtonActionService {
   startService: () => void;
   /** Executes the button's action, for a tap and for a spoken press alike. */
   pressButton: (button: Button) => Promise<void>;
+  /** Handles a tap on the Cockpit. Ignores the second tap of a double tap that opened it. */
+  closeCockpit: () => void;
   exitApp: () => Promise<void>;
   /** Calls `listener` on each exit, for the life of the process. The app leaves once all listeners have settled. */
   addExitListener: (listener: ExitListener) => void;
@@ -32,8 +34,8 @@ interface Dependencies extends Omit<ActionDependencies, 'exitApp'>, VisibilityDe
 }
 
 export function createButtonActionService(dependencies: Dependencies): ButtonActionService {
-  const { pressFeedback, scheduler, audio, errors, media, settings } = dependencies;
-  const acceptPress = createDoubleTapFilter(scheduler);
+  const { pressFeedback, scheduler, audio, errors, media, navigation, settings } = dependencies;
+  const doubleTapFilter = createDoubleTapFilter(scheduler);
   const exitListeners: ExitListener[] = [];
 
   function startService(): void {
@@ -52,9 +54,15 @@ export function createButtonActionService(dependencies: Dependencies): ButtonAct
   }
 
   async function pressButton(button: Button): Promise<void> {
-    if (acceptPress(button)) {
+    if (doubleTapFilter.acceptPress(button)) {
       playFeedback();
       await errors.runGuarded(() => executeAction(button, { ...dependencies, exitApp }), 'actionFailed');
+    }
+  }
+
+  function closeCockpit(): void {
+    if (doubleTapFilter.acceptCockpitClose()) {
+      navigation.requestRoute({ name: 'Dock' });
     }
   }
 
@@ -67,5 +75,5 @@ export function createButtonActionService(dependencies: Dependencies): ButtonAct
     exitListeners.push(listener);
   }
 
-  return { startService, pressButton, exitApp, addExitListener };
+  return { startService, pressButton, closeCockpit, exitApp, addExitListener };
 }
