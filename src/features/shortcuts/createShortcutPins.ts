@@ -2,6 +2,7 @@ import { uniq, xor } from 'es-toolkit/array';
 import pLimit from 'p-limit';
 
 import type { ShortcutHost, ShortcutKey } from '../../platform/ShortcutHost';
+import type { Button } from '../buttons/Button';
 import type { ButtonService } from '../buttons/createButtonService';
 import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { PermissionService } from '../permissions/createPermissionService';
@@ -21,6 +22,10 @@ export interface PinDependencies {
   permissions: PermissionService;
 }
 
+function getShortcutKeys(buttons: readonly Button[]): ShortcutKey[] {
+  return buttons.flatMap(({ action }) => (action.type === 'appShortcut' ? [action] : []));
+}
+
 function getShortcutIds(keys: readonly ShortcutKey[], packageName: string): string[] {
   return uniq(keys.filter((key) => key.packageName === packageName).map((key) => key.shortcutId));
 }
@@ -29,7 +34,7 @@ export function createShortcutPins({ shortcutHost, buttons, errors, permissions 
   const enqueueUpdate = pLimit(1);
 
   function getStoredKeys(): ShortcutKey[] {
-    return buttons.store.getState().buttons.flatMap(({ action }) => (action.type === 'appShortcut' ? [action] : []));
+    return getShortcutKeys(buttons.store.getState().buttons);
   }
 
   async function writePins(getNextKeys: (pinnedKeys: ShortcutKey[]) => ShortcutKey[]): Promise<void> {
@@ -54,8 +59,9 @@ export function createShortcutPins({ shortcutHost, buttons, errors, permissions 
   }
 
   function startPinning(): void {
-    // Android deletes an unpinned shortcut that its app no longer publishes, so unpin only now, when no undo is pending.
-    void updatePins(getStoredKeys);
+    // Android deletes an unpinned shortcut that its app no longer publishes, so those that an undo needs stay pinned.
+    const retainedKeys = getShortcutKeys(buttons.retentionStore.getState().buttonLists.flat());
+    void updatePins(() => [...getStoredKeys(), ...retainedKeys]);
     runStoreEffect(
       [buttons.store, permissions.store],
       () => (permissions.isGranted('homeRole') ? getStoredKeys() : []),

@@ -2,6 +2,7 @@ import type { IntentLauncher } from '../../platform/IntentLauncher';
 import type { AppShortcut, ShortcutKey, ShortcutProvider } from '../../platform/ShortcutHost';
 import type { ButtonAction } from '../buttons/ButtonAction';
 import type { DialService } from '../dial/createDialService';
+import { isPhoneNumber } from '../dial/phoneNumbers';
 import type { NoticeService } from '../notices/createNoticeService';
 import type { Notice } from '../notices/Notice';
 
@@ -22,6 +23,7 @@ export interface ShortcutService extends ShortcutIcons {
   listShortcuts: () => Promise<(ShortcutProvider | AppShortcut)[]>;
   /** Lets the user configure a shortcut in `provider`. Null if the user cancels, or with a notice if it fails. */
   createProviderAction: (provider: ShortcutProvider) => Promise<ButtonAction | null>;
+  /** Requests the home role instead if the shortcut cannot start without it. */
   launchAppShortcut: (key: ShortcutKey) => Promise<void>;
   launchIntentShortcut: (shortcut: IntentShortcut) => Promise<void>;
 }
@@ -50,11 +52,11 @@ export function createShortcutService(dependencies: Dependencies): ShortcutServi
 
   async function createIntentAction(name: string, shortcut: IntentShortcut): Promise<ButtonAction | null> {
     const verdict = vetIntent(await intentLauncher.describeIntent(shortcut.intentUri));
-    if (verdict.kind === 'start') {
-      return { type: 'intentShortcut', name, ...shortcut };
-    }
-    if (verdict.kind === 'dial') {
+    if (verdict.kind === 'dial' && isPhoneNumber(verdict.phoneNumber)) {
       return { type: 'dial', name, phoneNumber: verdict.phoneNumber };
+    }
+    if (verdict.kind === 'start' || verdict.kind === 'dial') {
+      return { type: 'intentShortcut', name, ...shortcut };
     }
     notices.showNotice({ code: verdict.kind === 'unsafe' ? 'shortcutUnsafe' : 'shortcutUnusable' });
     return null;
@@ -79,18 +81,16 @@ export function createShortcutService(dependencies: Dependencies): ShortcutServi
     return (await errors.runGuarded(() => runProvider(provider), 'shortcutUnusable')) ?? null;
   }
 
-  async function showLaunchFailure(packageName: string, installedAppNotice: Notice): Promise<void> {
-    const isInstalled = await shortcutHost.isPackageInstalled(packageName);
-    notices.showNotice(isInstalled ? installedAppNotice : { code: 'appNotInstalled' });
-  }
-
   async function launchAppShortcut(key: ShortcutKey): Promise<void> {
     if (await shortcutHost.startAppShortcut(key)) {
       // The app may have been installed, or have published the shortcut, after the button was imported.
       await pins.pinStoredShortcuts();
-    } else {
-      const hasHomeRole = permissions.isGranted('homeRole');
-      await showLaunchFailure(key.packageName, hasHomeRole ? { code: 'shortcutMissing' } : homeRoleNotice);
+    } else if (!(await shortcutHost.isPackageInstalled(key.packageName))) {
+      notices.showNotice({ code: 'appNotInstalled' });
+    } else if (permissions.isGranted('homeRole')) {
+      notices.showNotice({ code: 'shortcutMissing' });
+    } else if (!(await permissions.requestPermission('homeRole'))) {
+      notices.showNotice(homeRoleNotice);
     }
   }
 
@@ -101,7 +101,8 @@ export function createShortcutService(dependencies: Dependencies): ShortcutServi
     } else if (verdict.kind === 'dial') {
       await dial.dialNumber(verdict.phoneNumber);
     } else if (verdict.kind === 'unresolved' || !(await intentLauncher.startIntent(intentUri, verdict.flags))) {
-      await showLaunchFailure(packageName, { code: 'shortcutMissing' });
+      const isInstalled = await shortcutHost.isPackageInstalled(packageName);
+      notices.showNotice({ code: isInstalled ? 'shortcutMissing' : 'appNotInstalled' });
     }
   }
 

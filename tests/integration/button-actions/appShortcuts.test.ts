@@ -1,3 +1,5 @@
+import { createServices } from '../../../src/services/createServices';
+import { startServices } from '../../../src/services/startServices';
 import { createButtons } from '../../support/createButton';
 import { createTestPlatform } from '../../support/createTestPlatform';
 
@@ -49,13 +51,21 @@ describe('a press', () => {
     expect(getNoticeCode()).toBe('appNotInstalled');
   });
 
-  test('offers the home role when the shortcut needs it', async () => {
-    const { platform, services, pressButton } = await startWithButton(createShortcutAction('home'));
+  test('requests the home role when the shortcut needs it', async () => {
+    const { platform, pressButton } = await startWithButton(createShortcutAction('home'));
 
     await pressButton();
-    services.notices.runNoticeAction();
 
     expect(platform.permissions.getRequestedNames()).toEqual(['homeRole']);
+  });
+
+  test('says that the shortcut needs the home role if it is refused', async () => {
+    const { platform, pressButton, getNoticeCode } = await startWithButton(createShortcutAction('home'));
+    platform.permissions.setDialogAnswer('homeRole', 'denied');
+
+    await pressButton();
+
+    expect(getNoticeCode()).toBe('shortcutNeedsHomeRole');
   });
 });
 
@@ -102,6 +112,18 @@ describe('pinning', () => {
     await startWithButton(createShortcutAction('home'), { ...AS_HOME_APP, platform });
 
     expect(await getPinnedIds(platform)).toEqual(['home']);
+  });
+
+  test('keeps at start-up the shortcut of a button that a stored undo retains', async () => {
+    const platform = await createTestPlatform();
+    platform.permissions.setStatus('homeRole', 'granted');
+    platform.shortcutHost.store.setState({ pinnedKeys: [createShortcutAction('school')] });
+    const services = createServices(platform);
+    services.buttons.retainButtons(createButtons(createShortcutAction('school')));
+
+    await startServices(services);
+
+    expect(await getPinnedIds(platform)).toEqual(['school']);
   });
 
   test('makes no device call when another kind of button is assigned', async () => {

@@ -74,18 +74,24 @@ describe('a provider', () => {
     expect(getStoredActions()).toEqual([{ type: 'appShortcut', name: 'Playlist', ...key }]);
   });
 
-  test('that returns a call intent creates a direct dial button', async () => {
-    const { platform, getStoredActions } = await openShortcutList();
-    platform.intentLauncher.defineIntent(PLAYLIST_INTENT_URI, {
-      action: 'android.intent.action.CALL',
-      dataScheme: 'tel',
-      dataSchemeSpecificPart: '+493023125000',
-    });
+  test.each([
+    { phoneNumber: '+493023125000', expected: { type: 'dial', phoneNumber: '+493023125000' } },
+    { phoneNumber: '0800-EXAMPLE', expected: { type: 'intentShortcut' } },
+  ])(
+    'that returns a call intent for $phoneNumber creates the action $expected.type',
+    async ({ phoneNumber, expected }) => {
+      const { platform, getStoredActions } = await openShortcutList();
+      platform.intentLauncher.defineIntent(PLAYLIST_INTENT_URI, {
+        action: 'android.intent.action.CALL',
+        dataScheme: 'tel',
+        dataSchemeSpecificPart: phoneNumber,
+      });
 
-    await pressRow('Playlist');
+      await pressRow('Playlist');
 
-    expect(getStoredActions()).toMatchObject([{ type: 'dial', phoneNumber: '+493023125000' }]);
-  });
+      expect(getStoredActions()).toMatchObject([expected]);
+    },
+  );
 
   test('that returns an unsafe intent creates no button', async () => {
     const { platform, getStoredActions } = await openShortcutList();
