@@ -1,12 +1,34 @@
 type BuildSettings = Record<string, string | undefined>;
 
+const ADMOB_ID_PATTERNS = {
+  ADMOB_APP_ID: /^ca-app-pub-\d{16}~\d{10}$/,
+  EXPO_PUBLIC_ADMOB_BANNER_UNIT_ID: /^ca-app-pub-\d{16}\/\d{10}$/,
+};
+
+/** The prefix of all of Google's test ids. */
+const TEST_PUBLISHER_ID = 'ca-app-pub-3940256099942544';
+
 /** Android blocks plain HTTP in a release build. */
 function isHttpsUrl(text: string): boolean {
   return URL.parse(text)?.protocol === 'https:';
 }
 
-/** Throws if the `production` profile lacks a setting, so that the build fails instead of the released app. */
+function validateAdMobIds(settings: BuildSettings): void {
+  for (const [name, pattern] of Object.entries(ADMOB_ID_PATTERNS)) {
+    const id = settings[name] ?? '';
+    if (!pattern.test(id) || id.startsWith(TEST_PUBLISHER_ID)) {
+      throw new Error(
+        `${name} must match ${pattern.source} and not be a test id in a production build, received "${id}"`,
+      );
+    }
+  }
+}
+
+/** Throws if a setting does not suit the build profile, so that the build fails instead of the released app. */
 export function validateBuildSettings(settings: BuildSettings): void {
+  if (settings.EAS_BUILD_PROFILE === 'development' && settings.EXPO_PUBLIC_ADMOB_BANNER_UNIT_ID) {
+    throw new Error('EXPO_PUBLIC_ADMOB_BANNER_UNIT_ID must be empty in a development build, which shows test ads');
+  }
   if (settings.EAS_BUILD_PROFILE !== 'production') {
     return;
   }
@@ -17,4 +39,5 @@ export function validateBuildSettings(settings: BuildSettings): void {
       `EXPO_PUBLIC_PLACE_API_URL must be an https:// URL in a production build, received "${placeApiUrl}"`,
     );
   }
+  validateAdMobIds(settings);
 }
