@@ -1,12 +1,4 @@
-import type { MessageDescriptor } from '@lingui/core';
-import { msg } from '@lingui/core/macro';
-import { useLingui } from '@lingui/react/macro';
 import type { LucideIcon } from 'lucide-react-native';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Lock from 'lucide-react-native/icons/lock';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,37 +7,23 @@ import { useFaceLayout } from '../../../components/button-face/useFaceLayout';
 import { AppText } from '../../../components/text/AppText';
 import { usePalette } from '../../../components/theme/PaletteProvider';
 import type { Size } from '../../../features/buttons/gridLayout';
-import type { WidgetButton } from '../../../features/widgets/WidgetButton';
-import type { WidgetStatus } from '../../../features/widgets/widgetStatus';
-
-type PlaceholderStatus = Exclude<WidgetStatus, 'ready' | 'loading'>;
-
-const REASONS: Record<PlaceholderStatus, { Icon: LucideIcon; text: MessageDescriptor }> = {
-  proRequired: { Icon: Lock, text: msg`Needs Pro` },
-  proUnverified: { Icon: CloudOff, text: msg`Connect once` },
-  phoneLocked: { Icon: EyeOff, text: msg`Unlock to show` },
-  unbound: { Icon: RefreshCw, text: msg`Tap to set up` },
-  providerMissing: { Icon: CircleQuestionMark, text: msg`Not installed` },
-};
 
 /** In dp. */
 const REASON_LINE_HEIGHT = 18;
 const MIN_ICON_SIZE = 20;
 
 interface Props {
-  button: WidgetButton;
-  status: PlaceholderStatus;
+  name: string;
+  icon: LucideIcon;
+  reason: string;
   tileSize: Size;
 }
 
-/** Names a widget, even one with an empty label, and says why it is not shown. */
-export function WidgetPlaceholderFace({ button, status, tileSize }: Props): ReactNode {
-  const { t } = useLingui();
+/** Names a button that cannot work at present, and gives the reason. */
+export function PlaceholderFace({ name, icon: Icon, reason, tileSize }: Props): ReactNode {
   const palette = usePalette();
-  const name = button.label || button.action.name;
   const { imageSize, labelFontSize, labelLineHeight } = useFaceLayout(name, tileSize);
   const freeHeight = tileSize.height - 2 * FACE_PADDING - labelLineHeight - 2 * REASON_LINE_HEIGHT;
-  const { Icon, text } = REASONS[status];
 
   return (
     <View style={styles.face}>
@@ -61,7 +39,7 @@ export function WidgetPlaceholderFace({ button, status, tileSize }: Props): Reac
         {name}
       </AppText>
       <AppText color="accent" allowFontScaling={false} numberOfLines={2} style={styles.reason}>
-        {t(text)}
+        {reason}
       </AppText>
     </View>
   );
