@@ -10,7 +10,7 @@ import { runStoreEffect } from '../state/runStoreEffect';
 import type { Button } from './Button';
 import type { ButtonService, ReleaseButtons } from './createButtonService';
 
-type ButtonEdits = Pick<Button, 'label' | 'image' | 'formatOverrides'>;
+type ButtonEdits = Pick<Button, 'action' | 'label' | 'image' | 'formatOverrides'>;
 
 interface DraftState {
   button: Button;
@@ -69,8 +69,10 @@ export function createButtonDraft(originalButton: Button, dependencies: DraftDep
 
   async function saveDraft(): Promise<boolean> {
     // Only the edits are written, because the button may have moved since the draft was created.
-    const { id, label, image, formatOverrides } = getDraftButton();
-    const edits = { label: label?.trim() ?? null, image, formatOverrides, updatedAtMs: Date.now() };
+    const { id, action, label, image, formatOverrides } = getDraftButton();
+    // An unedited action is left out, because a widget may have been bound to a new id in the meantime.
+    const actionEdit = action === originalButton.action ? {} : { action };
+    const edits = { ...actionEdit, label: label?.trim() ?? null, image, formatOverrides, updatedAtMs: Date.now() };
     // The editor may close, and release the draft, before the write is committed.
     const releaseButtons = buttons.retainButtons([getDraftButton()]);
     const isCommitted = await buttons.updateButtons((storedButtons) =>
