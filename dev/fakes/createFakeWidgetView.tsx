@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 
@@ -5,7 +6,7 @@ import type { WidgetView, WidgetViewProps } from '../../src/platform/WidgetHost'
 
 import { WIDGET_PROVIDERS, type FakeWidgetHost } from './createFakeWidgetHost';
 
-/** Returns a view that names its provider and, like a real widget, consumes taps. */
+/** Returns a view that names its provider and, like a real widget, consumes taps. A long press is no tap. */
 export function createFakeWidgetView(widgetHost: FakeWidgetHost): WidgetView {
   return function FakeWidgetView({ widgetId }: WidgetViewProps): ReactNode {
     const [tapCount, setTapCount] = useState(0);
@@ -14,7 +15,7 @@ export function createFakeWidgetView(widgetHost: FakeWidgetHost): WidgetView {
 
     return (
       provider && (
-        <Pressable onPress={() => setTapCount(tapCount + 1)} style={styles.widget}>
+        <Pressable onPress={() => setTapCount(tapCount + 1)} onLongPress={noop} style={styles.widget}>
           <Text style={[styles.text, styles.title]}>{provider.name} widget</Text>
           <Text style={styles.text}>Taps: {tapCount}</Text>
         </Pressable>

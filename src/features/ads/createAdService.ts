@@ -53,6 +53,7 @@ export function createAdService(dependencies: Dependencies): AdService {
     hasPrivacyOptions: false,
     isSdkStarted: false,
   }));
+  let isFormOpen = false;
 
   /** Waits for the first purchase check, because after a reinstallation only the store knows about Pro. */
   function canUseAdNetwork(): boolean {
@@ -81,6 +82,14 @@ export function createAdService(dependencies: Dependencies): AdService {
     return errors.runGuarded(async () => store.setState(await requestConsent()), failureCode);
   }
 
+  async function showConsentForm(): Promise<void> {
+    if (!isFormOpen) {
+      isFormOpen = true;
+      await storeConsent(adNetwork.showConsentForm);
+      isFormOpen = false;
+    }
+  }
+
   async function startSdk(): Promise<void> {
     await adNetwork.startSdk();
     store.setState({ isSdkStarted: true });
@@ -95,9 +104,7 @@ export function createAdService(dependencies: Dependencies): AdService {
       }
     });
     runStoreEffect([...stores, location.store, navigation.store], needsConsentForm, (isNeeded) =>
-      isNeeded
-        ? scheduler.scheduleTimeout(() => void storeConsent(adNetwork.showConsentForm), CONSENT_FORM_DELAY_MS)
-        : undefined,
+      isNeeded ? scheduler.scheduleTimeout(() => void showConsentForm(), CONSENT_FORM_DELAY_MS) : undefined,
     );
     runStoreEffect(stores, needsSdkStart, (isNeeded) => {
       if (isNeeded) {

@@ -1,10 +1,12 @@
 import { range } from 'es-toolkit/math';
 
+import { AD_STRIP_HEIGHT } from '../../components/layout/useGridSize';
+
 import { calculateSlotFrames } from './gridLayout';
 
 // A 360 × 800 dp phone without its system bars, the top bar and the ad strip.
-const PORTRAIT_GRID = { width: 360, height: 606 };
-const LANDSCAPE_GRID = { width: 728, height: 190 };
+const PORTRAIT_GRID = { width: 360, height: 672 - AD_STRIP_HEIGHT };
+const LANDSCAPE_GRID = { width: 728, height: 256 - AD_STRIP_HEIGHT };
 
 const CASES = [PORTRAIT_GRID, LANDSCAPE_GRID].flatMap((gridSize) =>
   range(1, 17).map((slotCount) => ({ slotCount, gridSize })),

@@ -38,6 +38,8 @@ async function loadMap<Key, Value>(keys: Key[], loadValue: (key: Key) => Promise
 export function createWidgetBinder({ widgetHost, buttons, errors, pro }: BinderDependencies): WidgetBinder {
   const store = createStore<WidgetState>(() => ({ providers: new Map(), bindings: new Map() }));
   const enqueueRefresh = pLimit(1);
+  /** Never replaced silently, so that a binding that Android accepts but does not report cannot cause a loop. */
+  const newWidgetIds = new Set<number | null>();
 
   async function bindWithDialogs(widgetId: number, componentName: string): Promise<boolean> {
     const isBound =
@@ -64,6 +66,7 @@ export function createWidgetBinder({ widgetHost, buttons, errors, pro }: BinderD
     saveButton: (boundButton: WidgetButton) => Promise<boolean>,
   ): Promise<boolean> {
     const widgetId = await widgetHost.allocateWidgetId();
+    newWidgetIds.add(widgetId);
     const boundButton = { ...button, action: { ...button.action, widgetId } };
     const releaseButtons = buttons.retainButtons([boundButton]);
     try {
@@ -87,9 +90,11 @@ export function createWidgetBinder({ widgetHost, buttons, errors, pro }: BinderD
 
   function canBindSilently({ action }: WidgetButton): boolean {
     const state = store.getState();
-    const isUnbound = getBindingStatus(action, state) === 'unbound';
     return (
-      pro.store.getState().status === 'active' && isUnbound && !state.providers.get(action.provider)?.hasConfiguration
+      pro.store.getState().status === 'active' &&
+      getBindingStatus(action, state) === 'unbound' &&
+      !state.providers.get(action.provider)?.hasConfiguration &&
+      !newWidgetIds.has(action.widgetId)
     );
   }
 

@@ -56,15 +56,10 @@ export function createWidgetService(dependencies: Dependencies): WidgetService {
   }
 
   async function startService(): Promise<void> {
+    const { listWidgetIds, deleteWidgetId } = widgetHost;
+    const resources = { getResourceId: getWidgetId, listResourceIds: listWidgetIds, deleteResource: deleteWidgetId };
     // Awaited, so that the cleanup does not take a newly allocated id for a leftover.
-    await startResourceCleanup(
-      {
-        getResourceId: getWidgetId,
-        listResourceIds: widgetHost.listWidgetIds,
-        deleteResource: widgetHost.deleteWidgetId,
-      },
-      dependencies,
-    );
+    await errors.runGuarded(() => startResourceCleanup(resources, dependencies));
     runStoreEffect(
       [buttons.store, pro.store],
       () => [pro.store.getState().status, ...listWidgetActions()],

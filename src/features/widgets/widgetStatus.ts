@@ -16,14 +16,15 @@ export type BindingStatus = 'loading' | 'ready' | 'unbound' | 'providerMissing';
 export type WidgetStatus = BindingStatus | 'proRequired' | 'proUnverified' | 'phoneLocked';
 
 export function getBindingStatus({ provider, widgetId }: WidgetAction, state: WidgetState): BindingStatus {
+  const installedProvider = state.providers.get(provider);
   const boundComponentName = widgetId === null ? null : state.bindings.get(widgetId);
-  if (!state.providers.has(provider) || boundComponentName === undefined) {
+  if (installedProvider === undefined || boundComponentName === undefined) {
     return 'loading';
   }
-  if (state.providers.get(provider) === null) {
+  if (installedProvider === null) {
     return 'providerMissing';
   }
-  return boundComponentName === provider ? 'ready' : 'unbound';
+  return boundComponentName === installedProvider.componentName ? 'ready' : 'unbound';
 }
 
 /** A locked phone hides widgets, because they can show messages or appointments. */

@@ -19,24 +19,26 @@ function BenefitList(): ReactNode {
   const { t } = useLingui();
   return (
     <Section>
-      <RowContent
-        icon={ACTION_ICONS.widget}
-        iconColor="accent"
-        title={t`Widgets`}
-        description={t`Music, weather or your calendar, live on the Dock. Two on every page.`}
-      />
-      <RowContent
-        icon={MegaphoneOff}
-        iconColor="accent"
-        title={t`No ads`}
-        description={t`The banner goes, and your buttons get its space.`}
-      />
-      <RowContent
-        icon={InfinityIcon}
-        iconColor="accent"
-        title={t`Pay once`}
-        description={t`No subscription. For every phone with your Google account.`}
-      />
+      <View style={styles.benefits}>
+        <RowContent
+          icon={ACTION_ICONS.widget}
+          iconColor="accent"
+          title={t`Widgets`}
+          description={t`Music, weather or your calendar, live on the Dock. Two on every page.`}
+        />
+        <RowContent
+          icon={MegaphoneOff}
+          iconColor="accent"
+          title={t`No ads`}
+          description={t`The banner goes, and your buttons get its space.`}
+        />
+        <RowContent
+          icon={InfinityIcon}
+          iconColor="accent"
+          title={t`Pay once`}
+          description={t`No subscription. For every phone with your Google account.`}
+        />
+      </View>
     </Section>
   );
 }
@@ -68,4 +70,5 @@ const styles = StyleSheet.create({
   content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', gap: SPACING.lg, padding: SPACING.md },
   columns: { flexGrow: 1, flexDirection: 'row-reverse', alignItems: 'center' },
   column: { flex: 1 },
+  benefits: { paddingVertical: SPACING.sm },
 });

@@ -53,6 +53,17 @@ test('the consent form does not cover the location question of the first start',
   expect(getAnsweredForms()).toEqual([]);
 });
 
+test('returning to an open consent form does not open a second one', async () => {
+  const { platform } = await startInConsentRegion();
+  const showConsentForm = jest.spyOn(platform.adNetwork, 'showConsentForm').mockReturnValue(new Promise(() => {}));
+  await jest.advanceTimersByTimeAsync(FORM_DELAY_MS);
+
+  await reopenApp(platform);
+  await jest.advanceTimersByTimeAsync(FORM_DELAY_MS);
+
+  expect(showConsentForm).toHaveBeenCalledTimes(1);
+});
+
 test('after an offline start, the SDK starts when the app next comes to the front', async () => {
   const platform = await createTestPlatform();
   platform.connectivity.store.setState({ isOnline: false });
