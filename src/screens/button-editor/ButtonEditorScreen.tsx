@@ -10,13 +10,16 @@ import { SetupScreen } from '../../components/layout/SetupScreen';
 import { LinkRow } from '../../components/rows/LinkRow';
 import { Section } from '../../components/rows/Section';
 import { isDisplayType } from '../../features/displays/DisplayType';
+import { ACTION_TITLES } from '../../i18n/actionTitles';
 import { useServices } from '../../services/ServicesContext';
 import type { ScreenProps } from '../routes';
 
+import { hasInvalidTarget } from './actionTarget';
 import { ButtonPreview } from './ButtonPreview';
 import { FormatSection } from './FormatSection';
 import { ImageSection } from './ImageSection';
 import { LabelField } from './LabelField';
+import { TargetField } from './TargetField';
 
 export function ButtonEditorScreen({ navigation, route }: ScreenProps<'ButtonEditor'>): ReactNode {
   const { t } = useLingui();
@@ -34,18 +37,19 @@ export function ButtonEditorScreen({ navigation, route }: ScreenProps<'ButtonEdi
 
   return (
     <SetupScreen
-      title={t`Button`}
+      title={t(ACTION_TITLES[button.action.type])}
       preview={<ButtonPreview button={button} />}
       action={
         <TextButton
           variant="plain"
           label={t`Save`}
-          isDisabled={isPickingImage}
+          isDisabled={isPickingImage || hasInvalidTarget(button.action)}
           onPress={() => void closeAfterWrite(draft.saveDraft())}
         />
       }
     >
       <LabelField button={button} onChange={(label) => draft.updateDraft({ label })} />
+      <TargetField draft={draft} />
       {isDisplayType(button.action.type) && (
         <FormatSection
           displayType={button.action.type}
@@ -53,7 +57,7 @@ export function ButtonEditorScreen({ navigation, route }: ScreenProps<'ButtonEdi
           onChange={(formatOverrides) => draft.updateDraft({ formatOverrides })}
         />
       )}
-      <ImageSection draft={draft} />
+      {button.action.type !== 'widget' && <ImageSection draft={draft} />}
       <Section footnote={t`On the Dock, hold a button’s label to drag it.`}>
         <LinkRow icon={ListOrdered} title={t`Arrange buttons`} onPress={() => navigation.navigate('ButtonOrder')} />
       </Section>

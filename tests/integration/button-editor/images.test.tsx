@@ -25,6 +25,14 @@ test('offers at least 60 built-in icons', async () => {
   expect(screen.getAllByRole('radio').length - imageKindCount).toBeGreaterThanOrEqual(60);
 });
 
+test('offers no image for a widget', async () => {
+  const action = { type: 'widget', name: 'Forecast', provider: 'com.example.weather/Forecast', widgetId: null };
+
+  await openEditor(/Forecast/, { buttons: [createButton(action)] });
+
+  expect(screen.getAllByRole('heading').map((heading) => heading.props.children)).toEqual(['Widget']);
+});
+
 test('saves a built-in icon', async () => {
   const { getStoredButtons } = await openEditor();
 
