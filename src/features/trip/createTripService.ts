@@ -54,6 +54,12 @@ export function createTripService({ scheduler, buttons, location, settings, stor
     return savedTotals.updateValue(() => store.getState().totals);
   }
 
+  function saveChangedTotals(): void {
+    if (store.getState().totals !== savedTotals.store.getState()) {
+      void saveTotals();
+    }
+  }
+
   function recordSegment(start: TripReading, end: TripReading): void {
     const totals = addSegment(store.getState().totals, start, end);
     if (totals !== store.getState().totals) {
@@ -67,9 +73,11 @@ export function createTripService({ scheduler, buttons, location, settings, stor
     return location.store.subscribe(({ reading, isWatching }) => {
       if (!isWatching) {
         lastReading = null;
-        void saveTotals();
+        saveChangedTotals();
       } else if (reading && isTripReading(reading)) {
-        recordSegment(lastReading ?? reading, reading);
+        if (lastReading) {
+          recordSegment(lastReading, reading);
+        }
         lastReading = reading;
       }
     });

@@ -85,6 +85,16 @@ describe('after 100 m', () => {
     });
   });
 
+  test('does not write unchanged totals when the watch stops', async () => {
+    await jest.advanceTimersByTimeAsync(15_000);
+    const executeBatch = jest.spyOn(platform.sqlDriver, 'executeBatch');
+
+    services.navigation.setScreenKind('setup');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(executeBatch).not.toHaveBeenCalled();
+  });
+
   test('stays reset after a restart', async () => {
     await jest.advanceTimersByTimeAsync(15_000);
     await services.trip.resetTrip();
