@@ -4,17 +4,20 @@ import { INITIAL_ALERT_STATE, reduceAlertState } from './reduceAlertState';
 
 const LIMIT = { speedAlertLimitKmh: 100, speedUnit: 'kmh' };
 
-/** One letter a second: above the limit, near it, below the margin, or unknown. */
-const SPEEDS_MPS = { A: 101 / 3.6, N: 96 / 3.6, B: 95 / 3.6, U: null };
+/** One letter a second: above the limit, near it, below the margin, or `U` for no reading. */
+const SPEEDS_MPS = { A: 101 / 3.6, N: 96 / 3.6, B: 95 / 3.6 };
 
 const drives = fc
   .array(fc.tuple(fc.constantFrom('A', 'N', 'B', 'U'), fc.nat(12)))
   .map((runs) => runs.map(([letter, count]) => letter.repeat(count)).join(''));
 
+function createReading(letter: string, index: number) {
+  return letter === 'U' ? null : { speedMps: SPEEDS_MPS[letter], timestampMs: index * 1000 };
+}
+
 function reduceDrive(drive: string) {
   return [...drive].reduce(
-    (state, letter, index) =>
-      reduceAlertState(state, { speedMps: SPEEDS_MPS[letter], timestampMs: index * 1000 }, LIMIT),
+    (state, letter, index) => reduceAlertState(state, createReading(letter, index), LIMIT),
     INITIAL_ALERT_STATE,
   );
 }

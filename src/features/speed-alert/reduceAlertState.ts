@@ -30,8 +30,12 @@ function getSpeedRange(speedMps: number, limit: SpeedLimitSettings): SpeedRange 
 
 /** An unknown speed ends the warning but does not re-arm, so that a tunnel does not repeat the tone. */
 export function reduceAlertState(state: AlertState, reading: Reading | null, limit: SpeedLimitSettings): AlertState {
-  if (!reading || reading.speedMps === null) {
+  if (!reading) {
     return { ...state, range: 'unknown', isWarning: false };
+  }
+  if (reading.speedMps === null) {
+    // A Wi-Fi or cell fix between two GPS fixes must not restart the delays.
+    return { ...state, isWarning: false };
   }
   const range = getSpeedRange(reading.speedMps, limit);
   const rangeStartMs = range === state.range ? state.rangeStartMs : reading.timestampMs;

@@ -1,4 +1,4 @@
-import { holdSpeed, startOnDock } from '../../support/driving';
+import { emitFixAfter, holdSpeed, startOnDock } from '../../support/driving';
 
 let platform;
 let services;
@@ -28,6 +28,15 @@ test.each([
   await holdSpeed(platform, speedKmh, durationSec);
 
   expect(getAlert()).toEqual(expectedAlert);
+});
+
+test('a fix without a speed does not restart the 3 s delay', async () => {
+  await holdSpeed(platform, 110, 1);
+  await emitFixAfter(platform, 1_000, { speedMps: null });
+
+  await holdSpeed(platform, 110);
+
+  expect(getAlert()).toEqual({ isWarning: true, toneCount: 1 });
 });
 
 describe('after a warning', () => {
