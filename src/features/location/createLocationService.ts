@@ -13,6 +13,7 @@ import { runStoreEffect } from '../state/runStoreEffect';
 
 import { getLocationAccess } from './createLocationAccessService';
 import { createReading, type Reading } from './Reading';
+import { watchWithRetry } from './watchWithRetry';
 
 /** Counted from a reading's arrival, because a fix's own timestamp can disagree with the phone's clock. */
 const READING_LIFETIME_MS = 7_000;
@@ -44,7 +45,7 @@ interface Dependencies {
 }
 
 export function createLocationService(dependencies: Dependencies): LocationService {
-  const { locationSource, scheduler, errors, lifecycle, navigation, permissions, settings } = dependencies;
+  const { scheduler, errors, lifecycle, navigation, permissions, settings } = dependencies;
   const store = createStore<LocationState>(() => ({ reading: null, isWatching: false }));
   const retainCountStore = createStore<number>(() => 0);
   let cancelExpiry: CancelTimeout | undefined;
@@ -82,7 +83,7 @@ export function createLocationService(dependencies: Dependencies): LocationServi
   }
 
   function startWatch(accuracy: LocationAccuracy): Unsubscribe {
-    const stopWatch = locationSource.watchLocation({ accuracy, onFix: handleFix, onError: errors.reportError });
+    const stopWatch = watchWithRetry(dependencies, { accuracy, onFix: handleFix, onError: errors.reportError });
     store.setState({ isWatching: true });
     return () => {
       stopWatch();
