@@ -19,6 +19,8 @@ const BASE_FIX: Omit<LocationFix, 'timestampMs'> = {
 export interface FakeLocationSource extends LocationSource {
   /** Delivers a fix to every running watch. By default it is stamped with the current time. */
   emitFix: (fix: Partial<LocationFix>) => void;
+  /** Ends every running watch with `error`, as Play services do when they reject its request. */
+  failWatches: (error: Error) => void;
   /** Returns the accuracy of each running watch. */
   getWatchAccuracies: () => LocationAccuracy[];
 }
@@ -32,6 +34,11 @@ export function createFakeLocationSource(): FakeLocationSource {
       return () => watches.delete(options);
     },
     emitFix: (fix) => [...watches].forEach(({ onFix }) => onFix({ ...BASE_FIX, timestampMs: Date.now(), ...fix })),
+    failWatches(error) {
+      const failedWatches = [...watches];
+      watches.clear();
+      failedWatches.forEach(({ onError }) => onError(error));
+    },
     getWatchAccuracies: () => [...watches].map(({ accuracy }) => accuracy),
   };
 }

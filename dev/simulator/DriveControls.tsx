@@ -36,6 +36,7 @@ export function DriveControls({ platform }: { platform: FakePlatform }): ReactNo
           ))}
         </select>
       </label>
+      {playbackRate > 1 && <p>A reading still lasts 7 real seconds, so a short loss of the fix does not show.</p>}
       <form onReset={() => setSamples([])}>
         <label>
           Drive file

@@ -23,7 +23,7 @@ export interface LocationFix {
 export interface LocationWatchOptions {
   accuracy: LocationAccuracy;
   onFix: (fix: LocationFix) => void;
-  /** Receives every failure, including a failure to start the watch. */
+  /** Receives every failure, including a failure to start the watch. A failed watch may deliver no further fix. */
   onError: (error: unknown) => void;
 }
 
