@@ -41,6 +41,7 @@ test.each([
   ['version', 0],
   ['version', '1'],
   ['exportedAt', 'yesterday'],
+  ['exportedAt', '2027-13-45T12:00:00Z'],
   ['settings', undefined],
   ['settings.autoAnswer', undefined],
   ['settings.autoAnswer', 'false'],
@@ -108,6 +109,10 @@ test.each([
   ['buttons.6.formatOverrides.language', 'fr'],
 ])('drops the unknown field %s', (path, value) => {
   expect(parseWithValue(path, value)).toEqual(VALID_RESULT);
+});
+
+test('accepts an export time with a space in place of the T', () => {
+  expect(parseWithValue('exportedAt', '2027-01-05 12:00:00Z').kind).toBe('valid');
 });
 
 test('reads a short lower-case colour as the colour picker does', () => {

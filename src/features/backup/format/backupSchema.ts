@@ -25,7 +25,7 @@ export const headerSchema = type({ format: type.unit(BACKUP_FORMAT), 'version?':
 export const backupSchema = type({
   format: type.unit(BACKUP_FORMAT),
   version: type.unit(BACKUP_VERSION),
-  exportedAt: type('string.date.iso').narrow((text) => !Number.isNaN(Date.parse(text))),
+  exportedAt: type.string.matching(/^\d{4}-\d{2}-\d{2}/).narrow((text) => !Number.isNaN(Date.parse(text))),
   settings: settingsSchema,
   colors: { day: themeColorsSchema, night: themeColorsSchema },
   buttons: buttonSchema.array().atMostLength(MAX_PAGE_COUNT * MAX_BUTTONS_PER_PAGE),
