@@ -46,7 +46,7 @@ export function CompatibilitySection({
   return (
     <Section title={t`On this phone`}>
       {missingAppNames.length > 0 && (
-        <RowContent icon={PackageX} title={t`Apps not installed`} description={missingAppNames.join(', ')} />
+        <RowContent icon={PackageX} title={t`Apps not installed`} description={missingAppNames.join('\n')} />
       )}
       {exceededCap && <DeviceCapRows {...exceededCap} />}
     </Section>

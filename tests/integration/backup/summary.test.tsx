@@ -43,7 +43,7 @@ test('names each missing app once, whatever refers to it', async () => {
 
   await renderAndPickFile(createBackupText({ settings, buttons }));
 
-  expect(screen.getByText('Podcasts, Dashcam, Agenda (org.example.calendar)')).toBeOnTheScreen();
+  expect(screen.getByText('Podcasts Dashcam Agenda (org.example.calendar)')).toBeOnTheScreen();
 });
 
 test('names the number of a direct dial beside its label, also on a hidden button', async () => {
