@@ -1,0 +1,55 @@
+import { xor } from 'es-toolkit/array';
+
+import type { ShortcutKey } from '../../platform/ShortcutHost';
+import type { ButtonService } from '../buttons/createButtonService';
+import type { PermissionService } from '../permissions/createPermissionService';
+import type { ReadonlyStore } from '../state/ReadonlyStore';
+import { runStoreEffect } from '../state/runStoreEffect';
+import { createDeviceValue } from '../storage/createDeviceValue';
+import type { StorageService } from '../storage/createStorageService';
+
+/**
+ * Remembers which shortcuts were in use, and therefore pinned, while this app had the home role. Android lists no pins
+ * without the role, so only this record tells a shortcut that still works from an imported one that needs the role.
+ */
+export interface PinRecord {
+  /** Results of `getPinId`. */
+  store: ReadonlyStore<string[]>;
+  loadState: () => Promise<void>;
+  startService: () => void;
+}
+
+interface Dependencies {
+  buttons: ButtonService;
+  permissions: PermissionService;
+  storage: StorageService;
+}
+
+export function getPinId({ packageName, shortcutId }: ShortcutKey): string {
+  return `${packageName}/${shortcutId}`;
+}
+
+export function createPinRecord({ buttons, permissions, storage }: Dependencies): PinRecord {
+  const record = createDeviceValue<string[]>(storage, 'shortcutPinIds', []);
+
+  /** Returns null without the home role. */
+  function listCurrentPinIds(): string[] | null {
+    if (!permissions.isGranted('homeRole')) {
+      return null;
+    }
+    const allButtons = [...buttons.store.getState().buttons, ...buttons.retentionStore.getState().buttonLists.flat()];
+    return allButtons.flatMap(({ action }) => (action.type === 'appShortcut' ? [getPinId(action)] : []));
+  }
+
+  function savePinIds(pinIds: string[] | null): undefined {
+    void storage.commitWrite(() =>
+      pinIds && xor(pinIds, record.store.getState()).length > 0 ? record.prepareWrite(pinIds) : null,
+    );
+  }
+
+  function startService(): void {
+    runStoreEffect([buttons.store, buttons.retentionStore, permissions.store], listCurrentPinIds, savePinIds);
+  }
+
+  return { store: record.store, loadState: record.loadValue, startService };
+}

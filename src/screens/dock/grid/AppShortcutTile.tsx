@@ -1,0 +1,34 @@
+import { useLingui } from '@lingui/react/macro';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import type { Button } from '../../../features/buttons/Button';
+import type { Frame } from '../../../features/buttons/gridLayout';
+import { getPinId } from '../../../features/shortcuts/createPinRecord';
+import type { ShortcutKey } from '../../../platform/ShortcutHost';
+import { useServices } from '../../../services/ServicesContext';
+
+import { AssignedTile } from './AssignedTile';
+import { PlaceholderFace } from './PlaceholderFace';
+
+interface Props {
+  button: Button;
+  shortcut: ShortcutKey & { name: string };
+  frame: Frame;
+}
+
+/** An ordinary button, unless its shortcut cannot start until a press has obtained the home role. */
+export function AppShortcutTile({ button, shortcut, frame }: Props): ReactNode {
+  const { t } = useLingui();
+  const { permissions, pinRecord } = useServices();
+  const hasHomeRole = useStore(permissions.store, (statuses) => statuses.homeRole === 'granted');
+  const isPinned = useStore(pinRecord.store, (pinIds) => pinIds.includes(getPinId(shortcut)));
+  if (hasHomeRole || isPinned) {
+    return <AssignedTile button={button} frame={frame} />;
+  }
+
+  const name = button.label || shortcut.name;
+  const face = <PlaceholderFace name={name} icon={RefreshCw} reason={t`Tap to set up`} tileSize={frame} />;
+  return <AssignedTile button={button} frame={frame} face={face} />;
+}
