@@ -62,6 +62,7 @@ export function createAutomaticThemeService(dependencies: Dependencies): Automat
     hasLightSensor: false,
     illuminanceLux: null,
   }));
+  let wasPausedAtNight = false;
 
   function setThemeName(themeName: ThemeName | null): void {
     store.setState({ themeName });
@@ -69,7 +70,12 @@ export function createAutomaticThemeService(dependencies: Dependencies): Automat
 
   function watchLight(options: WatchOptions): Unsubscribe {
     const { luxThreshold } = options;
-    const hysteresis = createLightHysteresis({ scheduler, luxThreshold, onThemeChange: setThemeName });
+    const hysteresis = createLightHysteresis({
+      scheduler,
+      luxThreshold,
+      wasPausedAtNight,
+      onThemeChange: setThemeName,
+    });
     let stopFallback = scheduler.scheduleTimeout(() => {
       stopFallback = watchClock(options);
     }, FIRST_READING_TIMEOUT_MS);
@@ -85,6 +91,7 @@ export function createAutomaticThemeService(dependencies: Dependencies): Automat
       unsubscribe();
       stopFallback();
       hysteresis.cancelPendingChange();
+      wasPausedAtNight = !lifecycle.store.getState().isForeground && store.getState().themeName === 'night';
       store.setState({ illuminanceLux: null });
     };
   }

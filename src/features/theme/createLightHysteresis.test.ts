@@ -12,6 +12,7 @@ function replayLight(periods: readonly LightPeriod[]) {
   const hysteresis = createLightHysteresis({
     scheduler: createFakeScheduler(),
     luxThreshold: 20,
+    wasPausedAtNight: false,
     onThemeChange: (themeName) => themeNames.push(themeName),
   });
   for (const [illuminanceLux, durationSec] of periods) {

@@ -5,6 +5,9 @@ import type { ThemeName } from './ThemeColors';
 const HOLD_DURATION_MS = 10_000;
 const DAY_THRESHOLD_FACTOR = 1.5;
 
+/** From this multiple of the threshold, a single reading is daylight rather than a street lamp. */
+const DAYLIGHT_FACTOR = 10;
+
 export interface LightHysteresis {
   handleIlluminance: (illuminanceLux: number) => void;
   cancelPendingChange: () => void;
@@ -13,6 +16,8 @@ export interface LightHysteresis {
 interface Options {
   scheduler: Scheduler;
   luxThreshold: number;
+  /** If true, the first reading means day only from `DAYLIGHT_FACTOR` times the threshold. */
+  wasPausedAtNight: boolean;
   onThemeChange: (themeName: ThemeName) => void;
 }
 
@@ -25,7 +30,9 @@ export function getDayThresholdLux(luxThreshold: number): number {
  * `luxThreshold` (night) or above the day threshold (day) for `HOLD_DURATION_MS`. A timeout measures that duration,
  * because the sensor sends no event while the light is constant.
  */
-export function createLightHysteresis({ scheduler, luxThreshold, onThemeChange }: Options): LightHysteresis {
+export function createLightHysteresis(options: Options): LightHysteresis {
+  const { scheduler, luxThreshold, wasPausedAtNight, onThemeChange } = options;
+  const firstReadingThresholdLux = wasPausedAtNight ? luxThreshold * DAYLIGHT_FACTOR : luxThreshold;
   let themeName: ThemeName | null = null;
   let cancelTimeout: CancelTimeout | null = null;
 
@@ -48,10 +55,11 @@ export function createLightHysteresis({ scheduler, luxThreshold, onThemeChange }
   }
 
   function handleIlluminance(illuminanceLux: number): void {
-    const targetThemeName = getTargetTheme(illuminanceLux);
     if (themeName === null) {
-      changeTheme(targetThemeName);
-    } else if (targetThemeName === themeName) {
+      changeTheme(illuminanceLux < firstReadingThresholdLux ? 'night' : 'day');
+    }
+    const targetThemeName = getTargetTheme(illuminanceLux);
+    if (targetThemeName === themeName) {
       cancelPendingChange();
     } else {
       cancelTimeout ??= scheduler.scheduleTimeout(() => changeTheme(targetThemeName), HOLD_DURATION_MS);

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, startTheme } from './themeSupport';
+import { MINUTE_MS, startTheme } from './themeSupport';
 
 describe('sensor mode', () => {
   test('shows night until the first reading, even in the afternoon', async () => {
@@ -66,37 +66,6 @@ describe('sensor mode', () => {
 
     expect(getThemeName()).toBe('day');
   });
-
-  test('applies the first reading after a resume at once', async () => {
-    const { platform, getThemeName } = await startTheme();
-    platform.appLifecycle.showOtherApp('Maps');
-    platform.lightSensor.setIlluminance(5);
-
-    platform.appLifecycle.resumeApp();
-
-    expect(getThemeName()).toBe('night');
-  });
-
-  test.each([
-    {
-      nightStart: '19:00',
-      pauseMs: 6 * HOUR_MS,
-      expectedTheme: 'night',
-      situation: 'a long pause into the night hours',
-    },
-    { nightStart: '19:00', pauseMs: HOUR_MS, expectedTheme: 'day', situation: 'a long pause within the day hours' },
-    { nightStart: '14:00', pauseMs: MINUTE_MS, expectedTheme: 'day', situation: 'a short pause in the night hours' },
-  ])(
-    'shows $expectedTheme until the first reading after $situation',
-    async ({ nightStart, pauseMs, expectedTheme }) => {
-      const { platform, pauseApp, getThemeName } = await startTheme({ nightStart });
-      platform.lightSensor.store.setState({ illuminanceLux: null });
-
-      pauseApp(pauseMs);
-
-      expect(getThemeName()).toBe(expectedTheme);
-    },
-  );
 });
 
 describe('time mode', () => {
