@@ -5,14 +5,15 @@ import { getWindowBrightness } from '../../features/theme/getWindowBrightness';
 import { useServices } from '../../services/ServicesContext';
 
 /**
- * Applies the theme's brightness while the app is in the foreground. Android shows a resumed window before the app can
- * update it, so a window left by day must not keep the day's brightness.
+ * Applies the theme's brightness. Android shows a paused window behind system dialogs, and a resumed one before the app
+ * can update it. So a paused window keeps the night's brightness, but not the day's, because night may fall meanwhile.
  */
 export function useWindowBrightness(): void {
   const { errors, lifecycle, platform, settings, theme } = useServices();
   const isForeground = useStore(lifecycle.store, (state) => state.isForeground);
   const themeName = useStore(theme.store, (state) => state.themeName);
-  const brightness = useStore(settings.store, (state) => (isForeground ? getWindowBrightness(state, themeName) : null));
+  const isApplied = isForeground || themeName === 'night';
+  const brightness = useStore(settings.store, (state) => (isApplied ? getWindowBrightness(state, themeName) : null));
 
   useEffect(() => {
     void errors.runGuarded(() => platform.appWindow.setBrightness(brightness));

@@ -15,12 +15,21 @@ describe('brightness', () => {
     expect(platform.appWindow.store.getState().brightness).toBe(expectedBrightness);
   });
 
-  test('is left to the system in the background', async () => {
+  test('is left to the system after a pause by day', async () => {
     const { platform } = await renderApp();
 
     await act(() => platform.appLifecycle.showOtherApp('Maps'));
 
     expect(platform.appWindow.store.getState().brightness).toBeNull();
+  });
+
+  test('stays at the night value after a pause at night', async () => {
+    const { platform, services } = await renderApp();
+    await act(services.theme.toggleTheme);
+
+    await act(() => platform.appLifecycle.showOtherApp('Maps'));
+
+    expect(platform.appWindow.store.getState().brightness).toBe(0.3);
   });
 });
 
