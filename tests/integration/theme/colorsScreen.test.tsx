@@ -64,6 +64,15 @@ test('a suggested colour changes the hex code', async () => {
   expect(screen.getByLabelText('Hex code')).toHaveDisplayValue('#12294D');
 });
 
+test('the default colour replaces a typed one', async () => {
+  await openColorsScreen();
+  await typeColor('Badge', 'f80');
+
+  await pressButton('Use the default colour');
+
+  expect(screen.getByLabelText('Hex code')).toHaveDisplayValue('#0B4FC2');
+});
+
 test('warns below a contrast of 4.5:1', async () => {
   await openColorsScreen();
 

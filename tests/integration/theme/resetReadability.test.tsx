@@ -15,6 +15,11 @@ function getFillColor(element): string {
   return StyleSheet.flatten(element.props.style)?.backgroundColor ?? getFillColor(element.parent);
 }
 
+function getIconContrast(control) {
+  const [icon] = control.queryAll(({ props }) => typeof props.stroke === 'string');
+  return getContrastRatio(icon.props.stroke, getFillColor(control));
+}
+
 /** Returns the texts below 4.5:1 on the fill behind them. The preview is exempt: it shows the exact colours. */
 function findUnreadableTexts() {
   const previewTexts = screen.queryAllByLabelText('Preview').flatMap((preview) => within(preview).getAllByText(/./));
@@ -34,11 +39,13 @@ describe.each([
   });
 
   test('the menu button is visible', () => {
-    const [icon] = screen
-      .getByRole('button', { name: 'Menu' })
-      .queryAll(({ props }) => typeof props.stroke === 'string');
+    expect(getIconContrast(screen.getByRole('button', { name: 'Menu' }))).toBeGreaterThanOrEqual(4.5);
+  });
 
-    expect(getContrastRatio(icon.props.stroke, colors.topBar)).toBeGreaterThanOrEqual(4.5);
+  test('the Settings icon in the menu is visible', async () => {
+    await pressButton('Menu');
+
+    expect(getIconContrast(screen.getByRole('menuitem', { name: 'Settings' }))).toBeGreaterThanOrEqual(4.5);
   });
 
   test('the menu is readable', async () => {
