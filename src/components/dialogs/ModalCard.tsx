@@ -18,13 +18,15 @@ export function ModalCard({ position, onDismiss, children }: Props): ReactNode {
   const palette = usePalette('setup');
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safeAreaMargins = { marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right };
+  // The border separates a black card from the dimmed screen.
+  const cardColors = { backgroundColor: palette.button, borderColor: palette.outline };
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={[styles.screen, { backgroundColor: palette.scrim }]}>
         <Pressable role="button" aria-label={t`Dismiss`} onPress={onDismiss} style={StyleSheet.absoluteFill} />
         <View style={[styles.safeArea, styles[position], safeAreaMargins]}>
-          <View style={[styles.card, position === 'center' && styles.wideCard, { backgroundColor: palette.button }]}>
+          <View style={[styles.card, position === 'center' && styles.wideCard, cardColors]}>
             <Surface name="setup">{children}</Surface>
           </View>
         </View>
@@ -38,6 +40,12 @@ const styles = StyleSheet.create({
   safeArea: { flex: 1, padding: SPACING.sm, pointerEvents: 'box-none' },
   center: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.lg },
   topRight: { alignItems: 'flex-end' },
-  card: { flexShrink: 1, maxWidth: '100%', borderRadius: CORNER_RADIUS.dialog, overflow: 'hidden' },
+  card: {
+    flexShrink: 1,
+    maxWidth: '100%',
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: CORNER_RADIUS.dialog,
+    overflow: 'hidden',
+  },
   wideCard: { width: 560 },
 });

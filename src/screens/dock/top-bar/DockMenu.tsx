@@ -13,7 +13,7 @@ import { CONTROL_SIZE, ICON_SIZE, SPACING } from '../../../components/theme/toke
 import { useMenuItems } from './useMenuItems';
 
 function MenuPopup({ onClose }: { onClose: () => void }): ReactNode {
-  const palette = usePalette();
+  const palette = usePalette('setup');
   const items = useMenuItems();
 
   return (
