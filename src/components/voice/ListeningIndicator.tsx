@@ -17,7 +17,7 @@ export function ListeningIndicator(): ReactNode {
 
   return (
     <View accessible role="img" aria-label={isPaused ? t`Microphone off` : t`Microphone on`} style={styles.indicator}>
-      <Icon color={isPaused ? palette.secondaryText : palette.badge} size={ICON_SIZE.bar} />
+      <Icon color={isPaused ? palette.secondaryText : palette.accent} size={ICON_SIZE.bar} />
     </View>
   );
 }
