@@ -25,7 +25,8 @@ function PlayStateIcon({ size }: { size: number }): ReactNode {
   const palette = usePalette();
   const isPlaying = useStore(useServices().media.store, (state) => state.session?.isPlaying);
   return (
-    <View aria-label={isPlaying ? t`Playing` : t`Paused`}>
+    // Not collapsable: Android would otherwise drop this view, and its label with it.
+    <View collapsable={false} aria-label={isPlaying ? t`Playing` : t`Paused`}>
       {isPlaying ? <AudioLines color={palette.accent} size={size} /> : <Pause color={palette.label} size={size} />}
     </View>
   );

@@ -26,7 +26,12 @@ export function SetupScreenFrame({ header, children }: FrameProps): ReactNode {
   const { bottom, left, right } = useSafeAreaInsets();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.background }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the navigation bar, for which the content already has padding.
+      keyboardVerticalOffset={-bottom}
+      style={[styles.fill, { backgroundColor: palette.background }]}
+    >
       <TopBarFrame>
         <IconButton icon={ArrowLeft} label={t`Back`} onPress={() => navigation.goBack()} />
         {header}

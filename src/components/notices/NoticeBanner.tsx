@@ -8,23 +8,24 @@ import { isDrivingScreen } from '../../features/navigation/createNavigationServi
 import type { Notice } from '../../features/notices/Notice';
 import { useServices } from '../../services/ServicesContext';
 import { PressableArea } from '../controls/PressableArea';
+import { useKeyboardHeight } from '../layout/useKeyboardHeight';
 import { AppText } from '../text/AppText';
 import { usePalette } from '../theme/PaletteProvider';
 import { CONTROL_SIZE, CORNER_RADIUS, SPACING } from '../theme/tokens';
 
 import { NOTICE_MESSAGES } from './noticeMessages';
 
-function NoticeContent({ notice }: { notice: Notice }): ReactNode {
+function NoticeContent({ notice, keyboardHeight }: { notice: Notice; keyboardHeight: number }): ReactNode {
   const { t, i18n } = useLingui();
   const { navigation, notices } = useServices();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isOverTopBar = useStore(navigation.store, (state) => isDrivingScreen(state.screenKind));
-  const position = isOverTopBar ? { top: insets.top } : { bottom: insets.bottom + SPACING.md };
+  const position = isOverTopBar ? { top: insets.top } : { bottom: insets.bottom + keyboardHeight + SPACING.md };
   const { text, actionLabel } = NOTICE_MESSAGES[notice.code];
 
   return (
-    <View style={[styles.container, position, { left: insets.left, right: insets.right }]}>
+    <View testID="notice-banner" style={[styles.container, position, { left: insets.left, right: insets.right }]}>
       <View style={[styles.banner, { backgroundColor: palette.badge }]}>
         <Pressable role="alert" aria-live="polite" onPress={notices.dismissNotice} style={styles.message}>
           <AppText variant="emphasis" color="badgeText">
@@ -46,7 +47,8 @@ function NoticeContent({ notice }: { notice: Notice }): ReactNode {
 /** Shows the current notice: over the top bar on driving screens, where it covers no button, and otherwise at the bottom. */
 export function NoticeBanner(): ReactNode {
   const notice = useStore(useServices().notices.store, (state) => state.notice);
-  return notice && <NoticeContent notice={notice} />;
+  const keyboardHeight = useKeyboardHeight();
+  return notice && <NoticeContent notice={notice} keyboardHeight={keyboardHeight} />;
 }
 
 const styles = StyleSheet.create({

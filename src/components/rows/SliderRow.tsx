@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../theme/PaletteProvider';
@@ -13,15 +13,21 @@ interface Props extends Omit<RowProps, 'valueText'> {
   max: number;
   step: number;
   formatValue: (value: number) => string;
-  /** Called on release, so that a drag causes one write. */
+  /** Called when a drag ends, so that it causes one write, and on each step by a screen reader or a key. */
   onChange: (value: number) => void;
 }
 
 export function SliderRow({ value, min, max, step, formatValue, onChange, ...rowProps }: Props): ReactNode {
   const palette = usePalette();
   const [draftValue, setDraftValue] = useState<number | null>(null);
+  const isDragging = useRef(false);
+
+  function startDrag(): void {
+    isDragging.current = true;
+  }
 
   function commitValue(nextValue: number): void {
+    isDragging.current = false;
     setDraftValue(null);
     onChange(nextValue);
   }
@@ -30,7 +36,7 @@ export function SliderRow({ value, min, max, step, formatValue, onChange, ...row
     <View>
       <RowContent {...rowProps} valueText={formatValue(draftValue ?? value)} />
       <Slider
-        aria-label={rowProps.title}
+        accessibilityLabel={rowProps.title}
         value={value}
         minimumValue={min}
         maximumValue={max}
@@ -38,7 +44,9 @@ export function SliderRow({ value, min, max, step, formatValue, onChange, ...row
         minimumTrackTintColor={palette.accent}
         maximumTrackTintColor={palette.outline}
         thumbTintColor={palette.accent}
-        onValueChange={setDraftValue}
+        onSlidingStart={startDrag}
+        // Android calls `onSlidingComplete` only after a touch.
+        onValueChange={(nextValue) => (isDragging.current ? setDraftValue(nextValue) : onChange(nextValue))}
         onSlidingComplete={commitValue}
         style={styles.slider}
       />

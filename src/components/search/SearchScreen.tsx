@@ -38,7 +38,7 @@ export function SearchScreen<Item extends SearchItem>(props: Props<Item>): React
       {items.length === 0 ? emptyMessage : t`Nothing found for “${query}”. Try a shorter search.`}
     </AppText>
   ) : (
-    <ActivityIndicator aria-label={t`Loading`} size="large" color={palette.accent} style={styles.spinner} />
+    <ActivityIndicator accessibilityLabel={t`Loading`} size="large" color={palette.accent} style={styles.spinner} />
   );
 
   return (

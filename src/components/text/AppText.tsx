@@ -7,11 +7,19 @@ import { usePalette } from '../theme/PaletteProvider';
 interface Props extends TextProps {
   variant?: keyof typeof variants;
   color?: keyof Palette;
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 export function AppText({ variant = 'body', color = 'label', style, ...textProps }: Props): ReactNode {
   const palette = usePalette();
-  return <Text {...textProps} style={[variants[variant], { color: palette[color] }, style]} />;
+  return (
+    <Text
+      // Unlike `View`, `Text` does not convert `aria-live` to the prop that Android reads.
+      accessibilityLiveRegion={textProps['aria-live']}
+      {...textProps}
+      style={[variants[variant], { color: palette[color] }, style]}
+    />
+  );
 }
 
 const variants = StyleSheet.create({

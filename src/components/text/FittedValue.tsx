@@ -11,6 +11,12 @@ import { ValueClearanceContext } from './ValueClearanceContext';
 
 const LINE_HEIGHT_EM = 1.1;
 
+/**
+ * In dp. Android rounds `lineHeight` up to a whole pixel, and `adjustsFontSizeToFit` does not reduce it. If the line
+ * were then higher than its box, no font size would fit and the text would shrink to 4 dp.
+ */
+const LINE_ROUNDING_MARGIN = 1;
+
 interface Props {
   text: string;
   /** The font fits this text too, so that its size does not jump between a short and a long value. */
@@ -24,6 +30,7 @@ export function FittedValue({ text, sizingText = '', maxSize, color = 'cockpitVa
   const widthEm = Math.max(estimateTextWidthEm(text), estimateTextWidthEm(sizingText));
   const maxFontSize = Math.max(1, Math.floor(Math.min(maxSize.width / widthEm, maxSize.height / LINE_HEIGHT_EM)));
   const { fontSize, offsetY } = applyClearance(maxFontSize, widthEm, use(ValueClearanceContext));
+  const lineHeight = fontSize * LINE_HEIGHT_EM;
 
   return (
     <AppText
@@ -32,7 +39,7 @@ export function FittedValue({ text, sizingText = '', maxSize, color = 'cockpitVa
       numberOfLines={1}
       // Covers system fonts that are wider than the estimate.
       adjustsFontSizeToFit
-      style={[styles.value, { top: offsetY, fontSize, lineHeight: fontSize * LINE_HEIGHT_EM }]}
+      style={[styles.value, { top: offsetY, height: lineHeight + LINE_ROUNDING_MARGIN, fontSize, lineHeight }]}
     >
       {text}
     </AppText>
