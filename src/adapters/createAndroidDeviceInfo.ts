@@ -2,10 +2,23 @@ import Constants from 'expo-constants';
 import { totalMemory } from 'expo-device';
 import { getCalendars, getLocales } from 'expo-localization';
 
+import { schedulerModule } from '../../modules/car-dock/src/SchedulerModule';
 import type { DeviceInfo } from '../platform/DeviceInfo';
 
 /** Excludes numeric regions, such as the 419 of Latin American Spanish. */
 const COUNTRY_CODE_PATTERN = /^[A-Z]{2}$/;
+
+function getLocalDate(timestampMs: number): Date {
+  const shiftedDate = new Date(timestampMs + schedulerModule.getUtcOffsetMs(timestampMs));
+  return new Date(
+    shiftedDate.getUTCFullYear(),
+    shiftedDate.getUTCMonth(),
+    shiftedDate.getUTCDate(),
+    shiftedDate.getUTCHours(),
+    shiftedDate.getUTCMinutes(),
+    shiftedDate.getUTCSeconds(),
+  );
+}
 
 export function createAndroidDeviceInfo(): DeviceInfo {
   return {
@@ -21,6 +34,8 @@ export function createAndroidDeviceInfo(): DeviceInfo {
         uses24HourClock: getCalendars()[0].uses24hourClock === true,
       };
     },
+
+    getLocalDate,
 
     getTotalMemoryBytes: () => totalMemory,
   };

@@ -9,6 +9,11 @@ export interface DeviceLocale {
 export interface DeviceInfo {
   getAppVersion: () => string;
   getLocale: () => DeviceLocale;
+  /**
+   * Returns a date whose `getHours`, `getDate` and so on give `timestampMs` in the phone's current time zone. Hermes's
+   * own dates keep the zone in which the process started. The result's `getTime` has no meaning.
+   */
+  getLocalDate: (timestampMs: number) => Date;
   /** RAM as Android reports it, which is less than the nominal size. Null if unknown. */
   getTotalMemoryBytes: () => number | null;
 }

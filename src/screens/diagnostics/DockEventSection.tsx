@@ -44,7 +44,7 @@ function DockEventRow({ cause, outcome, timestampMs }: DockLogEntry): ReactNode 
   const { t } = useLingui();
   const [clockFormat] = useSetting('clockFormat');
   const [dateStyle] = useSetting('dateStyle');
-  const date = new Date(timestampMs);
+  const date = useServices().platform.deviceInfo.getLocalDate(timestampMs);
   const dateText = `${formatDate(date, dateStyle)}, ${formatTime(date, clockFormat)}`;
 
   return (
