@@ -8,17 +8,20 @@ const BUTTONS = [
   createButton({ type: 'appShortcut', name: 'Work', packageName: 'com.example.maps', shortcutId: 'work' }),
 ];
 
-test("a shortcut button shows the shortcut's own icon", async () => {
+async function renderWithIconUri(iconUri) {
   const platform = await createTestPlatform();
-  jest.spyOn(platform.shortcutHost, 'getShortcutIconUri').mockResolvedValue('file:///work.png');
+  jest.spyOn(platform.shortcutHost, 'getShortcutIconUri').mockResolvedValue(iconUri);
+  await renderApp({ platform, buttons: BUTTONS, permissions: { location: 'granted', homeRole: 'granted' } });
+}
 
-  await renderApp({ platform, buttons: BUTTONS, permissions: { location: 'granted' } });
+test("a shortcut button shows the shortcut's own icon", async () => {
+  await renderWithIconUri('file:///work.png');
 
   expect(screen.getByTestId('shortcut-icon')).toHaveProp('source', { uri: 'file:///work.png' });
 });
 
-test("a shortcut button shows only its app's icon without the home role", async () => {
-  await renderApp({ buttons: BUTTONS });
+test("a shortcut without an icon shows only its app's icon", async () => {
+  await renderWithIconUri(null);
 
   expect(screen.getByTestId(/-icon$/)).toHaveProp('testID', 'app-icon');
 });
