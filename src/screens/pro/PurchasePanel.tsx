@@ -39,7 +39,7 @@ export function PurchasePanel({ onChooseWidget }: Props): ReactNode {
 
   return (
     <View style={styles.panel}>
-      <View aria-live="polite" style={styles.texts}>
+      <View aria-live="polite" collapsable={false} style={styles.texts}>
         <AppText role="heading" variant="driving" style={styles.title}>
           {t(title)}
         </AppText>
