@@ -11,8 +11,7 @@ const MIN_AREA_RATIO = 0.35;
  */
 export function getLabelAreaTop(layout: FaceLayout, tileHeight: number): number {
   const labelHeight = Math.max(1, layout.labelLineCount) * layout.labelLineHeight;
-  const contentHeight = Math.max(layout.imageSize, layout.maxValueSize.height);
   // `ButtonFace` centres the content and the label together.
-  const labelTop = (tileHeight + contentHeight - labelHeight) / 2;
+  const labelTop = (tileHeight + layout.contentHeight - labelHeight) / 2;
   return clamp(labelTop, tileHeight * MIN_AREA_RATIO, tileHeight * (1 - MIN_AREA_RATIO));
 }
