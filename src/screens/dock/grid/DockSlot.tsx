@@ -8,6 +8,7 @@ import type { Frame, Size } from '../../../features/buttons/gridLayout';
 import { isWidgetButton } from '../../../features/widgets/WidgetButton';
 import { useServices } from '../../../services/ServicesContext';
 
+import { AppShortcutTile } from './AppShortcutTile';
 import { AssignedTile } from './AssignedTile';
 import { useDragContext } from './drag/DragContext';
 import { EmptyTile } from './EmptyTile';
@@ -30,11 +31,13 @@ interface Props {
 }
 
 function ButtonTile({ button, frame }: { button: Button; frame: Frame }): ReactNode {
-  return isWidgetButton(button) ? (
-    <WidgetTile button={button} frame={frame} />
-  ) : (
-    <AssignedTile button={button} frame={frame} />
-  );
+  if (isWidgetButton(button)) {
+    return <WidgetTile button={button} frame={frame} />;
+  }
+  if (button.action.type === 'appShortcut') {
+    return <AppShortcutTile button={button} shortcut={button.action} frame={frame} />;
+  }
+  return <AssignedTile button={button} frame={frame} />;
 }
 
 export function DockSlot({ position, frame, overlay: Overlay }: Props): ReactNode {
