@@ -26,6 +26,7 @@ export function ButtonPreview({ button }: { button: Button }): ReactNode {
     <View
       role="group"
       aria-label={t`Preview`}
+      collapsable={false}
       style={[styles.preview, { width: width * scale, height: height * scale }]}
     >
       <View style={[styles.tile, { width, height, backgroundColor: palette.button, transform: [{ scale }] }]}>
