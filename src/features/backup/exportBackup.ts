@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit/object';
 
+import type { DeviceInfo } from '../../platform/DeviceInfo';
 import type { DocumentExchange } from '../../platform/DocumentExchange';
 import type { ImageStore } from '../../platform/ImageStore';
 import type { Button, ButtonImage } from '../buttons/Button';
@@ -14,6 +15,7 @@ import {
 } from './format/Backup';
 
 export interface ExportDependencies {
+  deviceInfo: DeviceInfo;
   documentExchange: DocumentExchange;
   imageStore: ImageStore;
 }
@@ -41,7 +43,8 @@ function buildFileName(date: Date): string {
   return `car-dock-backup-${dateParts.map((part) => String(part).padStart(2, '0')).join('-')}.json`;
 }
 
-export async function exportBackup(setup: Setup, { documentExchange, imageStore }: ExportDependencies): Promise<void> {
+export async function exportBackup(setup: Setup, dependencies: ExportDependencies): Promise<void> {
+  const { deviceInfo, documentExchange, imageStore } = dependencies;
   const now = new Date();
   const backup: Backup = {
     format: BACKUP_FORMAT,
@@ -51,5 +54,6 @@ export async function exportBackup(setup: Setup, { documentExchange, imageStore 
     colors: setup.colors,
     buttons: await Promise.all(setup.buttons.map((button) => createBackupButton(button, imageStore))),
   };
-  await documentExchange.shareJsonFile(buildFileName(now), JSON.stringify(backup, null, 2));
+  const fileName = buildFileName(deviceInfo.getLocalDate(now.getTime()));
+  await documentExchange.shareJsonFile(fileName, JSON.stringify(backup, null, 2));
 }

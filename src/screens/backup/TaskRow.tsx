@@ -17,7 +17,7 @@ export function TaskRow({ isPending, isDisabled, onPress, ...rowProps }: Props):
   return (
     <PressableArea aria-busy={isPending} disabled={isDisabled} onPress={onPress}>
       <RowContent {...rowProps}>
-        <ActivityIndicator aria-hidden animating={isPending} color={palette.accent} />
+        <ActivityIndicator aria-hidden importantForAccessibility="no" animating={isPending} color={palette.accent} />
       </RowContent>
     </PressableArea>
   );
