@@ -57,16 +57,16 @@ export function createBackupService(dependencies: Dependencies): BackupService {
   }
 
   async function readBackup(): Promise<PickResult> {
-    const document = await documentExchange.pickTextFile(MAX_BACKUP_SIZE_MB * BYTES_PER_MB);
-    if (document.kind === 'canceled') {
+    const pickedFile = await documentExchange.pickTextFile(MAX_BACKUP_SIZE_MB * BYTES_PER_MB);
+    if (pickedFile.kind === 'canceled') {
       return { kind: 'canceled' };
     }
-    if (document.kind === 'tooLarge') {
+    if (pickedFile.kind === 'tooLarge') {
       return { kind: 'invalid', problem: { code: 'tooLarge' } };
     }
     // Loaded on first use, because evaluating arktype would slow every start.
     const { parseBackup } = await import('./format/parseBackup');
-    const result = parseBackup(document.text);
+    const result = parseBackup(pickedFile.text);
     return result.kind === 'valid'
       ? { ...result, summary: await summarizeBackup(result.backup, dependencies) }
       : result;
