@@ -1,4 +1,8 @@
+import { removeNonHermesBuiltIns } from './removeNonHermesBuiltIns';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+
+removeNonHermesBuiltIns();
 
 beforeEach(() => {
   // In local time, so that tests expect the same clock text in every time zone.

@@ -15,7 +15,7 @@ interface Props extends Omit<RowProps, 'icon'> {
 /** A row that names something missing, with the button that fixes it. */
 export function ProblemRow({ remedyLabel, onRemedy, ...rowProps }: Props): ReactNode {
   return (
-    <View role="group" aria-label={rowProps.title}>
+    <View collapsable={false} role="group" aria-label={rowProps.title}>
       <RowContent icon={TriangleAlert} iconColor="errorText" {...rowProps} />
       {remedyLabel !== undefined && (
         <TextButton variant="outlined" label={remedyLabel} onPress={onRemedy} style={styles.button} />

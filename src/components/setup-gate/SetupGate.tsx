@@ -52,7 +52,10 @@ export function SetupGate({ children }: PropsWithChildren): ReactNode {
 
   return (
     <>
-      <View style={isOpen ? styles.visible : styles.hidden}>{hasBeenOpen && children}</View>
+      {/* Not collapsable: hiding would otherwise reparent an open dialog, which Android reopens above the prompt. */}
+      <View testID="gated-screen" collapsable={false} style={isOpen ? styles.visible : styles.hidden}>
+        {hasBeenOpen && children}
+      </View>
       {isFocused && prompt}
     </>
   );
