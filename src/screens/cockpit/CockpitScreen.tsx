@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSafeAreaSize } from '../../components/layout/useSafeAreaSize';
 import { GRID_GAP } from '../../features/buttons/gridLayout';
 import { DISPLAY_TYPES } from '../../features/displays/DisplayType';
+import { useServices } from '../../services/ServicesContext';
 import { useSetting } from '../../services/useSetting';
 import type { ScreenProps } from '../routes';
 
@@ -13,8 +14,9 @@ import { CockpitCenter } from './CockpitCenter';
 import { calculateCockpitLayout } from './cockpitLayout';
 import { CockpitTile } from './CockpitTile';
 
-export function CockpitScreen({ navigation, route }: ScreenProps<'Cockpit'>): ReactNode {
+export function CockpitScreen({ route }: ScreenProps<'Cockpit'>): ReactNode {
   const { t } = useLingui();
+  const { buttonActions } = useServices();
   const { top, left } = useSafeAreaInsets();
   const screenSize = useSafeAreaSize();
   const [isMirrored] = useSetting('mirrorCockpit');
@@ -30,7 +32,7 @@ export function CockpitScreen({ navigation, route }: ScreenProps<'Cockpit'>): Re
       <Pressable
         role="button"
         aria-label={t`Close Cockpit`}
-        onPress={() => navigation.popTo('Dock')}
+        onPress={buttonActions.closeCockpit}
         style={StyleSheet.absoluteFill}
       />
       <View
