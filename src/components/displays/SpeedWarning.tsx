@@ -25,7 +25,7 @@ export function SpeedWarning({ text, sizingText, maxSize }: Props): ReactNode {
 
   return (
     <View style={styles.row}>
-      <View role="img" aria-label={t`Too fast`}>
+      <View collapsable={false} role="img" aria-label={t`Too fast`}>
         <TriangleAlert color={palette.errorText} size={markSize} strokeWidth={2.5} />
       </View>
       <View style={styles.value}>

@@ -29,5 +29,5 @@ export function CockpitCaption({ text, color }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  caption: { textAlign: 'center', pointerEvents: 'none' },
+  caption: { textAlign: 'center' },
 });

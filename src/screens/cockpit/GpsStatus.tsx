@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LocationPrompt } from '../../components/displays/LocationPrompt';
@@ -18,5 +19,16 @@ export function GpsStatus(): ReactNode {
   if (access !== 'available') {
     return <LocationPrompt access={access} />;
   }
-  return !hasFix && <CockpitCaption text={t`No GPS fix`} color="secondaryText" />;
+  return (
+    !hasFix && (
+      <View style={styles.caption}>
+        <CockpitCaption text={t`No GPS fix`} color="secondaryText" />
+      </View>
+    )
+  );
 }
+
+const styles = StyleSheet.create({
+  // Lets a tap close the Cockpit. Android ignores `pointerEvents` on the text itself.
+  caption: { pointerEvents: 'none' },
+});
