@@ -14,10 +14,14 @@ function selectDisplayFormats(settings: DisplayFormats): DisplayFormats {
 
 /** Returns the display's current text. A fix or a new minute causes a render only if it changes that text. */
 export function useDisplayValue(type: DisplayType, formatOverrides?: Partial<DisplayFormats>): string {
-  const { clock, location, settings } = useServices();
+  const { clock, location, platform, settings } = useServices();
   const formats = { ...useStore(settings.store, useShallow(selectDisplayFormats)), ...formatOverrides };
 
+  function getLocalDate(): Date {
+    return platform.deviceInfo.getLocalDate(Date.now());
+  }
+
   return useSyncExternalStore(isGpsDisplayType(type) ? location.store.subscribe : clock.subscribeToMinutes, () =>
-    formatDisplayValue(type, { gpsValues: location.store.getState().reading, now: new Date(), formats }),
+    formatDisplayValue(type, { gpsValues: location.store.getState().reading, getLocalDate, formats }),
   );
 }

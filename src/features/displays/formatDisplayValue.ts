@@ -14,11 +14,12 @@ export interface GpsValues {
 
 interface DisplayInput {
   gpsValues: GpsValues | null;
-  now: Date;
+  /** Called only for the time and the date, because it asks the device for its time zone. */
+  getLocalDate: () => Date;
   formats: DisplayFormats;
 }
 
-export function formatDisplayValue(type: DisplayType, { gpsValues, now, formats }: DisplayInput): string {
+export function formatDisplayValue(type: DisplayType, { gpsValues, getLocalDate, formats }: DisplayInput): string {
   const { speedMps = null, headingDeg = null, altitudeM = null } = gpsValues ?? {};
   switch (type) {
     case 'speed':
@@ -28,8 +29,8 @@ export function formatDisplayValue(type: DisplayType, { gpsValues, now, formats 
     case 'altitude':
       return formatAltitude(altitudeM, formats.altitudeUnit);
     case 'time':
-      return formatTime(now, formats.clockFormat);
+      return formatTime(getLocalDate(), formats.clockFormat);
     case 'date':
-      return formatDate(now, formats.dateStyle);
+      return formatDate(getLocalDate(), formats.dateStyle);
   }
 }
