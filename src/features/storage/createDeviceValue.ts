@@ -1,30 +1,42 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { SqlRow } from '../../platform/SqlDriver';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 
-import type { PendingWrite, StorageService } from './createStorageService';
+import type { PendingWrite, StorageService, WriteOptions } from './createStorageService';
+import type { TypeGuard } from './typeGuards';
 
 /** A small JSON value that survives a restart but belongs to this device, so no backup contains it. */
 export interface DeviceValue<Value> {
   store: ReadonlyStore<Value>;
   loadValue: () => Promise<void>;
   /** `getNextValue` receives the value that all earlier writes left. Resolves to whether the write was committed. */
-  updateValue: (getNextValue: (value: Value) => Value) => Promise<boolean>;
+  updateValue: (getNextValue: (value: Value) => Value, options?: WriteOptions) => Promise<boolean>;
   /** Prepares replacing the value as part of a larger transaction. */
   prepareWrite: (value: Value) => PendingWrite;
 }
 
+/** A stored value that `isValue` refuses is reported, and `defaultValue` takes its place. */
 export function createDeviceValue<Value>(
   storage: StorageService,
   key: string,
-  defaultValue: Value,
+  defaultValue: NoInfer<Value>,
+  isValue: TypeGuard<Value>,
 ): DeviceValue<Value> {
   const store = createStore<Value>(() => defaultValue);
+
+  function parseRow(row: SqlRow): Value {
+    const value: unknown = JSON.parse(String(row.value_json));
+    if (!isValue(value)) {
+      throw new TypeError(`value_json of device value ${key} has the wrong shape`);
+    }
+    return value;
+  }
 
   async function loadValue(): Promise<void> {
     const [value = defaultValue] = await storage.readRows(
       { sql: 'SELECT value_json FROM device_values WHERE key = ?', parameters: [key] },
-      (row) => JSON.parse(String(row.value_json)) as Value,
+      parseRow,
     );
     store.setState(value, true);
   }
@@ -42,6 +54,7 @@ export function createDeviceValue<Value>(
     store,
     loadValue,
     prepareWrite,
-    updateValue: (getNextValue) => storage.commitWrite(() => prepareWrite(getNextValue(store.getState()))),
+    updateValue: (getNextValue, options) =>
+      storage.commitWrite(() => prepareWrite(getNextValue(store.getState())), options),
   };
 }

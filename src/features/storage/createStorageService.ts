@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import { openDatabase } from '../../database/openDatabase';
 import type { SqlDriver, SqlRow, SqlStatement } from '../../platform/SqlDriver';
 import type { ErrorReporter } from '../notices/createErrorReporter';
 
@@ -9,14 +10,25 @@ export interface PendingWrite {
   onCommit: () => void;
 }
 
+export interface WriteOptions {
+  /** Shows no notice on failure. For a periodic write, whose notice would return throughout a drive. */
+  isSilent?: boolean;
+}
+
 export interface StorageService {
+  /** Migrates the database, or quarantines and rebuilds a corrupt one. Call it before any other method. */
+  openStorage: () => Promise<void>;
+  /** The number of corrupt databases that this installation has quarantined. */
+  getQuarantineCount: () => number;
+  /** Whether a quarantined database or a row that `readRows` left out may refer to images, widget ids or pins. */
+  hasUnreadableData: () => boolean;
   /** Returns the parsed rows. A row for which `parseRow` throws is reported and left out. */
   readRows: <Value>(statement: SqlStatement, parseRow: (row: SqlRow) => Value) => Promise<Value[]>;
   /**
    * Calls `prepareWrite` after all earlier writes have finished, so that it sees their result, and commits what it
    * returns. Resolves to false if it returns null, or with a notice if the write fails. Never rejects.
    */
-  commitWrite: (prepareWrite: () => PendingWrite | null) => Promise<boolean>;
+  commitWrite: (prepareWrite: () => PendingWrite | null, options?: WriteOptions) => Promise<boolean>;
 }
 
 interface Dependencies {
@@ -26,6 +38,14 @@ interface Dependencies {
 
 export function createStorageService({ sqlDriver, errors }: Dependencies): StorageService {
   const enqueueWrite = pLimit(1);
+  /** Undefined while it is unknown. */
+  let quarantineCount: number | undefined;
+  let hasUnreadableRow = false;
+
+  async function openStorage(): Promise<void> {
+    await enqueueWrite(openDatabase, sqlDriver, errors.reportError);
+    quarantineCount = await errors.runGuarded(sqlDriver.countQuarantinedDatabases);
+  }
 
   async function executeWrite(prepareWrite: () => PendingWrite | null): Promise<boolean> {
     const write = prepareWrite();
@@ -39,20 +59,26 @@ export function createStorageService({ sqlDriver, errors }: Dependencies): Stora
   }
 
   return {
+    openStorage,
+    getQuarantineCount: () => quarantineCount ?? 0,
+    hasUnreadableData: () => hasUnreadableRow || quarantineCount !== 0,
+
     async readRows(statement, parseRow) {
       const rows = await sqlDriver.executeQuery(statement);
       return rows.flatMap((row) => {
         try {
           return [parseRow(row)];
         } catch (error) {
+          hasUnreadableRow = true;
           errors.reportError(error);
           return [];
         }
       });
     },
 
-    async commitWrite(prepareWrite) {
-      const isCommitted = await errors.runGuarded(() => enqueueWrite(executeWrite, prepareWrite), 'saveFailed');
+    async commitWrite(prepareWrite, { isSilent = false } = {}) {
+      const noticeCode = isSilent ? undefined : 'saveFailed';
+      const isCommitted = await errors.runGuarded(() => enqueueWrite(executeWrite, prepareWrite), noticeCode);
       return isCommitted ?? false;
     },
   };
