@@ -10,9 +10,11 @@ import { createSqlJsDriver } from './fakes/createSqlJsDriver';
 const DATABASE_KEY = 'database';
 
 async function openPersistedDatabase(): Promise<SqlDriver> {
-  const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
-  const database = new Database(Uint8Array.fromBase64(localStorage.getItem(DATABASE_KEY) ?? ''));
-  return createSqlJsDriver(database, () => localStorage.setItem(DATABASE_KEY, database.export().toBase64()));
+  const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
+  return createSqlJsDriver(sqlJs, {
+    fileBytes: Uint8Array.fromBase64(localStorage.getItem(DATABASE_KEY) ?? ''),
+    onCommit: (database) => localStorage.setItem(DATABASE_KEY, database.export().toBase64()),
+  });
 }
 
 function persistStore<State>(key: string, store: StoreApi<State>): void {

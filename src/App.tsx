@@ -17,13 +17,13 @@ import { startServices } from './services/startServices';
 
 function AppContent(): ReactNode {
   const services = useServices();
-  const status = useStore(services.startupStore, (state) => state.status);
+  const { status, databaseProblem } = useStore(services.startupStore);
 
   switch (status) {
     case 'starting':
       return null;
     case 'failed':
-      return <RecoveryScreen onRetry={() => void startServices(services)} />;
+      return <RecoveryScreen databaseProblem={databaseProblem} onRetry={() => void startServices(services)} />;
     case 'ready':
       return (
         <PaletteProvider>

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { VoiceServices } from '../features/voice/createVoiceServices';
 import type { DevicePlatform } from '../platform/DevicePlatform';
+import type { DatabaseProblem } from '../platform/SqlDriver';
 
 import type { ActionServices } from './groups/createActionServices';
 import type { CoreServices } from './groups/createCoreServices';
@@ -13,6 +14,8 @@ import type { ThemeServices } from './groups/createThemeServices';
 
 export interface StartupState {
   status: 'starting' | 'ready' | 'failed';
+  /** The cause of a `failed` status, if it is known. */
+  databaseProblem?: DatabaseProblem | null;
 }
 
 /** Created once for each process, outside React, because some services work while no screen is mounted. */

@@ -1,13 +1,23 @@
-import { migrateDatabase } from '../database/migrateDatabase';
 import { getDefaultSettings } from '../features/settings/defaultSettings';
 import { runStoreEffect } from '../features/state/runStoreEffect';
+import { getDatabaseProblem } from '../platform/SqlDriver';
 
 import type { Services } from './Services';
 
+const START_TIMEOUT_MS = 10_000;
+const DEVICE_STATE_TIMEOUT_MS = 2_000;
+
+/** The Dock works without this state, so an answer after `DEVICE_STATE_TIMEOUT_MS` is applied but not awaited. */
+function loadDeviceState({ automaticTheme, permissions, platform }: Services): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const cancelTimeout = platform.scheduler.scheduleTimeout(() => resolve(null), DEVICE_STATE_TIMEOUT_MS);
+    Promise.all([automaticTheme.loadState(), permissions.loadState()]).finally(cancelTimeout).then(resolve, reject);
+  });
+}
+
 async function loadStoredState(services: Services): Promise<void> {
-  await migrateDatabase(services.platform.sqlDriver);
+  await services.storage.openStorage();
   const statefulServices = [
-    services.automaticTheme,
     services.autoResponse,
     services.backups,
     services.buttons,
@@ -16,8 +26,8 @@ async function loadStoredState(services: Services): Promise<void> {
     services.dockEvents,
     services.dockingActions,
     services.dockMode,
+    services.importOffer,
     services.locationAccess,
-    services.permissions,
     services.pinRecord,
     services.pro,
     services.settings,
@@ -71,23 +81,42 @@ function startSubscriptions(services: Services): void {
   services.buttonActions.addExitListener(() => services.dockMode.endDockMode('exit'));
 }
 
+function isStarted({ startupStore }: Services): boolean {
+  return startupStore.getState().status === 'ready';
+}
+
+function showStartFailure(services: Services, error: unknown): void {
+  const { errors, i18n, platform, startupStore } = services;
+  errors.reportError(error);
+  if (!isStarted(services)) {
+    // The language setting may be unreadable, so the recovery screen uses the phone's language.
+    void errors.runGuarded(() => i18n.activate(getDefaultSettings(platform.deviceInfo.getLocale()).language));
+    startupStore.setState({ status: 'failed', databaseProblem: getDatabaseProblem(error) });
+  }
+}
+
 /**
- * Migrates the database, loads the stored state and subscribes to the device. Never rejects: the outcome is in
- * `startupStore`. After a failure it can be called again.
+ * Opens the database, loads the stored state and subscribes to the device. Never rejects: the outcome is in
+ * `startupStore`. After a failure it can be called again. A start that exceeds `START_TIMEOUT_MS` counts as failed but
+ * continues, so two calls can overlap: the first to finish loading starts the subscriptions.
  */
 export async function startServices(services: Services): Promise<void> {
-  const { errors, i18n, platform, startupStore } = services;
+  const { platform, startupStore } = services;
   startupStore.setState({ status: 'starting' });
+  const cancelTimeout = platform.scheduler.scheduleTimeout(
+    () => showStartFailure(services, new Error(`startServices did not finish within ${START_TIMEOUT_MS} ms`)),
+    START_TIMEOUT_MS,
+  );
   try {
-    await loadStoredState(services);
+    await Promise.all([loadStoredState(services), loadDeviceState(services)]);
+    if (!isStarted(services)) {
+      followLanguageSetting(services);
+      startSubscriptions(services);
+      startupStore.setState({ status: 'ready' });
+    }
   } catch (error) {
-    errors.reportError(error);
-    // The language setting may be unreadable, so the recovery screen uses the phone's language.
-    await errors.runGuarded(() => i18n.activate(getDefaultSettings(platform.deviceInfo.getLocale()).language));
-    startupStore.setState({ status: 'failed' });
-    return;
+    showStartFailure(services, error);
+  } finally {
+    cancelTimeout();
   }
-  followLanguageSetting(services);
-  startSubscriptions(services);
-  startupStore.setState({ status: 'ready' });
 }

@@ -7,8 +7,8 @@ import { createSqlJsDriver } from '../../dev/fakes/createSqlJsDriver';
 
 const wasmBinary = readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm'));
 
-/** Returns a fake phone with an empty database and no permission granted. */
-export async function createTestPlatform() {
-  const { Database } = await initSqlJs({ wasmBinary });
-  return createFakePlatform(createSqlJsDriver(new Database()));
+/** Returns a fake phone with no permission granted and, by default, an empty database. */
+export async function createTestPlatform(databaseBytes?: Uint8Array) {
+  const sqlJs = await initSqlJs({ wasmBinary });
+  return createFakePlatform(createSqlJsDriver(sqlJs, { fileBytes: databaseBytes }));
 }

@@ -16,13 +16,13 @@ interface Props {
 }
 
 function GalleryImage({ imageId, size }: { imageId: string; size: number }): ReactNode {
-  const { imageStore } = useServices().platform;
+  const { errors, platform } = useServices();
   const palette = usePalette();
   const [imageScale] = useSetting('imageScale');
   const [failedUri, setFailedUri] = useState<string | null>(null);
-  const uri = imageStore.getImageUri(imageId, imageScale);
+  const uri = errors.runWithFallback(() => platform.imageStore.getImageUri(imageId, imageScale), null);
 
-  if (uri === failedUri) {
+  if (uri === null || uri === failedUri) {
     return <ImageOff color={palette.secondaryText} size={size} strokeWidth={1.6} />;
   }
   return (

@@ -13,6 +13,7 @@ interface NoticeMessage {
 export const NOTICE_MESSAGES: Record<NoticeCode, NoticeMessage> = {
   actionFailed: { text: msg`That didn’t work. Please try again.` },
   appNotInstalled: { text: msg`App not installed` },
+  backgroundServiceFailed: { text: msg`Android didn’t let Car Dock run in the background.` },
   backupExportFailed: { text: msg`Couldn’t export. Free up storage space and try again.` },
   backupImported: { text: msg`Backup imported` },
   backupImportUndone: { text: msg`Import undone` },

@@ -1,7 +1,9 @@
+import { isNumber } from 'es-toolkit/predicate';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { createDeviceValue } from '../storage/createDeviceValue';
 import type { StorageService } from '../storage/createStorageService';
+import { isRecordOf } from '../storage/typeGuards';
 
 const REPLY_INTERVAL_MS = 10 * 60_000;
 
@@ -26,7 +28,7 @@ function getUnexpiredTimes(replyTimes: ReplyTimes, nowMs: number): ReplyTimes {
 }
 
 export function createReplyLimiter(storage: StorageService): ReplyLimiter {
-  const records = createDeviceValue<ReplyTimes>(storage, 'smsReplyTimes', {});
+  const records = createDeviceValue(storage, 'smsReplyTimes', {}, isRecordOf(isNumber));
 
   async function deleteExpiredRecords(): Promise<void> {
     const storedTimes = records.store.getState();

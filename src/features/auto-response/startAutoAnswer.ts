@@ -15,7 +15,8 @@ export interface AutoAnswerDependencies extends AnswerCallDependencies {
 /** Answers each call that starts ringing while there is no other call. Stopping cancels a pending answer. */
 export function startAutoAnswer(dependencies: AutoAnswerDependencies): Unsubscribe {
   const { audioModeSource, scheduler, telephony, errors, settings } = dependencies;
-  let hasOtherCall = audioModeSource.getAudioMode() !== 'normal';
+  // An unknown audio mode counts as a call, so that answering never interrupts one.
+  let hasOtherCall = errors.runWithFallback(audioModeSource.getAudioMode, 'inCall') !== 'normal';
   let previousPhoneState: PhoneState = 'idle';
   let cancelAnswer: CancelTimeout | undefined;
 

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isNumber, isString, isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
 
 import type { Billing, StorePurchase } from '../../platform/Billing';
@@ -7,6 +7,7 @@ import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { createDeviceValue } from '../storage/createDeviceValue';
 import type { StorageService } from '../storage/createStorageService';
+import { hasFields, isNullOr } from '../storage/typeGuards';
 
 import {
   applyPurchases,
@@ -39,6 +40,8 @@ export interface TrackerDependencies {
   storage: StorageService;
 }
 
+const isEntitlement = hasFields<Entitlement>({ productId: isString, purchaseToken: isString, verifiedAtMs: isNumber });
+
 function needsAcknowledgement({ productId, state, isAcknowledged }: StorePurchase): boolean {
   return productId === PRO_PRODUCT_ID && state === 'purchased' && !isAcknowledged;
 }
@@ -46,7 +49,7 @@ function needsAcknowledgement({ productId, state, isAcknowledged }: StorePurchas
 export function createEntitlementTracker(dependencies: TrackerDependencies): EntitlementTracker {
   const { billing, scheduler, errors, storage } = dependencies;
   const store = createStore<ProState>(() => ({ entitlement: null, status: 'free', isChecked: false }));
-  const cache = createDeviceValue<Entitlement | null>(storage, 'entitlement', null);
+  const cache = createDeviceValue(storage, 'entitlement', null, isNullOr(isEntitlement));
   let recordedPurchaseCount = 0;
 
   /** A cache of any age counts until a check fails, so that a week without driving locks no widget. */

@@ -1,4 +1,5 @@
 import type { SqlRow, SqlStatement } from '../../platform/SqlDriver';
+import { pickValidSettings } from '../settings/pickValidSettings';
 
 import { isButtonImage, type Button } from './Button';
 import { isButtonAction } from './ButtonAction';
@@ -27,7 +28,7 @@ export function parseButtonRow(row: SqlRow): Button {
     action,
     label: typeof row.label === 'string' ? row.label : null,
     image: isButtonImage(image) ? image : { kind: 'default' },
-    formatOverrides: parseJsonObject(row, 'format_overrides_json'),
+    formatOverrides: pickValidSettings(parseJsonObject(row, 'format_overrides_json')),
     updatedAtMs: Number(row.updated_at_ms),
   };
 }

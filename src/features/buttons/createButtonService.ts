@@ -32,6 +32,8 @@ export interface ButtonService {
   store: ReadonlyStore<ButtonState>;
   retentionStore: ReadonlyStore<RetentionState>;
   loadState: () => Promise<void>;
+  /** If true, a resource that no known button refers to may belong to an unreadable one, and must not be deleted. */
+  mayHaveUnreadableButtons: () => boolean;
   /** Commits the result of `getNextButtons` in one transaction. Refuses, with a notice, to exceed the widget limit. */
   updateButtons: (getNextButtons: ButtonUpdater) => Promise<boolean>;
   assignButton: (position: SlotPosition, action: ButtonAction) => Promise<boolean>;
@@ -90,5 +92,14 @@ export function createButtonService({ notices, storage }: Dependencies): ButtonS
     return () => retentionStore.setState(({ buttonLists }) => ({ buttonLists: without(buttonLists, buttonList) }));
   }
 
-  return { store, retentionStore, loadState, updateButtons, assignButton, prepareWrite, retainButtons };
+  return {
+    store,
+    retentionStore,
+    loadState,
+    mayHaveUnreadableButtons: storage.hasUnreadableData,
+    updateButtons,
+    assignButton,
+    prepareWrite,
+    retainButtons,
+  };
 }

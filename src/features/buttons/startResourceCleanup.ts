@@ -48,5 +48,5 @@ export async function startResourceCleanup<Id>(
 
   buttons.store.subscribe(() => trackIds(getReferencedIds()));
   buttons.retentionStore.subscribe(() => trackIds(getReferencedIds()));
-  trackIds(await listResourceIds());
+  trackIds(buttons.mayHaveUnreadableButtons() ? getReferencedIds() : await listResourceIds());
 }

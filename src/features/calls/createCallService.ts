@@ -1,5 +1,6 @@
 import type { AudioMode, AudioModeSource } from '../../platform/AudioModeSource';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
+import type { ErrorReporter } from '../notices/createErrorReporter';
 
 export interface CallService {
   /**
@@ -9,7 +10,12 @@ export interface CallService {
   watchCalls: (listener: (hasCall: boolean) => void) => Unsubscribe;
 }
 
-export function createCallService({ audioModeSource }: { audioModeSource: AudioModeSource }): CallService {
+interface Dependencies {
+  audioModeSource: AudioModeSource;
+  errors: ErrorReporter;
+}
+
+export function createCallService({ audioModeSource, errors }: Dependencies): CallService {
   return {
     watchCalls(listener) {
       let hadCall: boolean | undefined;
@@ -22,7 +28,7 @@ export function createCallService({ audioModeSource }: { audioModeSource: AudioM
         }
       }
 
-      handleAudioMode(audioModeSource.getAudioMode());
+      handleAudioMode(errors.runWithFallback(audioModeSource.getAudioMode, 'normal'));
       return audioModeSource.subscribeToAudioMode(handleAudioMode);
     },
   };

@@ -4,7 +4,11 @@ export const TRIGGERS = ['power', 'bluetooth', 'magnet'] as const;
 export type Trigger = (typeof TRIGGERS)[number];
 
 /** The starts that no trigger holds. */
-export type UserStartCause = 'manualStart' | 'appStart';
+const USER_START_CAUSES = ['manualStart', 'appStart'] as const;
+
+export type UserStartCause = (typeof USER_START_CAUSES)[number];
+
+export const START_CAUSES = [...TRIGGERS, ...USER_START_CAUSES];
 
 export type StartCause = Trigger | UserStartCause;
 

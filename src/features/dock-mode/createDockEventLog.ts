@@ -1,10 +1,13 @@
+import { isNumber } from 'es-toolkit/predicate';
+
 import type { Monitor } from '../../platform/Monitor';
 import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { createDeviceValue } from '../storage/createDeviceValue';
 import type { StorageService } from '../storage/createStorageService';
+import { hasFields, isArrayOf, isOneOf } from '../storage/typeGuards';
 
-import type { DockEvent } from './DockEvent';
+import { START_CAUSES, TIMEOUT_CAUSES, TRIGGERS, type DockEvent } from './DockEvent';
 
 const MAX_ENTRY_COUNT = 20;
 
@@ -29,8 +32,34 @@ interface Dependencies {
   storage: StorageService;
 }
 
+const hasLogEntryFields = hasFields({
+  id: isNumber,
+  timestampMs: isNumber,
+  cause: isOneOf<DockEvent['cause']>([
+    ...START_CAUSES,
+    ...TRIGGERS.map((trigger) => `${trigger}Loss` as const),
+    ...TIMEOUT_CAUSES,
+    'exit',
+    'manualStop',
+    'openFailure',
+  ]),
+  outcome: isOneOf<DockEvent['outcome']>([
+    'started',
+    'continued',
+    'ignored',
+    'ending',
+    'ended',
+    'notified',
+    'notNotified',
+  ]),
+});
+
+function isLogEntry(value: unknown): value is DockLogEntry {
+  return hasLogEntryFields(value);
+}
+
 export function createDockEventLog({ monitor, errors, storage }: Dependencies): DockEventLog {
-  const log = createDeviceValue<readonly DockLogEntry[]>(storage, 'dockEvents', []);
+  const log = createDeviceValue<readonly DockLogEntry[]>(storage, 'dockEvents', [], isArrayOf(isLogEntry));
   const listeners: ((event: DockEvent) => void)[] = [];
 
   function recordEvent(event: DockEvent): void {

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isNumber, isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
 
 import type { DockWatcher } from '../../platform/DockWatcher';
@@ -7,8 +7,10 @@ import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { createDeviceValue } from '../storage/createDeviceValue';
 import type { StorageService } from '../storage/createStorageService';
+import { hasFields, isArrayOf, isNullOr, isOneOf } from '../storage/typeGuards';
 
 import type { DockEventLog } from './createDockEventLog';
+import { START_CAUSES, TRIGGERS } from './DockEvent';
 import {
   getNextDeadlineMs,
   getStoredState,
@@ -18,6 +20,15 @@ import {
   type StoredDockState,
 } from './DockState';
 import { reduceDockState, type DockInput } from './reduceDockState';
+
+const isSnapshot = hasFields({
+  state: hasFields<StoredDockState>({
+    startCause: isNullOr(isOneOf(START_CAUSES)),
+    holdingTriggers: isArrayOf(isOneOf(TRIGGERS)),
+    ignoredTriggers: isArrayOf(isOneOf(TRIGGERS)),
+  }),
+  bootCount: isNullOr(isNumber),
+});
 
 /** Runs `reduceDockState` on the clock, and keeps its state across a process restart but not across a boot. */
 export interface DockStateMachine {
@@ -37,14 +48,14 @@ interface Dependencies {
 export function createDockStateMachine(dependencies: Dependencies): DockStateMachine {
   const { dockWatcher, scheduler, dockEvents, errors, storage } = dependencies;
   const store = createStore<DockState>(() => INITIAL_DOCK_STATE);
-  const snapshot = createDeviceValue<{ state: StoredDockState; bootCount?: number } | null>(storage, 'dockState', null);
-  let bootCount: number | undefined;
+  const snapshot = createDeviceValue(storage, 'dockState', null, isNullOr(isSnapshot));
+  let bootCount: number | null = null;
   let cancelTimeout: CancelTimeout | undefined;
 
   async function loadState(): Promise<void> {
     await snapshot.loadValue();
     const storedSnapshot = snapshot.store.getState();
-    bootCount = await errors.runGuarded(dockWatcher.getBootCount);
+    bootCount = errors.runWithFallback(dockWatcher.getBootCount, null);
     if (storedSnapshot && storedSnapshot.bootCount === bootCount) {
       store.setState(restoreDockState(storedSnapshot.state, scheduler.getElapsedMs()));
     }

@@ -74,7 +74,9 @@ export function runDockWatcher(machine: DockStateMachine, dependencies: DockWatc
 
   function applyOptions(options: DockWatchOptions | null): undefined {
     if (options) {
-      void errors.runGuarded(() => dockWatcher.startWatching(options));
+      // A start from the background is repeated on resume, so its failure needs no notice.
+      const noticeCode = lifecycle.store.getState().isForeground ? 'backgroundServiceFailed' : undefined;
+      void errors.runGuarded(() => dockWatcher.startWatching(options), noticeCode);
     } else {
       void errors.runGuarded(dockWatcher.stopWatching);
       dispatchSignals(UNWATCHED_SIGNALS);

@@ -1,11 +1,16 @@
+import { isBoolean, isNumber } from 'es-toolkit/predicate';
+
 import type { AudioOutput } from '../../platform/AudioOutput';
 import { createDeviceValue } from '../storage/createDeviceValue';
 import type { StorageService } from '../storage/createStorageService';
+import { hasFields, isNullOr } from '../storage/typeGuards';
 
 interface SavedVolume {
   volume: number;
   isMediaDeviceConnected: boolean;
 }
+
+const isSavedVolume = hasFields<SavedVolume>({ volume: isNumber, isMediaDeviceConnected: isBoolean });
 
 /** Changes the media volume and remembers the previous one, also across a process restart. */
 interface DockingVolume {
@@ -16,7 +21,7 @@ interface DockingVolume {
 }
 
 export function createDockingVolume(audioOutput: AudioOutput, storage: StorageService): DockingVolume {
-  const savedValue = createDeviceValue<SavedVolume | null>(storage, 'volumeBeforeDocking', null);
+  const savedValue = createDeviceValue(storage, 'volumeBeforeDocking', null, isNullOr(isSavedVolume));
 
   async function applyVolume(dockingVolume: number): Promise<void> {
     const { volume, isMediaDeviceConnected } = await audioOutput.getState();

@@ -1,6 +1,7 @@
 export type NoticeCode =
   | 'actionFailed'
   | 'appNotInstalled'
+  | 'backgroundServiceFailed'
   | 'backupExportFailed'
   | 'backupImported'
   | 'backupImportUndone'

@@ -9,6 +9,8 @@ export interface ErrorReporter {
   reportError: (error: unknown, noticeCode?: NoticeCode) => void;
   /** Never rejects: if `task` throws or rejects, reports the error and resolves to undefined. */
   runGuarded: <Result>(task: () => Result | Promise<Result>, noticeCode?: NoticeCode) => Promise<Result | undefined>;
+  /** For a synchronous `task`: if it throws, reports the error and returns `fallback`. */
+  runWithFallback: <Result>(task: () => Result, fallback: Result) => Result;
 }
 
 interface Dependencies {
@@ -32,6 +34,14 @@ export function createErrorReporter({ monitor, notices }: Dependencies): ErrorRe
       } catch (error) {
         reportError(error, noticeCode);
         return undefined;
+      }
+    },
+    runWithFallback(task, fallback) {
+      try {
+        return task();
+      } catch (error) {
+        reportError(error);
+        return fallback;
       }
     },
   };

@@ -1,3 +1,4 @@
+import { isNumber } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
 
 import type { DeviceInfo } from '../../platform/DeviceInfo';
@@ -6,11 +7,14 @@ import type { NoticeService } from '../notices/createNoticeService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { createDeviceValue } from '../storage/createDeviceValue';
 import type { PendingWrite, StorageService } from '../storage/createStorageService';
+import { hasFields, isNullOr } from '../storage/typeGuards';
 
 import { DEFAULT_SETTINGS, getDefaultSettings } from './defaultSettings';
 import { applyDeviceCap, calculateDeviceCap, NO_DEVICE_CAP, type DeviceCap } from './deviceCap';
 import type { Settings } from './Settings';
 import { buildSaveSettingsStatement, parseSettingsRow, SELECT_SETTINGS } from './settingsSql';
+
+const isDeviceCap = hasFields<DeviceCap>({ maxPageCount: isNumber, maxButtonsPerPage: isNumber });
 
 export interface SettingsService {
   store: ReadonlyStore<Settings>;
@@ -31,7 +35,7 @@ interface Dependencies {
 
 export function createSettingsService({ deviceInfo, errors, notices, storage }: Dependencies): SettingsService {
   const store = createStore<Settings>(() => DEFAULT_SETTINGS);
-  const deviceCap = createDeviceValue<DeviceCap | null>(storage, 'deviceCap', null);
+  const deviceCap = createDeviceValue(storage, 'deviceCap', null, isNullOr(isDeviceCap));
 
   function getDeviceCap(): DeviceCap {
     return deviceCap.store.getState() ?? NO_DEVICE_CAP;

@@ -79,16 +79,19 @@ export function createAutomaticThemeService(dependencies: Dependencies): Automat
     let stopFallback = scheduler.scheduleTimeout(() => {
       stopFallback = watchClock(options);
     }, FIRST_READING_TIMEOUT_MS);
-    const unsubscribe = lightSensor.subscribeToIlluminance((illuminanceLux) => {
+
+    function handleIlluminance(illuminanceLux: number): void {
       if (store.getState().illuminanceLux === null) {
         stopFallback();
       }
       store.setState({ illuminanceLux });
       hysteresis.handleIlluminance(illuminanceLux);
-    });
+    }
+
+    const unsubscribe = errors.runWithFallback(() => lightSensor.subscribeToIlluminance(handleIlluminance), null);
 
     return () => {
-      unsubscribe();
+      unsubscribe?.();
       stopFallback();
       hysteresis.cancelPendingChange();
       wasPausedAtNight = !lifecycle.store.getState().isForeground && store.getState().themeName === 'night';

@@ -1,4 +1,5 @@
 import { round } from 'es-toolkit/math';
+import { isNumber } from 'es-toolkit/predicate';
 
 import type { LocationService } from '../location/createLocationService';
 import type { SettingsService } from '../settings/createSettingsService';
@@ -6,12 +7,15 @@ import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { runStoreEffect } from '../state/runStoreEffect';
 import { createDeviceValue } from '../storage/createDeviceValue';
 import type { StorageService } from '../storage/createStorageService';
+import { hasFields, isNullOr } from '../storage/typeGuards';
 
 import type { Coordinates } from './daylight';
 
 /** Rounding to 0.1° (at most 11 km) shifts a sunset in mid-latitudes by less than a minute. */
 const DECIMAL_COUNT = 1;
 const GRID_STEP_DEG = 10 ** -DECIMAL_COUNT;
+
+const isCoordinates = hasFields<Coordinates>({ latitude: isNumber, longitude: isNumber });
 
 /** The last position, rounded. It is stored only while the theme follows the sun, and is null otherwise. */
 export interface CoarsePositionService {
@@ -39,7 +43,7 @@ function isWithinGridStep(first: Coordinates, second: Coordinates): boolean {
 }
 
 export function createCoarsePositionService({ location, settings, storage }: Dependencies): CoarsePositionService {
-  const storedPosition = createDeviceValue<Coordinates | null>(storage, 'coarsePosition', null);
+  const storedPosition = createDeviceValue(storage, 'coarsePosition', null, isNullOr(isCoordinates));
 
   function startService(): void {
     let lastPosition = storedPosition.store.getState();

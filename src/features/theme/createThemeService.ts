@@ -6,10 +6,11 @@ import type { SettingsService } from '../settings/createSettingsService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { createDeviceValue } from '../storage/createDeviceValue';
 import type { StorageService } from '../storage/createStorageService';
+import { isNullOr, isOneOf } from '../storage/typeGuards';
 
 import type { AutomaticThemeService } from './createAutomaticThemeService';
 import { getThemeByHours } from './switchHours';
-import type { ThemeName } from './ThemeColors';
+import { THEME_NAMES, type ThemeName } from './ThemeColors';
 
 /** After this long in the background, night may have fallen since the last light reading. */
 const READING_LIFETIME_MS = 10 * 60_000;
@@ -38,7 +39,7 @@ export function createThemeService(dependencies: Dependencies): ThemeService {
   const { scheduler, automaticTheme, lifecycle, settings, storage } = dependencies;
   // Night until the automatic theme is known: a dark frame by day is harmless, a white one at night is not.
   const store = createStore<{ themeName: ThemeName }>(() => ({ themeName: 'night' }));
-  const storedOverride = createDeviceValue<ThemeName | null>(storage, 'themeOverride', null);
+  const storedOverride = createDeviceValue(storage, 'themeOverride', null, isNullOr(isOneOf(THEME_NAMES)));
   // Changes before its write is committed, so that an expired override is never rendered.
   let override: ThemeName | null = null;
   let pausedAtMs = 0;

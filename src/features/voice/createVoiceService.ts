@@ -66,7 +66,7 @@ export function createVoiceService(dependencies: VoiceDependencies): VoiceServic
 
   /** The foreground service outlasts a call, because it could not be started again from the background. */
   function runSession(): Unsubscribe {
-    void errors.runGuarded(() => microphoneService.startService(texts.getNotification()));
+    void errors.runGuarded(() => microphoneService.startService(texts.getNotification()), 'backgroundServiceFailed');
     const subscriptions = [
       microphoneService.subscribeToStopRequests(stopListening),
       calls.watchCalls((hasCall) => store.setState({ status: hasCall ? 'paused' : 'listening' })),

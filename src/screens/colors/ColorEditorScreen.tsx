@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 
 import { TextButton } from '../../components/controls/TextButton';
 import { TextField } from '../../components/controls/TextField';
@@ -22,7 +23,7 @@ const HsvSliders = lazy(() => import('./HsvSliders'));
 export function ColorEditorScreen({ navigation, route }: ScreenProps<'ColorEditor'>): ReactNode {
   const { themeName, element } = route.params;
   const { t } = useLingui();
-  const { colors } = useServices();
+  const { colors, errors } = useServices();
   const [initialColors] = useState(colors.store.getState()[themeName]);
   const draft = useColorDraft(initialColors[element]);
   // Incomplete text is normal while typing, so it is an error only once Save has refused it.
@@ -63,9 +64,11 @@ export function ColorEditorScreen({ navigation, route }: ScreenProps<'ColorEdito
           selectTextOnFocus
           onChangeText={draft.changeText}
         />
-        <Suspense>
-          <HsvSliders target={draft.sliderTarget} onChange={draft.changeSliderColor} />
-        </Suspense>
+        <ErrorBoundary fallback={null} onError={(error) => errors.reportError(error)}>
+          <Suspense>
+            <HsvSliders target={draft.sliderTarget} onChange={draft.changeSliderColor} />
+          </Suspense>
+        </ErrorBoundary>
         <ColorSuggestions onSelect={draft.changeText} />
         <TextButton
           variant="outlined"

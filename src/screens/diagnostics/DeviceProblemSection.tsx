@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { ProblemRow } from '../../components/requirements/ProblemRow';
+import { useHasMagnetometer } from '../../components/requirements/useHasMagnetometer';
 import { usePairedDevices } from '../../components/requirements/usePairedDevices';
 import { Section } from '../../components/rows/Section';
 import { listUnpairedDeviceIds } from '../../features/diagnostics/requirements';
@@ -13,6 +14,7 @@ import { useStackNavigation } from '../useStackNavigation';
 export function DeviceProblemSection(): ReactNode {
   const { t } = useLingui();
   const { errors, platform } = useServices();
+  const hasMagnetometer = useHasMagnetometer();
   const navigation = useStackNavigation();
   const pairedDevices = usePairedDevices();
   const [chosenIds] = useSetting('triggerBluetoothIds');
@@ -20,7 +22,7 @@ export function DeviceProblemSection(): ReactNode {
 
   const isBluetoothOff = chosenIds.length > 0 && pairedDevices === null;
   const unpairedIds = pairedDevices ? listUnpairedDeviceIds(chosenIds, pairedDevices) : [];
-  const isMagnetometerMissing = triggerOnMagnet && !platform.magnetometer.isAvailable();
+  const isMagnetometerMissing = triggerOnMagnet && !hasMagnetometer;
   if (!isBluetoothOff && unpairedIds.length === 0 && !isMagnetometerMissing) {
     return null;
   }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SetupScreen } from '../../components/layout/SetupScreen';
+import { useHasMagnetometer } from '../../components/requirements/useHasMagnetometer';
 import { Section } from '../../components/rows/Section';
 import { SwitchRow } from '../../components/rows/SwitchRow';
 import { AppText } from '../../components/text/AppText';
@@ -53,7 +54,7 @@ function FieldReadingSection(): ReactNode {
 
 export function MagnetTriggerScreen(): ReactNode {
   const { t } = useLingui();
-  const isAvailable = useServices().platform.magnetometer.isAvailable();
+  const isAvailable = useHasMagnetometer();
   const { updateTriggers, permissionDialog } = useTriggerPermissionPrompts();
   const [isOn] = useSetting('triggerOnMagnet');
 

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGridSize } from '../../components/layout/useGridSize';
 import { useServices } from '../../services/ServicesContext';
+import { ImportOfferDialog } from '../recovery/ImportOfferDialog';
 
 import { AdStrip } from './AdStrip';
 import { DockHeader } from './DockHeader';
@@ -31,6 +32,7 @@ export function DockScreen(): ReactNode {
         />
         <AdStrip />
       </View>
+      <ImportOfferDialog />
       <LocationIntro />
     </View>
   );

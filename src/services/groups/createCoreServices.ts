@@ -51,7 +51,7 @@ export function createCoreServices(platform: DevicePlatform): CoreServices {
   const apps = createAppService({ ...platform, errors, notices });
   const audio = createAudioService({ ...platform, errors, notices });
   const media = createMediaService({ ...platform, errors, permissions });
-  const calls = createCallService(platform);
+  const calls = createCallService({ ...platform, errors });
 
   return {
     i18n,
