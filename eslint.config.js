@@ -5,6 +5,10 @@ const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'server/tests/**', 'benchmarks/**'];
 
+const TIMER_GLOBALS = ['setTimeout', 'setInterval', 'requestAnimationFrame'];
+
+const BROWSER_AND_NODE_GLOBALS = ['window', 'document', 'navigator', 'localStorage', 'crypto', 'Buffer'];
+
 module.exports = defineConfig([
   globalIgnores(['android/', '.ci/tools/', '**/.expo/', 'dev/dist/', 'src/i18n/locales/']),
   expoConfig,
@@ -34,6 +38,29 @@ module.exports = defineConfig([
       '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
       // An `async` function without `await` still turns a thrown error into a rejection, as its interface promises.
       '@typescript-eslint/require-await': 'off',
+    },
+  },
+  {
+    // Code that works in Jest and in the browser preview, but not on a phone.
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...TIMER_GLOBALS.map((name) => ({ name, message: 'It stops while the activity is paused. Use Scheduler.' })),
+        ...BROWSER_AND_NODE_GLOBALS.map((name) => ({ name, message: 'React Native does not implement it.' })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: [
+            'JSXOpeningElement[name.name="View"]',
+            ':has(JSXAttribute[name.name=/^aria-(label|live)$/])',
+            ':not(:has(JSXAttribute[name.name=/^(accessible|collapsable|testID)$/]))',
+          ].join(''),
+          message: 'Android flattens this View and loses its aria prop. Add accessible or collapsable={false}.',
+        },
+      ],
     },
   },
   {

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { DeviceInfo } from '../../platform/DeviceInfo';
 import type { LightSensor } from '../../platform/LightSensor';
 import type { Scheduler } from '../../platform/Scheduler';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
@@ -36,6 +37,7 @@ export interface AutomaticThemeService {
 }
 
 interface Dependencies {
+  deviceInfo: DeviceInfo;
   lightSensor: LightSensor;
   scheduler: Scheduler;
   clock: ClockService;
@@ -56,7 +58,7 @@ export function getEffectiveThemeMode(themeMode: ThemeMode, hasLightSensor: bool
 }
 
 export function createAutomaticThemeService(dependencies: Dependencies): AutomaticThemeService {
-  const { lightSensor, scheduler, clock, coarsePosition, errors, lifecycle, settings } = dependencies;
+  const { deviceInfo, lightSensor, scheduler, clock, coarsePosition, errors, lifecycle, settings } = dependencies;
   const store = createStore<AutomaticThemeState>(() => ({
     themeName: null,
     hasLightSensor: false,
@@ -101,8 +103,11 @@ export function createAutomaticThemeService(dependencies: Dependencies): Automat
 
   function watchClock({ mode, position, ...switchHours }: WatchOptions): Unsubscribe {
     return clock.subscribeToMinutes(() => {
-      const now = new Date();
-      setThemeName(mode === 'sun' && position ? getThemeBySun(now, position) : getThemeByHours(now, switchHours));
+      setThemeName(
+        mode === 'sun' && position
+          ? getThemeBySun(new Date(), position)
+          : getThemeByHours(deviceInfo.getLocalDate(Date.now()), switchHours),
+      );
     });
   }
 

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { DeviceInfo } from '../../platform/DeviceInfo';
 import type { Scheduler } from '../../platform/Scheduler';
 import type { LifecycleService } from '../lifecycle/createLifecycleService';
 import type { SettingsService } from '../settings/createSettingsService';
@@ -28,6 +29,7 @@ export interface ThemeService {
 }
 
 interface Dependencies {
+  deviceInfo: DeviceInfo;
   scheduler: Scheduler;
   automaticTheme: AutomaticThemeService;
   lifecycle: LifecycleService;
@@ -36,7 +38,7 @@ interface Dependencies {
 }
 
 export function createThemeService(dependencies: Dependencies): ThemeService {
-  const { scheduler, automaticTheme, lifecycle, settings, storage } = dependencies;
+  const { deviceInfo, scheduler, automaticTheme, lifecycle, settings, storage } = dependencies;
   // Night until the automatic theme is known: a dark frame by day is harmless, a white one at night is not.
   const store = createStore<{ themeName: ThemeName }>(() => ({ themeName: 'night' }));
   const storedOverride = createDeviceValue(storage, 'themeOverride', null, isNullOr(isOneOf(THEME_NAMES)));
@@ -76,7 +78,8 @@ export function createThemeService(dependencies: Dependencies): ThemeService {
     if (pauseDurationMs >= OVERRIDE_LIFETIME_MS && isAutomatic()) {
       setOverride(null);
     }
-    if (pauseDurationMs >= READING_LIFETIME_MS && getThemeByHours(new Date(), settings.store.getState()) === 'night') {
+    const localDate = deviceInfo.getLocalDate(Date.now());
+    if (pauseDurationMs >= READING_LIFETIME_MS && getThemeByHours(localDate, settings.store.getState()) === 'night') {
       updateTheme('night');
     }
   }

@@ -15,7 +15,8 @@ import { SwitchHoursSection } from './SwitchHoursSection';
 
 export function SunSection(): ReactNode {
   const { t } = useLingui();
-  const position = useStore(useServices().coarsePosition.store);
+  const { coarsePosition, platform } = useServices();
+  const position = useStore(coarsePosition.store);
   const [clockFormat] = useSetting('clockFormat');
 
   if (!position) {
@@ -25,7 +26,7 @@ export function SunSection(): ReactNode {
   const { sunrise, sunset } = getDaylight(new Date(), position);
 
   function formatSunTime(date: Date | null): string {
-    return date ? formatTime(date, clockFormat) : t`Not today`;
+    return date ? formatTime(platform.deviceInfo.getLocalDate(date.getTime()), clockFormat) : t`Not today`;
   }
 
   return (
