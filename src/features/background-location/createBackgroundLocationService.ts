@@ -65,7 +65,7 @@ export function createBackgroundLocationService(dependencies: Dependencies): Bac
     const stores = [dockMode.store, lifecycle.store, permissions.store, settings.store, trip.store];
     runStoreEffect(stores, selectStartInput, ({ canStart }) => {
       if (canStart) {
-        void errors.runGuarded(() => runInOrder(startSession));
+        void errors.runGuarded(() => runInOrder(startSession), 'backgroundServiceFailed');
       }
     });
     runStoreEffect(stores, isSessionNeeded, (isNeeded) => {

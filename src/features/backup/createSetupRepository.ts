@@ -1,17 +1,23 @@
+import { isNumber } from 'es-toolkit/predicate';
+
 import type { ButtonService, ReleaseButtons } from '../buttons/createButtonService';
 import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { SettingsService } from '../settings/createSettingsService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { createDeviceValue } from '../storage/createDeviceValue';
 import type { PendingWrite, StorageService } from '../storage/createStorageService';
+import { hasFields, isNullOr } from '../storage/typeGuards';
 import type { ColorService } from '../theme/createColorService';
 
 import type { Setup } from './format/Backup';
+import { isStoredSetup } from './isStoredSetup';
 
 export interface UndoRecord {
   previousSetup: Setup;
   replacedAtMs: number;
 }
+
+const isUndoRecord = hasFields<UndoRecord>({ previousSetup: isStoredSetup, replacedAtMs: isNumber });
 
 /** Reads and replaces the setup as a whole. Each write is one transaction and resolves to whether it was committed. */
 export interface SetupRepository {
@@ -33,7 +39,7 @@ export interface RepositoryDependencies {
 
 export function createSetupRepository(dependencies: RepositoryDependencies): SetupRepository {
   const { buttons, colors, errors, settings, storage } = dependencies;
-  const undoRecord = createDeviceValue<UndoRecord | null>(storage, 'importUndo', null);
+  const undoRecord = createDeviceValue(storage, 'importUndo', null, isNullOr(isUndoRecord));
   let releaseUndoButtons: ReleaseButtons | undefined;
 
   function retainUndoButtons(): void {

@@ -1,3 +1,5 @@
+import { isBoolean } from 'es-toolkit/predicate';
+
 import type { PermissionService, PermissionStatuses } from '../permissions/createPermissionService';
 import { createDeviceValue } from '../storage/createDeviceValue';
 import type { StorageService } from '../storage/createStorageService';
@@ -26,7 +28,7 @@ export function getLocationAccess({ location, locationServices }: PermissionStat
 }
 
 export function createLocationAccessService({ permissions, storage }: Dependencies): LocationAccessService {
-  const isIntroAnswered = createDeviceValue(storage, 'isLocationIntroAnswered', false);
+  const isIntroAnswered = createDeviceValue(storage, 'isLocationIntroAnswered', false, isBoolean);
 
   async function requestAccess(): Promise<void> {
     const isGranted = await permissions.requestPermission('location');

@@ -1,4 +1,5 @@
 import { xor } from 'es-toolkit/array';
+import { isString } from 'es-toolkit/predicate';
 
 import type { ShortcutKey } from '../../platform/ShortcutHost';
 import type { ButtonService } from '../buttons/createButtonService';
@@ -7,6 +8,7 @@ import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { runStoreEffect } from '../state/runStoreEffect';
 import { createDeviceValue } from '../storage/createDeviceValue';
 import type { StorageService } from '../storage/createStorageService';
+import { isArrayOf } from '../storage/typeGuards';
 
 /**
  * Remembers which shortcuts were in use, and therefore pinned, while this app had the home role. Android lists no pins
@@ -30,7 +32,7 @@ export function getPinId({ packageName, shortcutId }: ShortcutKey): string {
 }
 
 export function createPinRecord({ buttons, permissions, storage }: Dependencies): PinRecord {
-  const record = createDeviceValue<string[]>(storage, 'shortcutPinIds', []);
+  const record = createDeviceValue(storage, 'shortcutPinIds', [], isArrayOf(isString));
 
   /** Returns null without the home role. */
   function listCurrentPinIds(): string[] | null {

@@ -61,7 +61,9 @@ export function createShortcutPins({ shortcutHost, buttons, errors, permissions 
   function startPinning(): void {
     // Android deletes an unpinned shortcut that its app no longer publishes, so those that an undo needs stay pinned.
     const retainedKeys = getShortcutKeys(buttons.retentionStore.getState().buttonLists.flat());
-    void updatePins(() => [...getStoredKeys(), ...retainedKeys]);
+    if (!buttons.mayHaveUnreadableButtons()) {
+      void updatePins(() => [...getStoredKeys(), ...retainedKeys]);
+    }
     runStoreEffect(
       [buttons.store, permissions.store],
       () => (permissions.isGranted('homeRole') ? getStoredKeys() : []),

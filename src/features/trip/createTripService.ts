@@ -1,3 +1,4 @@
+import { isNumber } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
 
 import type { CancelTimeout, Scheduler } from '../../platform/Scheduler';
@@ -9,12 +10,15 @@ import type { SettingsService } from '../settings/createSettingsService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { runStoreEffect } from '../state/runStoreEffect';
 import { createDeviceValue } from '../storage/createDeviceValue';
-import type { StorageService } from '../storage/createStorageService';
+import type { StorageService, WriteOptions } from '../storage/createStorageService';
+import { hasFields } from '../storage/typeGuards';
 
 import { addSegment, EMPTY_TOTALS, isTripReading, type TripReading, type TripTotals } from './TripTotals';
 
 /** The totals change with every fix, so they are saved with this delay, and whenever the watch stops. */
 const SAVE_DELAY_MS = 15_000;
+
+const isTripTotals = hasFields<TripTotals>({ distanceM: isNumber, drivingTimeMs: isNumber, topSpeedMps: isNumber });
 
 interface TripState {
   totals: TripTotals;
@@ -40,7 +44,7 @@ interface Dependencies {
 
 export function createTripService({ scheduler, buttons, location, settings, storage }: Dependencies): TripService {
   const store = createStore<TripState>(() => ({ totals: EMPTY_TOTALS, isRecording: false }));
-  const savedTotals = createDeviceValue(storage, 'tripTotals', EMPTY_TOTALS);
+  const savedTotals = createDeviceValue(storage, 'tripTotals', EMPTY_TOTALS, isTripTotals);
   let cancelPendingSave: CancelTimeout | null = null;
 
   async function loadState(): Promise<void> {
@@ -48,15 +52,15 @@ export function createTripService({ scheduler, buttons, location, settings, stor
     store.setState({ totals: savedTotals.store.getState() });
   }
 
-  function saveTotals(): Promise<boolean> {
+  function saveTotals(options?: WriteOptions): Promise<boolean> {
     cancelPendingSave?.();
     cancelPendingSave = null;
-    return savedTotals.updateValue(() => store.getState().totals);
+    return savedTotals.updateValue(() => store.getState().totals, options);
   }
 
   function saveChangedTotals(): void {
     if (store.getState().totals !== savedTotals.store.getState()) {
-      void saveTotals();
+      void saveTotals({ isSilent: true });
     }
   }
 
@@ -64,7 +68,7 @@ export function createTripService({ scheduler, buttons, location, settings, stor
     const totals = addSegment(store.getState().totals, start, end);
     if (totals !== store.getState().totals) {
       store.setState({ totals });
-      cancelPendingSave ??= scheduler.scheduleTimeout(() => void saveTotals(), SAVE_DELAY_MS);
+      cancelPendingSave ??= scheduler.scheduleTimeout(() => void saveTotals({ isSilent: true }), SAVE_DELAY_MS);
     }
   }
 
