@@ -21,9 +21,12 @@ interface ContainerProps {
 }
 
 function showRoute(containerRef: ContainerRef, request: RouteRequest): void {
-  containerRef.dispatch(
-    request.name === 'Dock' ? StackActions.popTo('Dock') : CommonActions.navigate(request.name, request.params),
-  );
+  if (request.name !== 'Dock') {
+    containerRef.dispatch(CommonActions.navigate(request.name, request.params));
+  } else if (containerRef.canGoBack()) {
+    // On the Dock itself, this would change nothing but still render the navigator.
+    containerRef.dispatch(StackActions.popTo('Dock'));
+  }
 }
 
 /** Returns `NavigationContainer` props that report the current screen to the services and show the routes they request. */

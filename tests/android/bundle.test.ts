@@ -1,30 +1,26 @@
-import { globSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { globSync } from 'node:fs';
 
-import { PROJECT_DIRECTORY, runExpoCommand } from './support/runExpoCommand';
+import { exportBundle } from './support/exportBundle';
+import { PROJECT_DIRECTORY } from './support/runExpoCommand';
 
 const EXPORT_TIMEOUT_MS = 900_000;
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
 
-let outputDirectory: string;
 let bundle: Buffer;
 let sourcePaths: string[];
 
 beforeAll(async () => {
-  outputDirectory = mkdtempSync(path.join(tmpdir(), 'car-dock-export-'));
-  await runExpoCommand(['expo', 'export', '--platform', 'android', '--source-maps', '--output-dir', outputDirectory]);
-
-  const metadata = JSON.parse(readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'));
-  const bundlePath = path.join(outputDirectory, metadata.fileMetadata.android.bundle);
-  bundle = readFileSync(bundlePath);
-  sourcePaths = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
+  const { bytecode, sourceMap } = await exportBundle();
+  bundle = bytecode;
+  sourcePaths = sourceMap.sources;
 }, EXPORT_TIMEOUT_MS);
-
-afterAll(() => rmSync(outputDirectory, { recursive: true, force: true }));
 
 test('compiles to Hermes bytecode', () => {
   expect(bundle.toString('hex', 0, 8)).toBe(HERMES_MAGIC_NUMBER);
+});
+
+test('is at most 8 MB', () => {
+  expect(bundle.byteLength).toBeLessThanOrEqual(8_000_000);
 });
 
 test('contains the binding of every native module', () => {
