@@ -65,7 +65,7 @@ test('every method of DevicePlatform has a failure case or a reason to have none
 
   const listedMethods = [...testedMethods, ...START_UP_METHODS, ...INFALLIBLE_METHODS];
 
-  expect(listedMethods.toSorted()).toEqual(Object.keys(PLATFORM_METHODS).toSorted());
+  expect(listedMethods.sort()).toEqual(Object.keys(PLATFORM_METHODS).sort());
 });
 
 test('no asynchronous method counts as infallible', () => {

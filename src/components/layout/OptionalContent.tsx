@@ -1,0 +1,14 @@
+import { Suspense, type PropsWithChildren, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { useServices } from '../../services/ServicesContext';
+
+/** For a part that its screen can do without: shows nothing while `children` load, or after they have thrown. */
+export function OptionalContent({ children }: PropsWithChildren): ReactNode {
+  const { errors } = useServices();
+  return (
+    <ErrorBoundary fallback={null} onError={(error) => errors.reportError(error)}>
+      <Suspense>{children}</Suspense>
+    </ErrorBoundary>
+  );
+}
