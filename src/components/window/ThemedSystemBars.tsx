@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { isDarkColor } from '../../features/theme/contrast';
 import type { SystemBarStyle } from '../../platform/SystemBars';
 import { useServices } from '../../services/ServicesContext';
+import { OptionalContent } from '../layout/OptionalContent';
 import { usePalette } from '../theme/PaletteProvider';
 
 function getBarStyle(fillColor: string): SystemBarStyle {
@@ -17,9 +18,11 @@ export function ThemedSystemBars(): ReactNode {
   const { background, topBar } = usePalette(screenKind === 'setup' ? 'setup' : 'background');
 
   return (
-    <platform.SystemBars
-      statusBarStyle={getBarStyle(screenKind === 'cockpit' ? background : topBar)}
-      navigationBarStyle={getBarStyle(background)}
-    />
+    <OptionalContent>
+      <platform.SystemBars
+        statusBarStyle={getBarStyle(screenKind === 'cockpit' ? background : topBar)}
+        navigationBarStyle={getBarStyle(background)}
+      />
+    </OptionalContent>
   );
 }

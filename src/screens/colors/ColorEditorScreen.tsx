@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { lazy, useState, type ReactNode } from 'react';
 
 import { TextButton } from '../../components/controls/TextButton';
 import { TextField } from '../../components/controls/TextField';
 import { DiscardChangesDialog } from '../../components/dialogs/DiscardChangesDialog';
+import { OptionalContent } from '../../components/layout/OptionalContent';
 import { SetupHeader, SetupScreenFrame } from '../../components/layout/SetupScreen';
 import { parseHexColor } from '../../features/theme/parseHexColor';
 import { DEFAULT_COLORS } from '../../features/theme/ThemeColors';
@@ -23,7 +23,7 @@ const HsvSliders = lazy(() => import('./HsvSliders'));
 export function ColorEditorScreen({ navigation, route }: ScreenProps<'ColorEditor'>): ReactNode {
   const { themeName, element } = route.params;
   const { t } = useLingui();
-  const { colors, errors } = useServices();
+  const { colors } = useServices();
   const [initialColors] = useState(colors.store.getState()[themeName]);
   const draft = useColorDraft(initialColors[element]);
   // Incomplete text is normal while typing, so it is an error only once Save has refused it.
@@ -64,11 +64,9 @@ export function ColorEditorScreen({ navigation, route }: ScreenProps<'ColorEdito
           selectTextOnFocus
           onChangeText={draft.changeText}
         />
-        <ErrorBoundary fallback={null} onError={(error) => errors.reportError(error)}>
-          <Suspense>
-            <HsvSliders target={draft.sliderTarget} onChange={draft.changeSliderColor} />
-          </Suspense>
-        </ErrorBoundary>
+        <OptionalContent>
+          <HsvSliders target={draft.sliderTarget} onChange={draft.changeSliderColor} />
+        </OptionalContent>
         <ColorSuggestions onSelect={draft.changeText} />
         <TextButton
           variant="outlined"

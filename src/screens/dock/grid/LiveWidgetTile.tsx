@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 
 import { useButtonLabel } from '../../../components/button-face/useButtonLabel';
+import { OptionalContent } from '../../../components/layout/OptionalContent';
 import { AppText } from '../../../components/text/AppText';
 import { Surface, usePalette } from '../../../components/theme/PaletteProvider';
 import { CORNER_RADIUS, SPACING } from '../../../components/theme/tokens';
@@ -46,7 +47,13 @@ export function LiveWidgetTile({ button, frame, widgetId }: Props): ReactNode {
     <DragHandle buttonId={button.id} frame={frame} handleHeight={WIDGET_LABEL_HEIGHT}>
       <View style={[styles.tile, { backgroundColor: palette.button }]}>
         <GestureDetector gesture={longPress}>
-          <View style={styles.widgetArea}>{widgetId !== null && <platform.WidgetView widgetId={widgetId} />}</View>
+          <View style={styles.widgetArea}>
+            {widgetId !== null && (
+              <OptionalContent>
+                <platform.WidgetView widgetId={widgetId} />
+              </OptionalContent>
+            )}
+          </View>
         </GestureDetector>
         <View style={styles.labelArea}>
           <Tile
