@@ -2,9 +2,9 @@ import { listVisiblePositions } from '../../../src/features/buttons/buttonArrang
 import { DEFAULT_SETTINGS } from '../../../src/features/settings/defaultSettings';
 import { DEFAULT_COLORS } from '../../../src/features/theme/ThemeColors';
 import { MAX_IMAGE_BASE64_LENGTH } from '../../../src/platform/ImageStore';
-import { chooseFile, EMBEDDED_PHOTO, exportText, startWithPhotoButton } from '../../support/backups';
+import { chooseFile, EMBEDDED_PHOTO, exportText, importText, startWithPhotoButton } from '../../support/backups';
 import { createButton } from '../../support/createButton';
-import { startTestServices } from '../../support/startTestServices';
+import { createRestartedPlatform, startTestServices } from '../../support/startTestServices';
 
 test('writes the setup with its images, and no value of the device', async () => {
   const app = await startWithPhotoButton();
@@ -54,6 +54,18 @@ test('the largest export is a valid file to import', async () => {
 
   expect((await app.services.backups.pickBackup()).kind).toBe('valid');
 });
+
+test.each([{ luxThreshold: 0 }, { autoAnswerDelaySec: 2.5 }, { speedAlertLimitKmh: 400 }, { smsReplyText: ' ' }])(
+  'the export of a database with the invalid setting %j is a valid file to import',
+  async (settings) => {
+    const { platform } = await startTestServices({ settings });
+    const restartedApp = await startTestServices({ platform: createRestartedPlatform(platform) });
+
+    const result = await importText(restartedApp, await exportText(restartedApp));
+
+    expect(result).toEqual({ kind: 'imported' });
+  },
+);
 
 test.each([
   ['imageStore', 'readImageBase64'],

@@ -69,6 +69,7 @@ test.each([
   ['buttons.0.label', 'Twenty-five characters...'],
   ['buttons.0.action.type', 'browser'],
   ['buttons.0.action.packageName', 'com.example/../../files'],
+  ['buttons.0.action.packageName', 'constructor'],
   ['buttons.0.image.kind', 'uri'],
   ['buttons.0.image.base64', 'https://example.com/a.png'],
   ['buttons.0.formatOverrides', []],
@@ -111,8 +112,13 @@ test.each([
   expect(parseWithValue(path, value)).toEqual(VALID_RESULT);
 });
 
-test('accepts an export time with a space in place of the T', () => {
-  expect(parseWithValue('exportedAt', '2027-01-05 12:00:00Z').kind).toBe('valid');
+test.each([
+  ['exportedAt', '2027-01-05 12:00:00Z'],
+  ['settings.dockingVolume', 0.30000000000000004],
+  ['buttons.0.action.name', ''],
+  ['buttons.0.action.packageName', 'android'],
+])('keeps the field %s when it is %j', (path, value) => {
+  expect(parseWithValue(path, value).backup).toHaveProperty(path, value);
 });
 
 test('reads a short lower-case colour as the colour picker does', () => {

@@ -7,12 +7,15 @@ import { ICON_NAMES } from '../../buttons/IconName';
 import { parseDestination } from '../../destinations/parseDestination';
 import { isPhoneNumber } from '../../dial/phoneNumbers';
 import { MAX_BUTTONS_PER_PAGE, MAX_PAGE_COUNT } from '../../settings/Settings';
+import { isPackageName, isText } from '../../storage/textGuards';
 
 import type { BackupAction, BackupImage } from './Backup';
 import { formatOverridesSchema } from './settingsSchema';
-import { createIntegerSchema, packageNameSchema, textSchema } from './valueSchemas';
 
 type TargetAction = Exclude<BackupAction, { type: SimpleActionType }>;
+
+const textSchema = type.string.narrow(isText);
+const packageNameSchema = type.string.narrow(isPackageName);
 
 const TARGET_ACTION_SCHEMAS = {
   app: type({ type: '"app"', name: textSchema, packageName: packageNameSchema }),
@@ -48,8 +51,8 @@ const IMAGE_SCHEMAS = {
 } satisfies { [Image in BackupImage as Image['kind']]: { infer: Image } };
 
 export const positionSchema = type({
-  pageIndex: createIntegerSchema({ min: 0, max: MAX_PAGE_COUNT - 1 }),
-  slotIndex: createIntegerSchema({ min: 0, max: MAX_BUTTONS_PER_PAGE - 1 }),
+  pageIndex: type('number.integer >= 0').lessThan(MAX_PAGE_COUNT),
+  slotIndex: type('number.integer >= 0').lessThan(MAX_BUTTONS_PER_PAGE),
 });
 
 export const buttonSchema = positionSchema.merge({
