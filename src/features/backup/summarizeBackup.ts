@@ -1,7 +1,7 @@
-import { sortBy, uniqBy } from 'es-toolkit/array';
+import { compact, sortBy, uniqBy } from 'es-toolkit/array';
 
 import type { InstalledApp } from '../../platform/AppLauncher';
-import type { IntentLauncher } from '../../platform/IntentLauncher';
+import type { IntentDescription, IntentLauncher } from '../../platform/IntentLauncher';
 import type { ShortcutHost } from '../../platform/ShortcutHost';
 import { isVisiblePosition } from '../buttons/buttonLayout';
 import type { SettingsService } from '../settings/createSettingsService';
@@ -10,10 +10,22 @@ import { vetIntent } from '../shortcuts/vetIntent';
 
 import type { Backup, BackupAction, BackupButton } from './format/Backup';
 
+const WEBSITE_HOST_PATTERN = /^https?:\/*([^/?]+)/i;
+
+/** The phone number that a button dials, or the host of the website that it opens. */
+interface Target {
+  kind: 'phoneNumber' | 'website';
+  address: string;
+}
+
+export interface ButtonTarget extends Target {
+  button: BackupButton;
+}
+
 /** What importing a backup would mean on this device, beyond what the backup itself states. */
 export interface BackupSummary {
   missingAppNames: string[];
-  dialingButtons: { button: BackupButton; phoneNumber: string }[];
+  targets: ButtonTarget[];
   /** Null if the backup's page and button counts are within the device cap. */
   exceededCap: (DeviceCap & { hiddenButtons: BackupButton[] }) | null;
 }
@@ -44,23 +56,31 @@ async function listMissingAppNames({ buttons, settings }: Backup, shortcutHost: 
   return apps.filter((_app, index) => !installedFlags[index]).map((app) => app.name);
 }
 
-async function findDialedNumber(action: BackupAction, intentLauncher: IntentLauncher): Promise<string | null> {
-  if (action.type === 'intentShortcut') {
-    const verdict = vetIntent(await intentLauncher.describeIntent(action.intentUri));
-    return verdict.kind === 'dial' ? verdict.phoneNumber : null;
+function findIntentTarget(intent: IntentDescription): Target | null {
+  const verdict = vetIntent(intent);
+  if (verdict.kind === 'dial') {
+    return { kind: 'phoneNumber', address: verdict.phoneNumber };
   }
-  return action.type === 'dial' ? action.phoneNumber : null;
+  const host = WEBSITE_HOST_PATTERN.exec([intent.dataScheme, intent.dataSchemeSpecificPart].join(':'))?.[1];
+  return host ? { kind: 'website', address: host } : null;
 }
 
-async function listDialingButtons(
-  { buttons }: Backup,
-  intentLauncher: IntentLauncher,
-): Promise<BackupSummary['dialingButtons']> {
-  const phoneNumbers = await Promise.all(buttons.map(({ action }) => findDialedNumber(action, intentLauncher)));
-  return buttons.flatMap((button, index) => {
-    const phoneNumber = phoneNumbers[index];
-    return phoneNumber ? [{ button, phoneNumber }] : [];
-  });
+async function findTarget(action: BackupAction, intentLauncher: IntentLauncher): Promise<Target | null> {
+  if (action.type === 'intentShortcut') {
+    const intent = await intentLauncher.describeIntent(action.intentUri);
+    return intent && findIntentTarget(intent);
+  }
+  return action.type === 'dial' ? { kind: 'phoneNumber', address: action.phoneNumber } : null;
+}
+
+async function listTargets({ buttons }: Backup, intentLauncher: IntentLauncher): Promise<ButtonTarget[]> {
+  const targets = await Promise.all(
+    buttons.map(async (button) => {
+      const target = await findTarget(button.action, intentLauncher);
+      return target && { ...target, button };
+    }),
+  );
+  return compact(targets);
 }
 
 function findExceededCap({ buttons, settings }: Backup, deviceCap: DeviceCap): BackupSummary['exceededCap'] {
@@ -78,7 +98,7 @@ export async function summarizeBackup(backup: Backup, dependencies: SummaryDepen
   const { intentLauncher, shortcutHost, settings } = dependencies;
   return {
     missingAppNames: await listMissingAppNames(backup, shortcutHost),
-    dialingButtons: await listDialingButtons(backup, intentLauncher),
+    targets: await listTargets(backup, intentLauncher),
     exceededCap: findExceededCap(backup, settings.getDeviceCap()),
   };
 }

@@ -1,4 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
+import { partition } from 'es-toolkit/array';
+import Globe from 'lucide-react-native/icons/globe';
+import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -14,29 +17,33 @@ import { AutomationSection } from './AutomationSection';
 import { CompatibilitySection } from './CompatibilitySection';
 import { ContentSection } from './ContentSection';
 import { InvalidBackupDialog } from './InvalidBackupDialog';
-import { PhoneNumberSection } from './PhoneNumberSection';
+import { TargetSection } from './TargetSection';
 import { usePendingTask } from './usePendingTask';
 
 /** The confirmation comes last, so that the user scrolls past every warning to reach it. */
 export function ImportSummaryScreen({ navigation, route }: ScreenProps<'ImportSummary'>): ReactNode {
   const { backup, summary } = route.params;
   const { t } = useLingui();
-  const { backups } = useServices();
+  const { backups, notices } = useServices();
   const [problem, setProblem] = useState<BackupProblem | null>(null);
   const [isImporting, startImport] = usePendingTask(async () => {
     const result = await backups.importBackup(backup);
-    if (result.kind === 'invalid') {
+    if (result.kind === 'invalid' && navigation.isFocused()) {
       setProblem(result.problem);
+    } else if (result.kind === 'invalid') {
+      notices.showNotice({ code: 'backupImageDamaged' });
     } else if (result.kind === 'imported' && navigation.isFocused()) {
       navigation.goBack();
     }
   });
+  const [phoneTargets, websiteTargets] = partition(summary.targets, ({ kind }) => kind === 'phoneNumber');
 
   return (
     <SetupScreen title={t`Import backup`}>
       <ContentSection backup={backup} />
       <AutomationSection settings={backup.settings} />
-      <PhoneNumberSection dialingButtons={summary.dialingButtons} />
+      <TargetSection icon={Phone} title={t`Numbers that buttons dial`} targets={phoneTargets} />
+      <TargetSection icon={Globe} title={t`Websites that buttons open`} targets={websiteTargets} />
       <CompatibilitySection summary={summary} />
       <AppText variant="caption" color="secondaryText" style={styles.note}>
         {t`This replaces all your buttons, colours and settings. You can undo it afterwards.`}

@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { CAR_DEVICE } from '../../../dev/fakes/createFakeBluetoothDevices';
 import { DAMAGED_PHOTO_BASE64 } from '../../../dev/fakes/createFakeImageStore';
 import { DEFAULT_COLORS } from '../../../src/features/theme/ThemeColors';
 import { confirmImport, openBackupScreen, renderAndPickFile } from '../../support/backupActions';
-import { createBackupText } from '../../support/backups';
+import { createBackupText, EMBEDDED_PHOTO } from '../../support/backups';
 import { renderApp } from '../../support/renderApp';
 import { pressButton, pressRow } from '../../support/userActions';
 
@@ -51,6 +51,18 @@ describe('"Invalid backup"', () => {
     await confirmImport();
 
     expect(screen.getByText(/^The image of button 2 on page 1 is damaged/)).toBeOnTheScreen();
+  });
+
+  test('is a notice if the user has left the summary during the import', async () => {
+    const { platform } = await renderAndPickFile(createBackupText({ buttons: [{ image: EMBEDDED_PHOTO }] }));
+    const imageWrite = Promise.withResolvers();
+    jest.spyOn(platform.imageStore, 'writeImageBase64').mockReturnValue(imageWrite.promise);
+    await confirmImport();
+    await pressButton('Back');
+
+    await act(async () => imageWrite.resolve('unreadable'));
+
+    expect(await screen.findByText(/^Invalid backup: an image is damaged/)).toBeOnTheScreen();
   });
 });
 

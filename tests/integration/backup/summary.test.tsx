@@ -70,6 +70,20 @@ test('names the number of a shortcut that is a call intent', async () => {
   expect(screen.getByText('03023125001')).toBeOnTheScreen();
 });
 
+test('names the website of a shortcut that is a link', async () => {
+  const platform = await createTestPlatform();
+  const intentUri = 'intent://traffic.example.org/a9?lane=1#Intent;scheme=https;end';
+  platform.intentLauncher.defineIntent(intentUri, {
+    dataScheme: 'https',
+    dataSchemeSpecificPart: '//traffic.example.org/a9?lane=1',
+  });
+  const action = { type: 'intentShortcut', name: 'Playlist', packageName: 'com.example.music', intentUri };
+
+  await renderAndPickFile(createBackupText({ buttons: [{ action }] }), { platform });
+
+  expect(screen.getByText('traffic.example.org')).toBeOnTheScreen();
+});
+
 test.each([
   [{ autoAnswer: true }, 'Answer calls automatically'],
   [{ autoAnswer: true, triggerOnPower: true }, 'Calls are answered on any charger'],
