@@ -15,6 +15,7 @@ export const NOTICE_MESSAGES: Record<NoticeCode, NoticeMessage> = {
   appNotInstalled: { text: msg`App not installed` },
   backgroundServiceFailed: { text: msg`Android didn’t let Car Dock run in the background.` },
   backupExportFailed: { text: msg`Couldn’t export. Free up storage space and try again.` },
+  backupImageDamaged: { text: msg`Invalid backup: an image is damaged. Your setup is unchanged.` },
   backupImported: { text: msg`Backup imported` },
   backupImportUndone: { text: msg`Import undone` },
   backupUnreadable: { text: msg`Couldn’t read the file. Save it on this phone and try again.` },

@@ -3,6 +3,7 @@ export type NoticeCode =
   | 'appNotInstalled'
   | 'backgroundServiceFailed'
   | 'backupExportFailed'
+  | 'backupImageDamaged'
   | 'backupImported'
   | 'backupImportUndone'
   | 'backupUnreadable'
