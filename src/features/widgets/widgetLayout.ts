@@ -1,13 +1,13 @@
-import { difference, orderBy } from 'es-toolkit/array';
+import { difference, orderBy, uniqBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 
-import type { Frame, Size } from '../buttons/gridLayout';
+import { GRID_GAP, type Frame, type Size } from '../buttons/gridLayout';
 
 /** In dp: the strip below a widget that names it and by which it is dragged. */
 export const WIDGET_LABEL_HEIGHT = 32;
 
-/** In dp. Absorbs the rounding errors of fractional slot frames. */
-const TOLERANCE = 0.01;
+/** In dp: Android's smallest touch target. */
+const MIN_REMAINING_WIDTH = 48;
 
 /** The frame in which each slot's tile is drawn, or null for an empty slot that a widget covers. */
 export type TileFrames = readonly (Frame | null)[];
@@ -17,10 +17,12 @@ export interface WidgetPlacement {
   minSize: Size;
 }
 
-/** A rectangle that consists of whole slots. */
-interface Area {
+/** The page as it would be with one widget spread over `frame`. */
+interface Candidate {
   frame: Frame;
-  slotIndexes: number[];
+  tileFrames: TileFrames;
+  /** The other slots that `frame` covers, wholly or partly. */
+  overlappedIndexes: number[];
 }
 
 function getBoundingFrame(first: Frame, second: Frame): Frame {
@@ -36,23 +38,45 @@ function isOverlapping(first: Frame, second: Frame): boolean {
   return width < first.width + second.width && height < first.height + second.height;
 }
 
-function containsFrame(outer: Frame, inner: Frame): boolean {
-  const { width, height } = getBoundingFrame(outer, inner);
-  return width <= outer.width + TOLERANCE && height <= outer.height + TOLERANCE;
+/** Returns the part of `tile` beside `widget`, or null if it is narrower than `MIN_REMAINING_WIDTH`. */
+function getRemainingFrame(tile: Frame, widget: Frame): Frame | null {
+  if (!isOverlapping(tile, widget)) {
+    return tile;
+  }
+  const leftPart = { ...tile, width: widget.left - GRID_GAP - tile.left };
+  const rightPartLeft = widget.left + widget.width + GRID_GAP;
+  const rightPart = { ...tile, left: rightPartLeft, width: tile.left + tile.width - rightPartLeft };
+  return [leftPart, rightPart].find(({ width }) => width >= MIN_REMAINING_WIDTH) ?? null;
 }
 
-/** Lists the areas that include `slotIndex`, beginning with those that extend only to the right and downwards. */
-function listAreas(slotFrames: readonly Frame[], slotIndex: number): Area[] {
-  const firstFrames = slotFrames.slice(0, slotIndex + 1).reverse();
-  const lastFrames = slotFrames.slice(slotIndex);
-  return firstFrames
-    .flatMap((first) => lastFrames.map((last) => getBoundingFrame(first, last)))
-    .filter((frame) => slotFrames.every((slot) => containsFrame(frame, slot) || !isOverlapping(frame, slot)))
-    .map((frame) => ({
-      frame,
-      slotIndexes: slotFrames.flatMap((slot, index) => (containsFrame(frame, slot) ? [index] : [])),
-    }))
-    .filter((area) => area.slotIndexes.includes(slotIndex));
+/** Lists the bounds of each run of `frames` that includes `index`, beginning with the runs that start at `index`. */
+function listSpans(frames: readonly Frame[], index: number): Frame[] {
+  const firstFrames = frames.slice(0, index + 1).reverse();
+  const lastFrames = frames.slice(index);
+  return firstFrames.flatMap((first) => lastFrames.map((last) => getBoundingFrame(first, last)));
+}
+
+/** Combines each span of the slot's row with each span of rows. Empty for a hidden slot. */
+function listWidgetFrames(slotFrames: readonly Frame[], slotIndex: number): Frame[] {
+  const slotFrame = slotFrames[slotIndex];
+  if (!slotFrame) {
+    return [];
+  }
+  const columns = slotFrames.filter(({ top }) => top === slotFrame.top);
+  const rows = uniqBy(slotFrames, ({ top }) => top);
+  const rowIndex = rows.findIndex(({ top }) => top === slotFrame.top);
+  const columnSpans = listSpans(columns, columns.indexOf(slotFrame));
+  return listSpans(rows, rowIndex).flatMap(({ top, height }) => columnSpans.map((span) => ({ ...span, top, height })));
+}
+
+function createCandidate(previousFrames: TileFrames, slotIndex: number, frame: Frame): Candidate {
+  const tileFrames = previousFrames.map((tile, index) =>
+    index === slotIndex ? frame : tile && getRemainingFrame(tile, frame),
+  );
+  const overlappedIndexes = range(tileFrames.length).filter(
+    (index) => index !== slotIndex && tileFrames[index] !== previousFrames[index],
+  );
+  return { frame, tileFrames, overlappedIndexes };
 }
 
 /** Returns how much of `minSize`'s width and height fit into `frame`, as a sum in whole dp. */
@@ -61,34 +85,29 @@ function getFittingLength(frame: Frame, minSize: Size): number {
 }
 
 /**
- * Spreads each of `widgets`, in order, over the fewest empty slots that bring it closest to its `minSize`. One empty
- * slot always stays uncovered, so that the user can still assign a button.
+ * Spreads each of `widgets`, in order, over the fewest empty slots that bring it closest to its `minSize`. Where rows
+ * differ in their column count, it may cover part of a slot. One empty slot always remains, so that the user can still
+ * assign a button.
  */
 export function calculateTileFrames(
   slotFrames: readonly Frame[],
   assignedSlotIndexes: readonly number[],
   widgets: readonly WidgetPlacement[],
 ): TileFrames {
-  const tileFrames: (Frame | null)[] = [...slotFrames];
-  let emptySlotIndexes = difference(range(slotFrames.length), assignedSlotIndexes);
+  const emptySlotIndexes = difference(range(slotFrames.length), assignedSlotIndexes);
+  let tileFrames: TileFrames = slotFrames;
 
   for (const { slotIndex, minSize } of widgets) {
-    const availableAreas = listAreas(slotFrames, slotIndex).filter(({ slotIndexes }) => {
-      const coveredIndexes = difference(slotIndexes, [slotIndex]);
-      const leavesEmptySlot = coveredIndexes.length < emptySlotIndexes.length;
-      return leavesEmptySlot && coveredIndexes.every((index) => emptySlotIndexes.includes(index));
-    });
-    const [bestArea] = orderBy(
-      availableAreas,
-      [(area) => getFittingLength(area.frame, minSize), (area) => area.slotIndexes.length],
+    const candidates = listWidgetFrames(slotFrames, slotIndex)
+      .map((frame) => createCandidate(tileFrames, slotIndex, frame))
+      .filter((candidate) => candidate.overlappedIndexes.every((index) => emptySlotIndexes.includes(index)))
+      .filter((candidate) => emptySlotIndexes.some((index) => candidate.tileFrames[index] !== null));
+    const [bestCandidate] = orderBy(
+      candidates,
+      [({ frame }) => getFittingLength(frame, minSize), ({ overlappedIndexes }) => overlappedIndexes.length],
       ['desc', 'asc'],
     );
-    if (bestArea) {
-      for (const index of bestArea.slotIndexes) {
-        tileFrames[index] = index === slotIndex ? bestArea.frame : null;
-      }
-      emptySlotIndexes = difference(emptySlotIndexes, bestArea.slotIndexes);
-    }
+    tileFrames = bestCandidate?.tileFrames ?? tileFrames;
   }
   return tileFrames;
 }
