@@ -3,6 +3,7 @@ import { validateBuildSettings } from './validateBuildSettings';
 const PRODUCTION_SETTINGS = {
   EAS_BUILD_PROFILE: 'production',
   EXPO_PUBLIC_PLACE_API_URL: 'https://place.example.com',
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://example.com/privacy',
   ADMOB_APP_ID: 'ca-app-pub-1234567890123456~1234567890',
   EXPO_PUBLIC_ADMOB_BANNER_UNIT_ID: 'ca-app-pub-1234567890123456/1234567890',
 };
@@ -15,14 +16,13 @@ test.each([undefined, 'development', 'preview'])('requires no setting for the pr
   expect(() => validateBuildSettings({ EAS_BUILD_PROFILE: profile })).not.toThrow();
 });
 
-test.each([undefined, '', 'place.example.com', 'http://place.example.com'])(
-  'refuses a production build whose place server URL is %j',
-  (url) => {
-    expect(() => validateBuildSettings({ ...PRODUCTION_SETTINGS, EXPO_PUBLIC_PLACE_API_URL: url })).toThrow(
-      'EXPO_PUBLIC_PLACE_API_URL must be an https:// URL in a production build',
+describe.each(['EXPO_PUBLIC_PLACE_API_URL', 'EXPO_PUBLIC_PRIVACY_POLICY_URL'])('%s', (name) => {
+  test.each([undefined, '', 'example.com', 'http://example.com'])('refuses %j in a production build', (url) => {
+    expect(() => validateBuildSettings({ ...PRODUCTION_SETTINGS, [name]: url })).toThrow(
+      `${name} must be an https:// URL in a production build`,
     );
-  },
-);
+  });
+});
 
 test.each([
   ['ADMOB_APP_ID', undefined],

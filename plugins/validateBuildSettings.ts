@@ -8,9 +8,11 @@ const ADMOB_ID_PATTERNS = {
 /** The prefix of all of Google's test ids. */
 const TEST_PUBLISHER_ID = 'ca-app-pub-3940256099942544';
 
-/** Android blocks plain HTTP in a release build. */
-function isHttpsUrl(text: string): boolean {
-  return URL.parse(text)?.protocol === 'https:';
+function validateHttpsUrl(settings: BuildSettings, name: string): void {
+  const url = settings[name] ?? '';
+  if (URL.parse(url)?.protocol !== 'https:') {
+    throw new Error(`${name} must be an https:// URL in a production build, received "${url}"`);
+  }
 }
 
 function validateAdMobIds(settings: BuildSettings): void {
@@ -33,11 +35,9 @@ export function validateBuildSettings(settings: BuildSettings): void {
     return;
   }
 
-  const placeApiUrl = settings.EXPO_PUBLIC_PLACE_API_URL ?? '';
-  if (!isHttpsUrl(placeApiUrl)) {
-    throw new Error(
-      `EXPO_PUBLIC_PLACE_API_URL must be an https:// URL in a production build, received "${placeApiUrl}"`,
-    );
-  }
+  // Android blocks plain HTTP in a release build.
+  validateHttpsUrl(settings, 'EXPO_PUBLIC_PLACE_API_URL');
+  // Google Play requires a link to the privacy policy in the app.
+  validateHttpsUrl(settings, 'EXPO_PUBLIC_PRIVACY_POLICY_URL');
   validateAdMobIds(settings);
 }

@@ -23,6 +23,7 @@ export function createFakeDeviceInfo(): FakeDeviceInfo {
   return {
     store,
     getAppVersion: () => '0.0.0-dev',
+    getPrivacyPolicyUrl: () => 'https://example.com/privacy',
     getLocale: () => store.getState().locale,
     getLocalDate: (timestampMs) => new Date(timestampMs + store.getState().timeZoneChangeHours * 3_600_000),
     getTotalMemoryBytes: () => store.getState().totalMemoryGib * 2 ** 30,

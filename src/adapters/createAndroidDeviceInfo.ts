@@ -24,6 +24,8 @@ export function createAndroidDeviceInfo(): DeviceInfo {
   return {
     getAppVersion: () => Constants.expoConfig?.version ?? '',
 
+    getPrivacyPolicyUrl: () => process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL || null,
+
     getLocale() {
       const locales = getLocales();
       // A language chosen for this app alone comes first and may name no region.

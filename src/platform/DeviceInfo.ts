@@ -8,6 +8,8 @@ export interface DeviceLocale {
 
 export interface DeviceInfo {
   getAppVersion: () => string;
+  /** Null in a build that has none. */
+  getPrivacyPolicyUrl: () => string | null;
   getLocale: () => DeviceLocale;
   /**
    * Returns a date whose `getHours`, `getDate` and so on give `timestampMs` in the phone's current time zone. Hermes's

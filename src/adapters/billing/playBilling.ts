@@ -49,6 +49,7 @@ async function fetchPrice(productId: string): Promise<string | null> {
   return products?.[0]?.displayPrice ?? null;
 }
 
+/** Rejects if Google Play's query fails. Earlier versions of expo-iap resolved to an empty list instead. */
 async function fetchPurchases(): Promise<StorePurchase[] | null> {
   return (await getAvailablePurchases()).map(toStorePurchase);
 }

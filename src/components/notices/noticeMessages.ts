@@ -19,6 +19,7 @@ export const NOTICE_MESSAGES: Record<NoticeCode, NoticeMessage> = {
   backupImported: { text: msg`Backup imported` },
   backupImportUndone: { text: msg`Import undone` },
   backupUnreadable: { text: msg`Couldn’t read the file. Save it on this phone and try again.` },
+  browserMissing: { text: msg`No browser installed` },
   buttonCleared: { text: msg`Button cleared`, actionLabel: msg`Undo` },
   buttonCountCapped: { text: msg`This phone’s memory allows up to {maxButtonsPerPage} buttons per page.` },
   contactPickerFailed: { text: msg`Couldn’t open your contacts. Type the number instead.` },

@@ -2,6 +2,7 @@ import { isNumber, isString, isEqual } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
 
 import type { Billing, StorePurchase } from '../../platform/Billing';
+import type { Connectivity } from '../../platform/Connectivity';
 import type { Scheduler } from '../../platform/Scheduler';
 import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
@@ -12,7 +13,7 @@ import { hasFields, isNullOr } from '../storage/typeGuards';
 import {
   applyPurchases,
   applyStoreFailure,
-  PRO_PRODUCT_ID,
+  isProPurchase,
   type Entitlement,
   type EntitlementState,
 } from './entitlement';
@@ -35,6 +36,7 @@ interface EntitlementTracker {
 
 export interface TrackerDependencies {
   billing: Billing;
+  connectivity: Connectivity;
   scheduler: Scheduler;
   errors: ErrorReporter;
   storage: StorageService;
@@ -42,12 +44,12 @@ export interface TrackerDependencies {
 
 const isEntitlement = hasFields<Entitlement>({ productId: isString, purchaseToken: isString, verifiedAtMs: isNumber });
 
-function needsAcknowledgement({ productId, state, isAcknowledged }: StorePurchase): boolean {
-  return productId === PRO_PRODUCT_ID && state === 'purchased' && !isAcknowledged;
+function needsAcknowledgement(purchase: StorePurchase): boolean {
+  return isProPurchase(purchase) && purchase.state === 'purchased' && !purchase.isAcknowledged;
 }
 
 export function createEntitlementTracker(dependencies: TrackerDependencies): EntitlementTracker {
-  const { billing, scheduler, errors, storage } = dependencies;
+  const { billing, connectivity, scheduler, errors, storage } = dependencies;
   const store = createStore<ProState>(() => ({ entitlement: null, status: 'free', isChecked: false }));
   const cache = createDeviceValue(storage, 'entitlement', null, isNullOr(isEntitlement));
   let recordedPurchaseCount = 0;
@@ -76,9 +78,15 @@ export function createEntitlementTracker(dependencies: TrackerDependencies): Ent
     await errors.runGuarded(() => updateState(applyPurchases(store.getState(), purchases, Date.now())));
   }
 
+  /** Offline, the store can answer only from its cache, which may have been cleared. That proves no refund. */
+  async function listReliablePurchases(): Promise<StorePurchase[] | null> {
+    const purchases = await billing.listPurchases();
+    return purchases?.some(isProPurchase) || (await connectivity.isOnline()) ? purchases : null;
+  }
+
   async function queryPurchases(): Promise<boolean> {
     const purchaseCountAtStart = recordedPurchaseCount;
-    const purchases = await errors.runGuarded(billing.listPurchases);
+    const purchases = await errors.runGuarded(listReliablePurchases);
     // A list that was requested before a purchase completed would read as its refund.
     if (purchases && recordedPurchaseCount === purchaseCountAtStart) {
       await handlePurchases(purchases);
@@ -95,7 +103,7 @@ export function createEntitlementTracker(dependencies: TrackerDependencies): Ent
   }
 
   async function recordPurchase(purchase: StorePurchase): Promise<void> {
-    if (purchase.productId === PRO_PRODUCT_ID) {
+    if (isProPurchase(purchase)) {
       recordedPurchaseCount += 1;
       await handlePurchases([purchase]);
     }

@@ -7,6 +7,7 @@ export type NoticeCode =
   | 'backupImported'
   | 'backupImportUndone'
   | 'backupUnreadable'
+  | 'browserMissing'
   | 'buttonCleared'
   | 'buttonCountCapped'
   | 'contactPickerFailed'

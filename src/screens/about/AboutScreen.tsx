@@ -7,6 +7,7 @@ import { Section } from '../../components/rows/Section';
 import { useServices } from '../../services/ServicesContext';
 
 import { CREDITS } from './credits';
+import { PrivacyPolicyRow } from './PrivacyPolicyRow';
 
 export function AboutScreen(): ReactNode {
   const { t } = useLingui();
@@ -18,6 +19,7 @@ export function AboutScreen(): ReactNode {
         footnote={t`To name the place, the app sends your position, rounded to about 100 m, to its own server. The server does not store it.`}
       >
         <RowContent title="Car Dock" valueText={t`Version ${version}`} />
+        <PrivacyPolicyRow />
       </Section>
       <Section title={t`Data sources`}>
         {CREDITS.map(({ title, attribution, address }) => (
