@@ -20,6 +20,10 @@ export interface EntitlementState {
   status: ProStatus;
 }
 
+export function isProPurchase(purchase: StorePurchase): boolean {
+  return purchase.productId === PRO_PRODUCT_ID;
+}
+
 /** A user who has paid sees neither ads nor an offer to buy. */
 export function hasPaid(status: ProStatus): boolean {
   return status === 'active' || status === 'unverified';
@@ -43,7 +47,7 @@ export function applyPurchases(
   purchases: readonly StorePurchase[],
   nowMs: number,
 ): EntitlementState {
-  const proPurchases = purchases.filter(({ productId }) => productId === PRO_PRODUCT_ID);
+  const proPurchases = purchases.filter(isProPurchase);
   const paidPurchase = proPurchases.find(
     ({ state, purchaseToken }) => state === 'purchased' || purchaseToken === entitlement?.purchaseToken,
   );

@@ -122,6 +122,25 @@ test('an error of the billing library is no refund', async () => {
   expect(getProStatus()).toBe('active');
 });
 
+test('an empty list while the phone is offline is no refund', async () => {
+  const { platform, getProStatus } = await startProServices();
+  platform.connectivity.store.setState({ isOnline: false });
+  jest.spyOn(platform.billing, 'listPurchases').mockResolvedValue([]);
+
+  await reopenApp(platform);
+
+  expect(getProStatus()).toBe('active');
+});
+
+test('a list with the purchase renews the entitlement while the phone is offline', async () => {
+  const { platform, getProStatus } = await startOffline(8);
+  jest.spyOn(platform.billing, 'listPurchases').mockResolvedValue([PRO_PURCHASE]);
+
+  await reopenApp(platform);
+
+  expect(getProStatus()).toBe('active');
+});
+
 test('an empty list that was requested before the purchase is no refund', async () => {
   const { platform, services, getProStatus } = await startCheckedServices();
   const deliverAnswer = delayNextAnswer(platform);
