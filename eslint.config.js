@@ -70,6 +70,11 @@ module.exports = defineConfig([
     rules: { 'jest/no-conditional-in-test': 'error', 'jest/consistent-test-it': ['error', { fn: 'test' }] },
   },
   {
+    // The rule is for code that Metro bundles. Node runs the scripts directly.
+    files: ['scripts/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
   },

@@ -3,7 +3,7 @@ import type { AltitudeUnit, Language, SpeedUnit } from '../settings/Settings';
 import { convertAltitude, convertSpeed } from './units';
 
 /** Shown for any value that is not known. It must never be mistaken for 0 or north. */
-export const UNKNOWN_VALUE = '—';
+const UNKNOWN_VALUE = '—';
 
 /** Below this speed, GPS noise outweighs the movement. */
 const MIN_DISPLAYED_SPEED_KMH = 1;
