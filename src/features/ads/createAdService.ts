@@ -17,6 +17,9 @@ import { runStoreEffect } from '../state/runStoreEffect';
 /** Long enough for a first GPS fix, which tells whether the car is moving. */
 const CONSENT_FORM_DELAY_MS = 5_000;
 
+/** Longer than a red light or most tunnels, so that the consent form does not open during a drive. */
+const MIN_STOP_DURATION_MS = 5 * 60_000;
+
 /** Above the drift of a stationary GPS receiver. */
 const MIN_MOVING_SPEED_MPS = 1.5;
 
@@ -54,6 +57,7 @@ export function createAdService(dependencies: Dependencies): AdService {
     isSdkStarted: false,
   }));
   let isFormOpen = false;
+  let stoppedAtMs = -Infinity;
 
   /** Waits for the first purchase check, because after a reinstallation only the store knows about Pro. */
   function canUseAdNetwork(): boolean {
@@ -67,10 +71,21 @@ export function createAdService(dependencies: Dependencies): AdService {
     return !canRequestAds && !isFormRequired && canUseAdNetwork();
   }
 
+  function isMoving(): boolean {
+    return (location.store.getState().reading?.speedMps ?? 0) >= MIN_MOVING_SPEED_MPS;
+  }
+
+  function recordStop(): void {
+    stoppedAtMs = scheduler.getElapsedMs();
+  }
+
+  function getFormDelayMs(): number {
+    return Math.max(CONSENT_FORM_DELAY_MS, stoppedAtMs + MIN_STOP_DURATION_MS - scheduler.getElapsedMs());
+  }
+
   function needsConsentForm(): boolean {
-    const isMoving = (location.store.getState().reading?.speedMps ?? 0) >= MIN_MOVING_SPEED_MPS;
     const isDockUncovered = navigation.store.getState().screenKind === 'dock' && !locationAccess.needsIntro();
-    return store.getState().isFormRequired && isDockUncovered && !isMoving && canUseAdNetwork();
+    return store.getState().isFormRequired && isDockUncovered && !isMoving() && canUseAdNetwork();
   }
 
   function needsSdkStart(): boolean {
@@ -103,8 +118,10 @@ export function createAdService(dependencies: Dependencies): AdService {
         void storeConsent(adNetwork.updateConsent);
       }
     });
+    // Registered before the form's effect, whose delay depends on `stoppedAtMs`.
+    runStoreEffect([location.store], isMoving, (isCarMoving) => (isCarMoving ? recordStop : undefined));
     runStoreEffect([...stores, location.store, navigation.store], needsConsentForm, (isNeeded) =>
-      isNeeded ? scheduler.scheduleTimeout(() => void showConsentForm(), CONSENT_FORM_DELAY_MS) : undefined,
+      isNeeded ? scheduler.scheduleTimeout(() => void showConsentForm(), getFormDelayMs()) : undefined,
     );
     runStoreEffect(stores, needsSdkStart, (isNeeded) => {
       if (isNeeded) {

@@ -45,6 +45,32 @@ test.each([
   expect(session.getAnsweredForms()).toEqual([]);
 });
 
+test.each([
+  { stopDurationMs: 120_000, expectedForms: [] },
+  { stopDurationMs: 300_000, expectedForms: ['consent'] },
+])(
+  'a stop of $stopDurationMs ms after driving shows the forms $expectedForms',
+  async ({ stopDurationMs, expectedForms }) => {
+    const { platform, getAnsweredForms } = await startInConsentRegion();
+    platform.locationSource.emitFix({ speedMps: 14 });
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    platform.locationSource.emitFix({ speedMps: 0 });
+    await jest.advanceTimersByTimeAsync(stopDurationMs);
+
+    expect(getAnsweredForms()).toEqual(expectedForms);
+  },
+);
+
+test('the consent form waits when the GPS fix is lost while driving', async () => {
+  const { platform, getAnsweredForms } = await startInConsentRegion();
+  platform.locationSource.emitFix({ speedMps: 14 });
+
+  await jest.advanceTimersByTimeAsync(120_000);
+
+  expect(getAnsweredForms()).toEqual([]);
+});
+
 test('the consent form does not cover the location question of the first start', async () => {
   const { getAnsweredForms } = await startInConsentRegion({});
 
