@@ -29,7 +29,7 @@ export function BuyButton(): ReactNode {
     return (
       <>
         <AppText variant="caption" color="errorText" style={styles.error}>
-          {t`Google Play is not reachable. Check your connection.`}
+          {t`Can’t reach Google Play. Check your connection.`}
         </AppText>
         <TextButton label={t`Try again`} onPress={() => setPrice(undefined)} />
       </>

@@ -22,7 +22,7 @@ const STATUS_TEXTS: Record<ProStatus, { title: MessageDescriptor; message: Messa
   active: { title: msg`You have Pro`, message: msg`Thank you! Widgets are unlocked and the ads are gone.` },
   unverified: {
     title: msg`Connect once to confirm Pro`,
-    message: msg`Google Play hasn’t confirmed your purchase for 7 days. Go online briefly and your widgets are back. You don’t pay again.`,
+    message: msg`Google Play hasn’t confirmed your purchase for 7 days. Go online briefly to get your widgets back. You won’t pay again.`,
   },
 };
 

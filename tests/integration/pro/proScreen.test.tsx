@@ -66,7 +66,7 @@ test.each(['Restore purchase', BUY_LABEL])('"%s" finds a purchase made on anothe
 
 test.each([
   { isOnline: true, expectedText: 'No Pro purchase found for this Google account.' },
-  { isOnline: false, expectedText: 'Google Play is not reachable. Check your connection.' },
+  { isOnline: false, expectedText: 'Can’t reach Google Play. Check your connection.' },
 ])('a failed Restore gives its reason: $expectedText', async ({ isOnline, expectedText }) => {
   await renderProScreen({ isOnline });
 
