@@ -49,7 +49,7 @@ export const NOTICE_MESSAGES: Record<NoticeCode, NoticeMessage> = {
   speechOffline: { text: msg`Offline: install offline speech pack`, actionLabel: msg`Get pack` },
   speechPackFailed: { text: msg`Couldn’t get the speech pack. Try again when you’re online.` },
   speechPackRequested: { text: msg`Getting the speech pack…` },
-  storeUnreachable: { text: msg`Google Play is not reachable. Check your connection.` },
+  storeUnreachable: { text: msg`Can’t reach Google Play. Check your connection.` },
   undoPageFull: { text: msg`Couldn’t undo: the page has no empty button left.` },
   speakerRefused: { text: msg`Android didn’t switch the speaker. Use the call screen.` },
   voiceButtonEmpty: { text: msg`Button {buttonNumber} is empty` },
