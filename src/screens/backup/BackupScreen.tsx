@@ -49,7 +49,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
         <TaskRow
           icon={FolderOpen}
           title={t`Import`}
-          description={t`Choose a file. You see a summary before anything changes.`}
+          description={t`Choose a file. You’ll see a summary before anything changes.`}
           isPending={isPicking}
           isDisabled={isBusy}
           onPress={startPicking}

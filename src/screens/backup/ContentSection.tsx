@@ -21,7 +21,7 @@ export function ContentSection({ backup: { buttons, exportedAt, settings } }: { 
   const widgetCount = buttons.filter(({ action }) => action.type === 'widget').length;
 
   return (
-    <Section title={t`Backup of ${exportTime}`}>
+    <Section title={t`Backup from ${exportTime}`}>
       <RowContent icon={Files} title={t`Pages`} valueText={String(settings.pageCount)} />
       <RowContent
         icon={LayoutGrid}

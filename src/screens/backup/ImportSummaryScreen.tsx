@@ -42,7 +42,7 @@ export function ImportSummaryScreen({ navigation, route }: ScreenProps<'ImportSu
     <SetupScreen title={t`Import backup`}>
       <ContentSection backup={backup} />
       <AutomationSection settings={backup.settings} />
-      <TargetSection icon={Phone} title={t`Numbers that buttons dial`} targets={phoneTargets} />
+      <TargetSection icon={Phone} title={t`Direct dial numbers`} targets={phoneTargets} />
       <TargetSection icon={Globe} title={t`Websites that buttons open`} targets={websiteTargets} />
       <CompatibilitySection summary={summary} />
       <AppText variant="caption" color="secondaryText" style={styles.note}>

@@ -31,7 +31,7 @@ function DiagnosticsOffer(): ReactNode {
         description={
           lacksPermission
             ? t`This setup needs permissions that Car Dock doesn’t have on this phone.`
-            : t`A Bluetooth device of this setup is not paired, or Bluetooth is off.`
+            : t`A Bluetooth device in this setup is not paired, or Bluetooth is off.`
         }
         remedyLabel={t`Open Diagnostics`}
         onRemedy={() => navigation.navigate('Diagnostics')}
@@ -57,7 +57,7 @@ export function LastImportSection({ importedAtMs }: { importedAtMs: number }): R
       <LinkRow
         icon={Undo2}
         title={t`Undo import`}
-        description={t`Back to your setup of ${importTime}`}
+        description={t`Back to your setup from ${importTime}`}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

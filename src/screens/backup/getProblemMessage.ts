@@ -29,7 +29,7 @@ function getFieldMessage({ path, position }: FieldProblem, i18n: I18n): MessageD
 export function getProblemMessage(problem: BackupProblem, i18n: I18n): MessageDescriptor {
   switch (problem.code) {
     case 'tooLarge':
-      return msg`The file is larger than ${MAX_BACKUP_SIZE_MB} MB, which no backup is. Choose another file.`;
+      return msg`The file is larger than ${MAX_BACKUP_SIZE_MB} MB, too large for a backup. Choose another file.`;
     case 'notJson':
       return msg`The file is not JSON: it is damaged, incomplete or another kind of file. Copy the backup again, or choose another file.`;
     case 'notBackup':

@@ -90,7 +90,7 @@ describe('after an import', () => {
 
     await confirmImport();
 
-    expect(screen.getByText(/^A Bluetooth device of this setup is not paired/)).toBeOnTheScreen();
+    expect(screen.getByText(/^A Bluetooth device in this setup is not paired/)).toBeOnTheScreen();
   });
 
   test('does not offer Diagnostics if nothing is missing', async () => {

@@ -11,7 +11,7 @@ test('gives the export time and the counts', async () => {
 
   await renderAndPickFile(createBackupText({ settings: { pageCount: 4 }, buttons }));
 
-  expect(screen.getByRole('heading', { name: 'Backup of 05.01.2027, 09:30' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Backup from 05.01.2027, 09:30' })).toBeOnTheScreen();
   expect(screen.getByText('Pages').parent).toHaveTextContent('Pages4');
   expect(screen.getByText('Buttons').parent).toHaveTextContent('Buttons3 (1 hidden)');
   expect(screen.getByText('Gallery images').parent).toHaveTextContent('Gallery images1');
@@ -21,7 +21,7 @@ test('has no other section for a backup that needs no attention', async () => {
   await renderAndPickFile(createBackupText({ buttons: [{ action: CALCULATOR_ACTION }] }));
 
   const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
-  expect(headings).toEqual(['Import backup', 'Backup of 05.01.2027, 09:30']);
+  expect(headings).toEqual(['Import backup', 'Backup from 05.01.2027, 09:30']);
 });
 
 test('changes nothing when the user goes back', async () => {
