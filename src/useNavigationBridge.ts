@@ -20,12 +20,14 @@ interface ContainerProps {
   onStateChange: () => void;
 }
 
+/** Opens the route directly above the Dock, because a spoken press can request it from another driving screen. */
 function showRoute(containerRef: ContainerRef, request: RouteRequest): void {
-  if (request.name !== 'Dock') {
-    containerRef.dispatch(CommonActions.navigate(request.name, request.params));
-  } else if (containerRef.canGoBack()) {
+  if (containerRef.canGoBack()) {
     // On the Dock itself, this would change nothing but still render the navigator.
     containerRef.dispatch(StackActions.popTo('Dock'));
+  }
+  if (request.name !== 'Dock') {
+    containerRef.dispatch(CommonActions.navigate(request.name, request.params));
   }
 }
 

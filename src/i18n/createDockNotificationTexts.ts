@@ -8,9 +8,11 @@ function getStatusBody({ isActive, answersCalls, repliesToSms }: DockNotificatio
     return msg`Dock mode starts by itself.`;
   }
   if (answersCalls) {
-    return repliesToSms ? msg`Calls and SMS are answered automatically.` : msg`Calls are answered automatically.`;
+    return repliesToSms
+      ? msg`Calls and SMS messages are answered automatically.`
+      : msg`Calls are answered automatically.`;
   }
-  return repliesToSms ? msg`SMS are answered automatically.` : msg`Tap to open Car Dock.`;
+  return repliesToSms ? msg`SMS messages are answered automatically.` : msg`Tap to open Car Dock.`;
 }
 
 export function createDockNotificationTexts(i18n: I18n): DockNotificationTexts {

@@ -52,6 +52,7 @@ function startSubscriptions(services: Services): void {
   // In dependency order.
   const subscribingServices = [
     services.lifecycle,
+    services.notices,
     services.permissions,
     services.navigation,
     services.apps,

@@ -32,7 +32,7 @@ export function useAnswerOnPowerConfirmation(): AnswerOnPowerConfirmation {
     <ConfirmDialog
       title={t`Answer calls on any charger?`}
       message={t`When power starts dock mode, every charger counts as your car. Calls are then also answered at your desk or bedside, and the caller hears the room.`}
-      confirmLabel={t`Turn on`}
+      confirmLabel={t`Switch on`}
       onConfirm={() => {
         setPendingChange(null);
         pendingChange.applyChange();

@@ -19,7 +19,7 @@ export const LOCATION_REMEDIES: Record<MissingAccess, MessageDescriptor> = {
   denied: msg`Allow location`,
   blocked: msg`Allow location in settings`,
   approximate: msg`Allow precise location`,
-  switchedOff: msg`Turn on location`,
+  switchedOff: msg`Switch on location`,
 };
 
 /** A button that names why there is no location and leads to the remedy. */

@@ -41,4 +41,5 @@ export const FEATURE_TITLES: Record<FeatureName, MessageDescriptor> = {
   dialButtons: msg`Direct dial`,
   appShortcuts: msg`App shortcuts`,
   nowPlayingButton: msg`Now playing`,
+  voiceControl: msg`Voice control`,
 };

@@ -22,7 +22,7 @@ export function PhoneNumberField({ phoneNumber, shouldValidate, onChange }: Prop
       inputMode="tel"
       value={phoneNumber}
       onChangeText={onChange}
-      hint={isServiceCode ? t`A code that starts with * or # opens the dialer instead of calling.` : undefined}
+      hint={isServiceCode ? t`A code that starts with * or # only opens the phone app.` : undefined}
       errorMessage={shouldValidate && !isValid ? t`Enter a phone number in digits.` : undefined}
     />
   );

@@ -14,6 +14,7 @@ interface Usage {
   settings: Settings;
   /** Of the visible buttons. */
   actionTypes: ActionType[];
+  statuses: PermissionStatuses;
 }
 
 interface FeatureNeeds {
@@ -23,6 +24,11 @@ interface FeatureNeeds {
 }
 
 const LOCATION: PermissionName[] = ['location', 'locationServices'];
+
+/** Voice control has no switch, but only it requests the microphone. A `denied` one is requested on each start. */
+function isVoiceControlUsed({ statuses }: Usage): boolean {
+  return statuses.microphone === 'granted' || statuses.microphone === 'blocked';
+}
 
 const FEATURE_NEEDS = [
   {
@@ -49,6 +55,13 @@ const FEATURE_NEEDS = [
     needs: ['notificationAccess'],
     isUsed: ({ actionTypes }) => actionTypes.includes('nowPlaying'),
   },
+  { feature: 'voiceControl', needs: ['microphone', 'notifications'], isUsed: isVoiceControlUsed },
+  // For "home" behind another app.
+  {
+    feature: 'voiceControl',
+    needs: ['overlay'],
+    isUsed: (usage) => isVoiceControlUsed(usage) && usage.statuses.homeRole !== 'granted',
+  },
 ] as const satisfies FeatureNeeds[];
 
 export type FeatureName = (typeof FEATURE_NEEDS)[number]['feature'];
@@ -65,10 +78,10 @@ interface Setup {
   buttons: readonly Button[];
 }
 
-/** Lists each permission that `setup` needs, granted or not. `setup` may be the current one or one from a backup. */
+/** Lists each permission that `setup` needs, granted or not. */
 export function listRequirements({ settings, buttons }: Setup, statuses: PermissionStatuses): Requirement[] {
   const actionTypes = buttons.filter((button) => isVisiblePosition(button, settings)).map(({ action }) => action.type);
-  const usedFeatures = FEATURE_NEEDS.filter(({ isUsed }) => isUsed({ settings, actionTypes }));
+  const usedFeatures = FEATURE_NEEDS.filter(({ isUsed }) => isUsed({ settings, actionTypes, statuses }));
 
   return PERMISSION_NAMES.map((permissionName) => ({
     permissionName,

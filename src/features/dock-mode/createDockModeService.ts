@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { runStoreEffect } from '../state/runStoreEffect';
 import type { StorageService } from '../storage/createStorageService';
@@ -24,6 +25,8 @@ export interface DockModeService {
   startDockMode: () => void;
   /** Ends dock mode at once. A trigger that is present stays ignored until it has been absent for the grace period. */
   endDockMode: (cause: UserEndCause) => void;
+  /** Keeps a running foreground service from stopping until the returned function is called. */
+  retainForegroundService: () => Unsubscribe;
 }
 
 interface Dependencies extends DockWatcherDependencies, OpenDockDependencies {
@@ -34,6 +37,7 @@ export function createDockModeService(dependencies: Dependencies): DockModeServi
   const { appActivity, errors, lifecycle, settings } = dependencies;
   const store = createStore<DockModeState>(() => ({ isActive: false, isHeld: false }));
   const machine = createDockStateMachine(dependencies);
+  const retainCountStore = createStore<number>(() => 0);
 
   function selectModeState(): DockModeState {
     const state = machine.store.getState();
@@ -54,9 +58,14 @@ export function createDockModeService(dependencies: Dependencies): DockModeServi
     // Schedules the deadline of a restored run.
     machine.dispatchInput({ type: 'timeout' });
     openDockOnTrigger(dependencies);
-    runDockWatcher(machine, dependencies);
+    runDockWatcher(machine, retainCountStore, dependencies);
     lifecycle.addResumeListener(() => void startOnIconLaunch());
     void startOnIconLaunch();
+  }
+
+  function retainForegroundService(): Unsubscribe {
+    retainCountStore.setState((count) => count + 1);
+    return () => retainCountStore.setState((count) => count - 1);
   }
 
   return {
@@ -65,5 +74,6 @@ export function createDockModeService(dependencies: Dependencies): DockModeServi
     startService,
     startDockMode: () => machine.dispatchInput({ type: 'start', cause: 'manualStart' }),
     endDockMode: (cause) => machine.dispatchInput({ type: 'end', cause }),
+    retainForegroundService,
   };
 }

@@ -3,6 +3,7 @@ import type { LifecycleService } from '../lifecycle/createLifecycleService';
 import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { PermissionService } from '../permissions/createPermissionService';
 import type { SettingsService } from '../settings/createSettingsService';
+import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { runStoreEffect } from '../state/runStoreEffect';
 
 import type { DockStateMachine } from './createDockStateMachine';
@@ -34,8 +35,15 @@ function getMagnetSampling(state: DockState): DockWatchOptions['magnetSampling']
   return hasMagnet || isInGracePeriod ? 'always' : 'whileScreenOn';
 }
 
-/** Runs the foreground service while a trigger is switched on or dock mode is active, and feeds `machine` from it. */
-export function runDockWatcher(machine: DockStateMachine, dependencies: DockWatcherDependencies): void {
+/**
+ * Runs the foreground service while a trigger is switched on or dock mode is active, and feeds `machine` from it. The
+ * service stops only once the count in `retainCountStore` is 0.
+ */
+export function runDockWatcher(
+  machine: DockStateMachine,
+  retainCountStore: ReadonlyStore<number>,
+  dependencies: DockWatcherDependencies,
+): void {
   const { dockWatcher, errors, lifecycle, notificationTexts, permissions, settings } = dependencies;
   let lastSignals: DockSignals | null = null;
 
@@ -72,13 +80,19 @@ export function runDockWatcher(machine: DockStateMachine, dependencies: DockWatc
     };
   }
 
+  function stopUnusedService(): void {
+    if (retainCountStore.getState() === 0 && !selectOptions()) {
+      void errors.runGuarded(dockWatcher.stopWatching);
+    }
+  }
+
   function applyOptions(options: DockWatchOptions | null): undefined {
     if (options) {
       // A start from the background is repeated on resume, so its failure needs no notice.
       const noticeCode = lifecycle.store.getState().isForeground ? 'backgroundServiceFailed' : undefined;
       void errors.runGuarded(() => dockWatcher.startWatching(options), noticeCode);
     } else {
-      void errors.runGuarded(dockWatcher.stopWatching);
+      stopUnusedService();
       dispatchSignals(UNWATCHED_SIGNALS);
     }
   }
@@ -91,6 +105,7 @@ export function runDockWatcher(machine: DockStateMachine, dependencies: DockWatc
     }
   });
   runStoreEffect([machine.store, permissions.store, settings.store], selectOptions, applyOptions);
+  retainCountStore.subscribe(stopUnusedService);
   // Android can refuse to start the service from the background, and some phones stop it.
   lifecycle.addResumeListener(() => applyOptions(selectOptions()));
 }

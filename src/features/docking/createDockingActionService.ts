@@ -1,8 +1,10 @@
+import { noop } from 'es-toolkit/function';
 import pLimit from 'p-limit';
 
 import type { AudioModeSource } from '../../platform/AudioModeSource';
 import type { AudioOutput } from '../../platform/AudioOutput';
 import type { CancelTimeout } from '../../platform/Scheduler';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { DockEventLog } from '../dock-mode/createDockEventLog';
 import type { DockModeService } from '../dock-mode/createDockModeService';
 import type { DockEvent } from '../dock-mode/DockEvent';
@@ -41,6 +43,8 @@ export function createDockingActionService(dependencies: Dependencies): DockingA
   const runInOrder = pLimit(1);
   let cancelAudioStart: CancelTimeout | undefined;
   let cancelAppLaunch: CancelTimeout | undefined;
+  /** Android 17 ignores a volume change from the background once the foreground service has stopped. */
+  let releaseForegroundService: Unsubscribe = noop;
 
   function enqueueAudioTask(task: () => Promise<void>): void {
     void runInOrder(() => errors.runGuarded(task));
@@ -63,6 +67,7 @@ export function createDockingActionService(dependencies: Dependencies): DockingA
   }
 
   function handleStart({ cause }: DockEvent): void {
+    releaseForegroundService = dockMode.retainForegroundService();
     cancelAudioStart = scheduler.scheduleTimeout(startAudio, cause === 'bluetooth' ? BLUETOOTH_AUDIO_DELAY_MS : 0);
 
     const { dockingApp } = settings.store.getState();
@@ -79,6 +84,7 @@ export function createDockingActionService(dependencies: Dependencies): DockingA
       enqueueAudioTask(() => media.sendMediaKey('pause'));
     }
     enqueueAudioTask(volume.restoreVolume);
+    void runInOrder(releaseForegroundService);
   }
 
   function startService(): void {
@@ -89,8 +95,10 @@ export function createDockingActionService(dependencies: Dependencies): DockingA
         handleEnd(event);
       }
     });
-    // A shutdown ends dock mode without an event.
-    if (!dockMode.store.getState().isActive) {
+    if (dockMode.store.getState().isActive) {
+      releaseForegroundService = dockMode.retainForegroundService();
+    } else {
+      // A shutdown ends dock mode without an event.
       enqueueAudioTask(volume.restoreVolume);
     }
   }

@@ -44,13 +44,21 @@ export function createDrivingLockService(dependencies: Dependencies): DrivingLoc
   const { scheduler, lifecycle, location, navigation, settings } = dependencies;
   const store = createStore<DrivingLockState>(() => ({ isMoving: false, isPassengerConfirmed: false }));
   let cancelExpiry: CancelTimeout | undefined;
+  let movingUntilMs = 0;
+
+  /** Needs no timer in the background, because it runs again when the activity resumes. */
+  function refreshState(): void {
+    const remainingMs = movingUntilMs - scheduler.getElapsedMs();
+    cancelExpiry?.();
+    if (remainingMs > 0 && lifecycle.store.getState().isForeground) {
+      cancelExpiry = scheduler.scheduleTimeout(refreshState, remainingMs);
+    }
+    store.setState({ isMoving: remainingMs > 0 });
+  }
 
   function setMoving(isMoving: boolean): void {
-    cancelExpiry?.();
-    if (isMoving) {
-      cancelExpiry = scheduler.scheduleTimeout(() => setMoving(false), SPEED_LIFETIME_MS);
-    }
-    store.setState({ isMoving });
+    movingUntilMs = isMoving ? scheduler.getElapsedMs() + SPEED_LIFETIME_MS : 0;
+    refreshState();
   }
 
   function watchSpeed(): Unsubscribe {
@@ -77,6 +85,7 @@ export function createDrivingLockService(dependencies: Dependencies): DrivingLoc
       () => isEnabled() && lifecycle.store.getState().isForeground,
       (needsSpeed) => (needsSpeed ? location.retainWatch() : undefined),
     );
+    lifecycle.store.subscribe(refreshState);
     navigation.store.subscribe(({ screenKind }) => {
       if (screenKind !== 'setup') {
         store.setState({ isPassengerConfirmed: false });

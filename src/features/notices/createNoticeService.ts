@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { CancelTimeout, Scheduler } from '../../platform/Scheduler';
+import type { LifecycleService } from '../lifecycle/createLifecycleService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 
 import type { Notice } from './Notice';
@@ -14,25 +15,42 @@ interface NoticeState {
 
 export interface NoticeService {
   store: ReadonlyStore<NoticeState>;
-  /** Replaces the current notice. */
+  startService: () => void;
+  /** Replaces the current notice. One that is raised in the background stays until the user can see it. */
   showNotice: (notice: Notice) => void;
   dismissNotice: () => void;
   runNoticeAction: () => void;
 }
 
-export function createNoticeService({ scheduler }: { scheduler: Scheduler }): NoticeService {
+interface Dependencies {
+  scheduler: Scheduler;
+  lifecycle: LifecycleService;
+}
+
+export function createNoticeService({ scheduler, lifecycle }: Dependencies): NoticeService {
   const store = createStore<NoticeState>(() => ({ notice: null }));
   let cancelExpiry: CancelTimeout | undefined;
+
+  function scheduleExpiry(): void {
+    const { notice } = store.getState();
+    if (notice && lifecycle.store.getState().isForeground) {
+      const durationMs = notice.onAction ? ACTION_NOTICE_DURATION_MS : NOTICE_DURATION_MS;
+      cancelExpiry ??= scheduler.scheduleTimeout(dismissNotice, durationMs);
+    }
+  }
+
+  function startService(): void {
+    lifecycle.addResumeListener(scheduleExpiry);
+    scheduleExpiry();
+  }
 
   /** Returns the notice that was replaced. */
   function replaceNotice(notice: Notice | null): Notice | null {
     const previousNotice = store.getState().notice;
     cancelExpiry?.();
-    if (notice) {
-      const durationMs = notice.onAction ? ACTION_NOTICE_DURATION_MS : NOTICE_DURATION_MS;
-      cancelExpiry = scheduler.scheduleTimeout(dismissNotice, durationMs);
-    }
+    cancelExpiry = undefined;
     store.setState({ notice });
+    scheduleExpiry();
     return previousNotice;
   }
 
@@ -48,5 +66,5 @@ export function createNoticeService({ scheduler }: { scheduler: Scheduler }): No
     replaceNotice(null)?.onAction?.();
   }
 
-  return { store, showNotice, dismissNotice, runNoticeAction };
+  return { store, startService, showNotice, dismissNotice, runNoticeAction };
 }

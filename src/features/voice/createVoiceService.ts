@@ -33,7 +33,8 @@ export interface VoiceDependencies
 
 /** The methods only change `status`. The microphone, the foreground service and the timers follow from it. */
 export function createVoiceService(dependencies: VoiceDependencies): VoiceService {
-  const { microphoneService, buttonActions, calls, dialCountdown, dockMode, errors, lifecycle, texts } = dependencies;
+  const { microphoneService, texts } = dependencies;
+  const { buttonActions, calls, dialCountdown, dockMode, errors, lifecycle, settings } = dependencies;
   const store = createStore<VoiceState>(() => IDLE_STATE);
 
   function stopListening(): void {
@@ -42,7 +43,7 @@ export function createVoiceService(dependencies: VoiceDependencies): VoiceServic
 
   function handleFailure(failure: VoiceFailure): void {
     stopListening();
-    void reportFailure(failure, dependencies);
+    reportFailure(failure, dependencies);
   }
 
   async function startListening(): Promise<void> {
@@ -64,10 +65,14 @@ export function createVoiceService(dependencies: VoiceDependencies): VoiceServic
     }
   }
 
+  function startMicrophoneService(): undefined {
+    void errors.runGuarded(() => microphoneService.startService(texts.getNotification()), 'backgroundServiceFailed');
+  }
+
   /** The foreground service outlasts a call, because it could not be started again from the background. */
   function runSession(): Unsubscribe {
-    void errors.runGuarded(() => microphoneService.startService(texts.getNotification()), 'backgroundServiceFailed');
     const subscriptions = [
+      runStoreEffect([settings.store], () => settings.store.getState().language, startMicrophoneService),
       microphoneService.subscribeToStopRequests(stopListening),
       calls.watchCalls((hasCall) => store.setState({ status: hasCall ? 'paused' : 'listening' })),
     ];

@@ -1,5 +1,4 @@
 import type { Monitor } from '../../platform/Monitor';
-import type { LifecycleService } from '../lifecycle/createLifecycleService';
 import type { NoticeService } from '../notices/createNoticeService';
 import type { Notice } from '../notices/Notice';
 import type { PermissionService } from '../permissions/createPermissionService';
@@ -7,11 +6,9 @@ import type { SettingsService } from '../settings/createSettingsService';
 
 import type { SpeechSupportService } from './createSpeechSupportService';
 import type { VoiceFailure } from './recognition/VoiceFailure';
-import { waitForForeground } from './waitForForeground';
 
 export interface FailureDependencies {
   monitor: Monitor;
-  lifecycle: LifecycleService;
   notices: NoticeService;
   permissions: PermissionService;
   settings: SettingsService;
@@ -44,10 +41,9 @@ function createFailureNotice(
   }
 }
 
-/** Logs `voice_error` and shows the reason. Behind another app, the notice waits until the user can see it. */
-export async function reportFailure(failure: VoiceFailure, dependencies: FailureDependencies): Promise<void> {
-  const { monitor, lifecycle, notices } = dependencies;
+/** Logs `voice_error` and shows the reason. */
+export function reportFailure(failure: VoiceFailure, dependencies: FailureDependencies): void {
+  const { monitor, notices } = dependencies;
   monitor.logEvent('voice_error', failure);
-  await waitForForeground(lifecycle);
   notices.showNotice(createFailureNotice(failure, dependencies));
 }

@@ -24,8 +24,8 @@ export function AutoAnswerScreen(): ReactNode {
         <AutoResponseSwitch
           title={t`Answer automatically`}
           descriptions={{
-            granted: t`Only in car dock mode.`,
-            denied: t`Only in car dock mode. Needs the Phone permission to notice and answer calls.`,
+            granted: t`Only in dock mode.`,
+            denied: t`Only in dock mode. Needs the Phone permission to detect and answer calls.`,
             blocked: t`Android has blocked the Phone permission for this app.`,
             unsupported: t`This device can’t receive phone calls.`,
           }}

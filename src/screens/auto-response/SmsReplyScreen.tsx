@@ -18,8 +18,8 @@ export function SmsReplyScreen(): ReactNode {
         <AutoResponseSwitch
           title={t`Reply automatically`}
           descriptions={{
-            granted: t`Only in car dock mode.`,
-            denied: t`Only in car dock mode. Needs the SMS permission to see the sender and reply. Your messages are never read.`,
+            granted: t`Only in dock mode.`,
+            denied: t`Only in dock mode. Needs the SMS permission to see the sender and reply. Your messages are never read.`,
             blocked: t`Android has blocked the SMS permission for this app. In App info, you may first have to choose “Allow restricted settings” from the menu.`,
             unsupported: t`This device can’t send SMS.`,
             undeclared: t`This version of the app has no SMS permissions, because Google Play must approve them.`,

@@ -76,7 +76,7 @@ export function BluetoothTriggerScreen(): ReactNode {
     return (
       <SetupScreen title={t`Bluetooth`}>
         <TriggerSwitchSection />
-        <Section footnote={t`Car Dock needs this to list your paired devices and to notice when your car connects.`}>
+        <Section footnote={t`Car Dock needs this to list your paired devices and to detect when your car connects.`}>
           <RequirementRow permissionName="bluetooth" status={status} features={['bluetoothStart']} />
         </Section>
       </SetupScreen>

@@ -58,7 +58,7 @@ export function TriggersScreen({ navigation }: ScreenProps<'Triggers'>): ReactNo
         <SwitchRow
           icon={PlugZap}
           title={t`Power`}
-          description={t`Any charger, also the one at home.`}
+          description={t`Any charger, even the one at home.`}
           value={triggerOnPower}
           onChange={setTriggerOnPower}
         />

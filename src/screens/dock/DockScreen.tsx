@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,7 +14,9 @@ import { useHomeBackHandler } from './useHomeBackHandler';
 import { NumberBadge } from './voice/NumberBadge';
 
 export function DockScreen(): ReactNode {
-  const { voice } = useServices();
+  const { importOffer, voice } = useServices();
+  // A start shows one dialog at most. The location question waits for the next start.
+  const [isImportOfferDue] = useState(importOffer.isOfferDue);
   const insets = useSafeAreaInsets();
   const { width, height } = useGridSize();
   useHomeBackHandler();
@@ -32,8 +34,7 @@ export function DockScreen(): ReactNode {
         />
         <AdStrip />
       </View>
-      <ImportOfferDialog />
-      <LocationIntro />
+      {isImportOfferDue ? <ImportOfferDialog /> : <LocationIntro />}
     </View>
   );
 }

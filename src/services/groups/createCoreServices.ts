@@ -39,10 +39,10 @@ export type CoreDependencies = Omit<DevicePlatform, 'permissions'> & CoreService
 
 export function createCoreServices(platform: DevicePlatform): CoreServices {
   const i18n = createI18n();
-  const notices = createNoticeService(platform);
+  const lifecycle = createLifecycleService(platform);
+  const notices = createNoticeService({ ...platform, lifecycle });
   const errors = createErrorReporter({ ...platform, notices });
   const storage = createStorageService({ ...platform, errors });
-  const lifecycle = createLifecycleService(platform);
   const clock = createClockService({ ...platform, lifecycle });
   const permissions = createPermissionService({ systemPermissions: platform.permissions, errors, lifecycle });
   const settings = createSettingsService({ ...platform, errors, notices, storage });

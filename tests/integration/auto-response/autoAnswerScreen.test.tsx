@@ -30,7 +30,7 @@ describe.each([
     const { getSettings } = await openSettingsRow(rowTitle, { settings: { [otherKey]: true } });
     await pressRow(switchTitle, 'switch');
 
-    await pressButton('Turn on');
+    await pressButton('Switch on');
 
     expect(getSettings()[settingKey]).toBe(true);
   });

@@ -44,8 +44,8 @@ describe('the ongoing notification', () => {
   test.each([
     [{}, 'granted', 'Tap to open Car Dock.'],
     [{ autoAnswer: true }, 'granted', 'Calls are answered automatically.'],
-    [{ smsReply: true }, 'granted', 'SMS are answered automatically.'],
-    [{ autoAnswer: true, smsReply: true }, 'granted', 'Calls and SMS are answered automatically.'],
+    [{ smsReply: true }, 'granted', 'SMS messages are answered automatically.'],
+    [{ autoAnswer: true, smsReply: true }, 'granted', 'Calls and SMS messages are answered automatically.'],
     [{ autoAnswer: true, smsReply: true }, 'denied', 'Tap to open Car Dock.'],
   ])('with %j and the permissions %s says "%s"', async (responseSettings, status, body) => {
     const { platform, setPower } = await startInBackground({
@@ -63,7 +63,7 @@ describe('the ongoing notification', () => {
 
     await services.settings.updateSettings({ language: 'de' });
 
-    expect(getWatchOptions(platform).title).toBe('Wartet auf das Auto');
+    expect(getWatchOptions(platform).title).toBe('Warten auf das Auto');
   });
 });
 

@@ -40,7 +40,7 @@ test('a new trip button shows no distance', async () => {
 test('a trip button prompts for missing location access', async () => {
   await renderApp({ buttons: createButtons({ type: 'trip' }), permissions: { locationServices: 'denied' } });
 
-  expect(screen.getByRole('button', { name: 'Turn on location' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Switch on location' })).toBeOnTheScreen();
 });
 
 test('saying the trip label opens the details, which show the microphone', async () => {

@@ -40,7 +40,7 @@ describe('the first Dock', () => {
 
 test.each([
   { statuses: { location: 'denied' }, prompt: 'Allow location', expected: ['location'] },
-  { statuses: { locationServices: 'denied' }, prompt: 'Turn on location', expected: ['locationServices'] },
+  { statuses: { locationServices: 'denied' }, prompt: 'Switch on location', expected: ['locationServices'] },
 ])('with $statuses, "$prompt" shows the system dialog', async ({ statuses, prompt, expected }) => {
   const platform = await renderSpeedButtonWith(statuses);
 

@@ -6,10 +6,12 @@ import { tokenizeText, transliterateUmlauts } from './tokenizeText';
 /** Other symbols in a label, such as emoji and arrows, need not be spoken. */
 const REQUIRED_TOKEN = /[\p{L}\p{N}+]/u;
 
-const SYMBOLS_BY_WORD = new Map([
+const WRITTEN_FORMS_BY_WORD = new Map([
   ['plus', '+'],
   ['and', '&'],
   ['und', '&'],
+  // The German default label of the stop button, which a recognizer may spell either way.
+  ['stopp', 'stop'],
 ]);
 
 /** As in the label "Volume -", the counterpart of "Volume +". */
@@ -30,7 +32,7 @@ const TOKENIZERS = [tokenizeLabel, (text: string) => tokenizeLabel(transliterate
 /** The first token is not read as a Roman numeral, so that "ten" does not open an app named X. */
 function convertToWrittenForm(token: string, index: number): string {
   const value = parseNumberWords([token]) ?? (index > 0 ? parseRomanNumeral(token) : undefined);
-  return value?.toString() ?? SYMBOLS_BY_WORD.get(token) ?? token;
+  return value?.toString() ?? WRITTEN_FORMS_BY_WORD.get(token) ?? token;
 }
 
 /** Replaces each number word by digits and each spoken symbol by its character. */
