@@ -39,7 +39,7 @@ function FaceImage({ button: { action, image }, layout: { imageSize } }: Props):
     return <PlaybackIcon size={imageSize} />;
   }
   const Icon = ACTION_ICONS[action.type];
-  return <Icon color={palette.label} size={imageSize} strokeWidth={1.6} />;
+  return <Icon color={palette.label} size={imageSize} />;
 }
 
 /** What a button shows above its label: an image, a live value or both, or the current track. */

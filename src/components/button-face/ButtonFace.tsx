@@ -9,13 +9,17 @@ import { BadgeClearance } from './BadgeClearance';
 import { ButtonContent } from './ButtonContent';
 import { FACE_PADDING, LABEL_GAP } from './faceLayout';
 import { hasLiveValue } from './hasLiveValue';
-import { ToggleIndicator } from './ToggleIndicator';
 import { useButtonLabel } from './useButtonLabel';
 import { useFaceLayout } from './useFaceLayout';
 
 interface Props {
   button: Button;
   tileSize: Size;
+}
+
+/** Inserts a zero-width space, without which "Play/Pause" can wrap inside "Pause". */
+function allowBreakAfterSlash(label: string): string {
+  return label.replace(/\//g, '/\u200B');
 }
 
 /** A button's value or image and its label, fitted to `tileSize`. It draws no background and handles no touches. */
@@ -38,10 +42,9 @@ export function ButtonFace({ button, tileSize }: Props): ReactNode {
           numberOfLines={layout.labelLineCount}
           style={[styles.label, { fontSize: layout.labelFontSize, lineHeight: layout.labelLineHeight }]}
         >
-          {label}
+          {layout.labelLineCount > 1 ? allowBreakAfterSlash(label) : label}
         </AppText>
       )}
-      <ToggleIndicator actionType={button.action.type} />
     </View>
   );
 }

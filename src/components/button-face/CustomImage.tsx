@@ -23,7 +23,7 @@ function GalleryImage({ imageId, size }: { imageId: string; size: number }): Rea
   const uri = errors.runWithFallback(() => platform.imageStore.getImageUri(imageId, imageScale), null);
 
   if (uri === null || uri === failedUri) {
-    return <ImageOff color={palette.secondaryText} size={size} strokeWidth={1.6} />;
+    return <ImageOff color={palette.secondaryText} size={size} />;
   }
   return (
     <Image
@@ -44,5 +44,5 @@ export function CustomImage({ image, size }: Props): ReactNode {
     return <GalleryImage imageId={image.imageId} size={size} />;
   }
   const { Icon } = BUILT_IN_ICONS[image.iconName];
-  return <Icon color={palette.label} size={size} strokeWidth={1.6} />;
+  return <Icon color={palette.label} size={size} />;
 }

@@ -11,5 +11,5 @@ export function PlaybackIcon({ size }: { size: number }): ReactNode {
   const palette = usePalette();
   const isPlaying = useStore(useServices().media.store, (state) => state.session?.isPlaying ?? false);
   const Icon = isPlaying ? Pause : Play;
-  return <Icon color={palette.label} size={size} strokeWidth={1.6} />;
+  return <Icon color={palette.label} size={size} />;
 }

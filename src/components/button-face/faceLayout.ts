@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit/math';
 
 import type { Size } from '../../features/buttons/gridLayout';
 import { MAX_IMAGE_SCALE } from '../../features/settings/Settings';
-import { estimateTextWidthEm } from '../text/estimateTextWidthEm';
+import { needsSecondLine } from '../text/needsSecondLine';
 
 /** In dp, between the tile's edge and its content. */
 export const FACE_PADDING = 6;
@@ -10,11 +10,12 @@ export const FACE_PADDING = 6;
 /** In dp, between the content and the label. */
 export const LABEL_GAP = 4;
 
-const LARGE_LABEL_FONT_SIZE = 24;
 const MIN_LABEL_FONT_SIZE = 16;
+const LARGE_LABEL_FONT_SIZE = 24;
+const MAX_LABEL_FONT_SIZE = 34;
 const LABEL_LINE_HEIGHT_EM = 1.2;
 
-/** Up to this many buttons a page, labels have `LARGE_LABEL_FONT_SIZE`. */
+/** Up to this many buttons a page, labels have at least `LARGE_LABEL_FONT_SIZE`. */
 const MAX_LARGE_LABEL_BUTTON_COUNT = 8;
 
 /** The share of the tile's inner height that the label may take. */
@@ -22,17 +23,22 @@ const MAX_LABEL_HEIGHT_RATIO = 0.6;
 
 const MAX_IMAGE_SIZE = 192;
 
-/** An image fills the available space at `MAX_IMAGE_SCALE`, and shrinks by this factor with each lower step. */
-const IMAGE_STEP_FACTOR = 0.76;
+/** At an `imageScale` of 1 an image has `size` dp, but takes at most `maxRatio` of the available space. */
+const SMALLEST_IMAGE = { size: 30, maxRatio: 0.55 };
 
 /** The share of the tile's inner size that a display's value may take. */
 const MAX_VALUE_RATIO = { width: 0.92, height: 0.52 };
+
+/** A value's height as a share of the tile's inner width. It keeps the label close to the value on a tall tile. */
+const MAX_VALUE_HEIGHT_TO_WIDTH_RATIO = 0.7;
 
 /** The share of the content's height that an image above a value takes at `MAX_IMAGE_SCALE`. */
 const MAX_STACKED_IMAGE_RATIO = 0.5;
 
 interface FaceInput {
   tileSize: Size;
+  /** The size of the page's narrowest tile, so that all labels of a page have one font size. */
+  smallestTileSize: Size;
   label: string;
   buttonsPerPage: number;
   imageScale: number;
@@ -54,20 +60,15 @@ export interface FaceLayout {
   contentHeight: number;
 }
 
-function getBaseFontSize({ tileSize, buttonsPerPage }: FaceInput): number {
-  if (buttonsPerPage <= MAX_LARGE_LABEL_BUTTON_COUNT) {
-    return LARGE_LABEL_FONT_SIZE;
-  }
-  const proportionalSize = Math.floor(Math.min(tileSize.width / 7, tileSize.height / 5));
-  return clamp(proportionalSize, MIN_LABEL_FONT_SIZE, LARGE_LABEL_FONT_SIZE);
+function getBaseFontSize({ smallestTileSize: { width, height }, buttonsPerPage }: FaceInput): number {
+  const minFontSize = buttonsPerPage <= MAX_LARGE_LABEL_BUTTON_COUNT ? LARGE_LABEL_FONT_SIZE : MIN_LABEL_FONT_SIZE;
+  return clamp(Math.floor(Math.min(width / 8, height / 6)), minFontSize, MAX_LABEL_FONT_SIZE);
 }
 
-/** A label wraps only between words. If its first word is too wide, it ends in an ellipsis instead. */
-function needsSecondLine(label: string, lineWidthEm: number): boolean {
-  const [firstWord = '', ...otherWords] = label.split(/[\s/-]/);
-  return (
-    otherWords.length > 0 && estimateTextWidthEm(label) > lineWidthEm && estimateTextWidthEm(firstWord) <= lineWidthEm
-  );
+/** The sizes are evenly spaced, and the one at `MAX_IMAGE_SCALE` is `maxSize`. */
+function getImageSize(imageScale: number, maxSize: number): number {
+  const minSize = Math.min(SMALLEST_IMAGE.size, maxSize * SMALLEST_IMAGE.maxRatio);
+  return minSize + ((maxSize - minSize) * (imageScale - 1)) / (MAX_IMAGE_SCALE - 1);
 }
 
 export function calculateFaceLayout(input: FaceInput): FaceLayout {
@@ -86,16 +87,19 @@ export function calculateFaceLayout(input: FaceInput): FaceLayout {
   const labelLineCount = label === '' ? 0 : 1 + Number(isWrapped);
 
   const maxContentHeight = Math.max(0, innerHeight - labelLineCount * labelLineHeight);
-  const imageRatio = IMAGE_STEP_FACTOR ** (MAX_IMAGE_SCALE - imageScale);
   // Based on a one-line label, so that neighbouring images have the same size.
   const fullImageSize = clamp(Math.min(innerWidth, innerHeight - labelLineHeight), 0, MAX_IMAGE_SIZE);
   const imageSize = Math.round(
     isStacked
-      ? Math.min(fullImageSize, maxContentHeight) * MAX_STACKED_IMAGE_RATIO * imageRatio
-      : Math.min(fullImageSize * imageRatio, maxContentHeight),
+      ? getImageSize(imageScale, Math.min(fullImageSize, maxContentHeight)) * MAX_STACKED_IMAGE_RATIO
+      : Math.min(getImageSize(imageScale, fullImageSize), maxContentHeight),
   );
   const valueTop = isStacked ? imageSize : 0;
-  const valueHeight = Math.min(maxContentHeight - valueTop, innerHeight * MAX_VALUE_RATIO.height);
+  const valueHeight = Math.min(
+    maxContentHeight - valueTop,
+    innerHeight * MAX_VALUE_RATIO.height,
+    innerWidth * MAX_VALUE_HEIGHT_TO_WIDTH_RATIO,
+  );
 
   return {
     labelFontSize,

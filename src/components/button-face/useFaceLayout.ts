@@ -1,7 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-import type { Size } from '../../features/buttons/gridLayout';
+import { calculateSlotFrames, type Size } from '../../features/buttons/gridLayout';
 import { useSetting } from '../../services/useSetting';
+import { useGridSize } from '../layout/useGridSize';
 
 import { calculateFaceLayout, type FaceLayout } from './faceLayout';
 
@@ -9,5 +10,6 @@ export function useFaceLayout(label: string, tileSize: Size, isStacked = false):
   const [buttonsPerPage] = useSetting('buttonsPerPage');
   const [imageScale] = useSetting('imageScale');
   const { fontScale } = useWindowDimensions();
-  return calculateFaceLayout({ tileSize, label, buttonsPerPage, imageScale, fontScale, isStacked });
+  const [smallestTileSize = tileSize] = calculateSlotFrames(buttonsPerPage, useGridSize());
+  return calculateFaceLayout({ tileSize, smallestTileSize, label, buttonsPerPage, imageScale, fontScale, isStacked });
 }
