@@ -28,7 +28,11 @@ export function TextButton({ label, variant = 'filled', isDisabled = false, onPr
         style,
       ]}
     >
-      <PressableArea disabled={isDisabled} onPress={onPress} style={styles.button}>
+      <PressableArea
+        disabled={isDisabled}
+        onPress={onPress}
+        style={[styles.button, variant === 'plain' && styles.plainButton]}
+      >
         <AppText variant="emphasis" color={variant === 'filled' ? 'accentText' : 'accent'} style={styles.label}>
           {label}
         </AppText>
@@ -41,5 +45,6 @@ const styles = StyleSheet.create({
   container: { borderRadius: CORNER_RADIUS.tile, overflow: 'hidden' },
   disabled: { opacity: DISABLED_OPACITY },
   button: { minHeight: CONTROL_SIZE, paddingHorizontal: SPACING.xl, justifyContent: 'center' },
+  plainButton: { paddingHorizontal: SPACING.lg },
   label: { textAlign: 'center' },
 });

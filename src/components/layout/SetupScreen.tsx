@@ -6,12 +6,15 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../controls/IconButton';
-import { AppText } from '../text/AppText';
 import { usePalette } from '../theme/PaletteProvider';
 import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 
-import { TOP_BAR_MAX_FONT_SCALE, TopBarFrame } from './TopBarFrame';
+import { FittedTitle } from './FittedTitle';
+import { TopBarFrame } from './TopBarFrame';
 import { useSafeAreaSize } from './useSafeAreaSize';
+
+/** In sp. */
+const TITLE_FONT_SIZE = 22;
 
 interface FrameProps extends PropsWithChildren {
   /** Fills the top bar beside the Back button. */
@@ -50,15 +53,11 @@ interface HeaderProps {
 export function SetupHeader({ title, action }: HeaderProps): ReactNode {
   return (
     <>
-      <AppText
-        role="heading"
-        variant="title"
-        numberOfLines={1}
-        maxFontSizeMultiplier={TOP_BAR_MAX_FONT_SCALE}
-        style={styles.title}
-      >
-        {title}
-      </AppText>
+      <View style={styles.title}>
+        <FittedTitle role="heading" maxFontSize={TITLE_FONT_SIZE}>
+          {title}
+        </FittedTitle>
+      </View>
       {action}
     </>
   );

@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useSafeAreaSize } from '../layout/useSafeAreaSize';
 import { SPACING } from '../theme/tokens';
 
 import { DialogRow } from './DialogRow';
 import { RadioGroup, type Choice } from './RadioGroup';
 import type { RowProps } from './RowContent';
+
+/** In landscape, more choices than this do not fit one column without scrolling. */
+const MAX_LANDSCAPE_ROW_COUNT = 3;
 
 interface Props<Value> extends Omit<RowProps, 'valueText'> {
   choices: readonly Choice<Value>[];
@@ -15,6 +19,9 @@ interface Props<Value> extends Omit<RowProps, 'valueText'> {
 
 /** A row that shows the selected choice and opens a dialog with all of them. */
 export function ChoiceRow<Value>({ choices, value, onChange, ...rowProps }: Props<Value>): ReactNode {
+  const { width, height } = useSafeAreaSize();
+  const hasTwoColumns = width > height && choices.length > MAX_LANDSCAPE_ROW_COUNT;
+
   return (
     <DialogRow
       {...rowProps}
@@ -27,7 +34,7 @@ export function ChoiceRow<Value>({ choices, value, onChange, ...rowProps }: Prop
             closeDialog();
             onChange(nextValue);
           }}
-          rowStyle={styles.choice}
+          rowStyle={[styles.choice, hasTwoColumns && styles.twoColumnChoice]}
         />
       )}
     />
@@ -36,4 +43,5 @@ export function ChoiceRow<Value>({ choices, value, onChange, ...rowProps }: Prop
 
 const styles = StyleSheet.create({
   choice: { paddingHorizontal: SPACING.sm },
+  twoColumnChoice: { width: '50%' },
 });

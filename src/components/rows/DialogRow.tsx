@@ -1,7 +1,5 @@
-import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 
-import { TextButton } from '../controls/TextButton';
 import { Dialog } from '../dialogs/Dialog';
 
 import { LinkRow } from './LinkRow';
@@ -13,7 +11,6 @@ interface Props extends RowProps {
 
 /** A row that opens a dialog with the row's title. */
 export function DialogRow({ renderContent, ...rowProps }: Props): ReactNode {
-  const { t } = useLingui();
   const [isOpen, setIsOpen] = useState(false);
 
   function closeDialog(): void {
@@ -24,11 +21,7 @@ export function DialogRow({ renderContent, ...rowProps }: Props): ReactNode {
     <>
       <LinkRow {...rowProps} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Dialog
-          title={rowProps.title}
-          actions={<TextButton variant="plain" label={t`Cancel`} onPress={closeDialog} />}
-          onDismiss={closeDialog}
-        >
+        <Dialog title={rowProps.title} onDismiss={closeDialog}>
           {renderContent(closeDialog)}
         </Dialog>
       )}

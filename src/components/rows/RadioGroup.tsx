@@ -19,6 +19,7 @@ interface Props<Value> {
   choices: readonly Choice<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** A `width` below 100% arranges the rows in columns. */
   rowStyle?: StyleProp<ViewStyle>;
 }
 
@@ -33,7 +34,7 @@ function RadioIndicator({ isSelected, isDisabled }: { isSelected: boolean; isDis
 
 export function RadioGroup<Value>({ choices, value, onChange, rowStyle }: Props<Value>): ReactNode {
   return (
-    <View role="radiogroup">
+    <View role="radiogroup" style={styles.group}>
       {choices.map((choice) => (
         <PressableArea
           key={choice.label}
@@ -41,11 +42,13 @@ export function RadioGroup<Value>({ choices, value, onChange, rowStyle }: Props<
           aria-checked={choice.value === value}
           disabled={choice.isDisabled}
           onPress={() => onChange(choice.value)}
-          style={rowStyle}
+          style={[styles.row, rowStyle]}
         >
-          <RowContent title={choice.label} description={choice.description}>
-            <RadioIndicator isSelected={choice.value === value} isDisabled={choice.isDisabled} />
-          </RowContent>
+          <RowContent
+            title={choice.label}
+            description={choice.description}
+            leadingControl={<RadioIndicator isSelected={choice.value === value} isDisabled={choice.isDisabled} />}
+          />
         </PressableArea>
       ))}
     </View>
@@ -53,7 +56,9 @@ export function RadioGroup<Value>({ choices, value, onChange, rowStyle }: Props<
 }
 
 const styles = StyleSheet.create({
-  ring: { width: 22, height: 22, borderRadius: 11, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },
+  group: { flexDirection: 'row', flexWrap: 'wrap' },
+  row: { width: '100%', justifyContent: 'center' },
+  ring: { width: 24, height: 24, borderRadius: 12, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },
   dot: { width: 12, height: 12, borderRadius: 6 },
   disabled: { opacity: DISABLED_OPACITY },
 });

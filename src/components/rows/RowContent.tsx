@@ -16,13 +16,19 @@ export interface RowProps {
   description?: string;
 }
 
+interface Props extends RowProps, PropsWithChildren {
+  /** Shown before the title, in a row without `icon`. */
+  leadingControl?: ReactNode;
+}
+
 /** The layout that every row shares. `children` is the trailing control. */
-export function RowContent(props: PropsWithChildren<RowProps>): ReactNode {
-  const { icon: Icon, iconColor = 'label', title, valueText, description, children } = props;
+export function RowContent(props: Props): ReactNode {
+  const { icon: Icon, iconColor = 'label', title, valueText, description, leadingControl, children } = props;
   const palette = usePalette();
 
   return (
     <View style={styles.row}>
+      {leadingControl}
       {Icon && <Icon color={palette[iconColor]} size={ICON_SIZE.row} />}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
@@ -53,7 +59,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingVertical: SPACING.xs },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
   text: { flexShrink: 1 },
 });

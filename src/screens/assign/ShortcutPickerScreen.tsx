@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import Phone from 'lucide-react-native/icons/phone';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,12 +8,12 @@ import { ShortcutIcon } from '../../components/button-face/ShortcutIcon';
 import { TextButton } from '../../components/controls/TextButton';
 import { SearchScreen } from '../../components/search/SearchScreen';
 import { AppText } from '../../components/text/AppText';
-import { usePalette } from '../../components/theme/PaletteProvider';
 import { SPACING } from '../../components/theme/tokens';
 import type { AppShortcut, ShortcutProvider } from '../../platform/ShortcutHost';
 import { useServices } from '../../services/ServicesContext';
 import type { ScreenProps } from '../routes';
 
+import { DialIcon } from './DialIcon';
 import { useAssignAction } from './useAssignAction';
 
 interface ShortcutItem {
@@ -62,7 +61,6 @@ function HomeRoleHint(): ReactNode {
 export function ShortcutPickerScreen({ navigation, route }: ScreenProps<'ShortcutPicker'>): ReactNode {
   const { t } = useLingui();
   const { permissions, shortcuts } = useServices();
-  const palette = usePalette();
   const assignAction = useAssignAction(route.params);
   const isHomeApp = useStore(permissions.store, (statuses) => statuses.homeRole === 'granted');
   const items = useShortcutItems(isHomeApp);
@@ -83,7 +81,7 @@ export function ShortcutPickerScreen({ navigation, route }: ScreenProps<'Shortcu
 
   function renderIcon({ shortcut }: ShortcutItem, size: number): ReactNode {
     if (!shortcut) {
-      return <Phone color={palette.label} size={size} strokeWidth={1.6} />;
+      return <DialIcon size={size} />;
     }
     return 'shortcutId' in shortcut ? (
       <ShortcutIcon shortcutKey={shortcut} size={size} />

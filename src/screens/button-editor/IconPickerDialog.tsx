@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { BUILT_IN_ICONS } from '../../components/button-face/builtInIcons';
 import { PressableArea } from '../../components/controls/PressableArea';
-import { TextButton } from '../../components/controls/TextButton';
 import { Dialog } from '../../components/dialogs/Dialog';
 import { useSafeAreaSize } from '../../components/layout/useSafeAreaSize';
 import { usePalette } from '../../components/theme/PaletteProvider';
@@ -24,11 +23,7 @@ export function IconPickerDialog({ selectedIconName, onSelect, onDismiss }: Prop
   const cellWidth = width > height ? '12.5%' : '25%';
 
   return (
-    <Dialog
-      title={t`Built-in icon`}
-      actions={<TextButton variant="plain" label={t`Cancel`} onPress={onDismiss} />}
-      onDismiss={onDismiss}
-    >
+    <Dialog title={t`Built-in icon`} onDismiss={onDismiss}>
       <View role="radiogroup" style={styles.grid}>
         {ICON_NAMES.map((iconName) => {
           const { Icon, title } = BUILT_IN_ICONS[iconName];
@@ -42,7 +37,7 @@ export function IconPickerDialog({ selectedIconName, onSelect, onDismiss }: Prop
               onPress={() => onSelect(iconName)}
               style={[styles.cell, { width: cellWidth }, isSelected && { backgroundColor: palette.accent }]}
             >
-              <Icon color={isSelected ? palette.accentText : palette.label} size={36} strokeWidth={1.6} />
+              <Icon color={isSelected ? palette.accentText : palette.label} size={36} />
             </PressableArea>
           );
         })}

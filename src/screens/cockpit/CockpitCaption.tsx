@@ -4,10 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/text/AppText';
 import type { Palette } from '../../components/theme/createPalette';
 
-const MAX_FONT_SCALE = 1.2;
-
-/** In dp: one line at `MAX_FONT_SCALE`. */
-export const CAPTION_HEIGHT = 36;
+import { CAPTION_MAX_FONT_SCALE, useCaptionFont } from './useCaptionFont';
 
 interface Props {
   text: string;
@@ -15,13 +12,14 @@ interface Props {
 }
 
 export function CockpitCaption({ text, color }: Props): ReactNode {
+  const font = useCaptionFont();
   return (
     <AppText
       variant="driving"
       color={color}
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={styles.caption}
+      maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE}
+      style={[styles.caption, font]}
     >
       {text}
     </AppText>

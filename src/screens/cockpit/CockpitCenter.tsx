@@ -6,9 +6,9 @@ import { CONTROL_SIZE, SPACING } from '../../components/theme/tokens';
 import type { Size } from '../../features/buttons/gridLayout';
 import type { CockpitParams } from '../../features/navigation/createNavigationService';
 
-import { CAPTION_HEIGHT } from './CockpitCaption';
 import { CockpitDisplay } from './CockpitDisplay';
 import { CockpitStatus } from './CockpitStatus';
+import { CAPTION_MAX_FONT_SCALE, useCaptionFont } from './useCaptionFont';
 
 interface Props extends CockpitParams {
   size: Size;
@@ -16,12 +16,14 @@ interface Props extends CockpitParams {
 
 /** The main display. The lines above and below it have fixed heights, so that it never moves when they change. */
 export function CockpitCenter({ displayType, formatOverrides, size }: Props): ReactNode {
-  const maxValueSize = { width: size.width - 2 * SPACING.sm, height: size.height - 2 * CAPTION_HEIGHT - CONTROL_SIZE };
+  const { fontSize, lineHeight } = useCaptionFont();
+  const captionHeight = lineHeight * CAPTION_MAX_FONT_SCALE;
+  const maxValueSize = { width: size.width - 2 * SPACING.sm, height: size.height - 2 * captionHeight - CONTROL_SIZE };
 
   return (
     <View style={[styles.center, size]}>
       <View style={styles.placeName}>
-        <PlaceName />
+        <PlaceName maxFontSize={fontSize} textAlign="center" />
       </View>
       <CockpitDisplay
         testID="cockpit-center"

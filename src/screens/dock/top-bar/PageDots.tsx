@@ -26,7 +26,7 @@ export function PageDots(): ReactNode {
   }
 
   const pageNumber = pageIndex + 1;
-  const dotSize = pageCount > MAX_LARGE_DOT_COUNT ? 7 : 9;
+  const dotSize = pageCount > MAX_LARGE_DOT_COUNT ? 6 : 9;
   const dotStyle = { width: dotSize, height: dotSize, borderRadius: dotSize, backgroundColor: palette.outline };
   const currentDotStyle = { ...dotStyle, width: dotSize * 2.6, backgroundColor: palette.badge };
 

@@ -12,7 +12,7 @@ const FONT_SIZE_RATIO = 2 / 3;
 
 /** The number that presses the slot's button, shown while voice control runs. */
 export function NumberBadge({ position, tileSize }: SlotOverlayProps): ReactNode {
-  const palette = usePalette();
+  const palette = usePalette('tile');
   const isVoiceActive = useIsVoiceActive();
 
   if (!isVoiceActive) {
@@ -21,9 +21,11 @@ export function NumberBadge({ position, tileSize }: SlotOverlayProps): ReactNode
 
   const { diameter, inset } = calculateBadgeLayout(tileSize);
   const frame = { top: inset, left: inset, width: diameter, height: diameter, borderRadius: diameter / 2 };
+  // The outline has the tile's usual colour, so it shows only on a widget and on a toggle that is on.
+  const colors = { backgroundColor: palette.badge, outlineColor: palette.button };
 
   return (
-    <View testID="number-badge" style={[styles.badge, frame, { backgroundColor: palette.badge }]}>
+    <View testID="number-badge" style={[styles.badge, frame, colors]}>
       <AppText
         color="badgeText"
         allowFontScaling={false}
@@ -36,6 +38,6 @@ export function NumberBadge({ position, tileSize }: SlotOverlayProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute' },
+  badge: { position: 'absolute', outlineWidth: 2, outlineStyle: 'solid' },
   number: { fontWeight: '700', includeFontPadding: false, textAlign: 'center' },
 });
