@@ -9,12 +9,5 @@ export function BackupRow(): ReactNode {
   const { t } = useLingui();
   const navigation = useStackNavigation();
 
-  return (
-    <LinkRow
-      icon={ArchiveRestore}
-      title={t`Backup`}
-      description={t`Export or import your setup`}
-      onPress={() => navigation.navigate('Backup')}
-    />
-  );
+  return <LinkRow icon={ArchiveRestore} title={t`Backup`} onPress={() => navigation.navigate('Backup')} />;
 }

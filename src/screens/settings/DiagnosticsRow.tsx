@@ -16,7 +16,6 @@ export function DiagnosticsRow(): ReactNode {
       icon={Stethoscope}
       title={t`Diagnostics`}
       valueText={missingCount > 0 ? t`${missingCount} to check` : undefined}
-      description={t`Permissions and recent dock events`}
       onPress={() => navigation.navigate('Diagnostics')}
     />
   );

@@ -42,16 +42,11 @@ export function DockModeSection(): ReactNode {
         onPress={() => navigation.navigate('Triggers')}
       />
       <AutoResponseRows />
-      <LinkRow
-        icon={ListChecks}
-        title={t`Docking and leaving`}
-        description={t`Volume, music and an app to open`}
-        onPress={() => navigation.navigate('DockingActions')}
-      />
+      <LinkRow icon={ListChecks} title={t`Docking and leaving`} onPress={() => navigation.navigate('DockingActions')} />
       <SwitchRow
         icon={LockOpen}
         title={t`Unlock on start`}
-        description={t`Skips the lock screen. If it has a PIN, only in dock mode: your buttons then work without the PIN.`}
+        description={t`Skips the lock screen. In dock mode, your buttons work without your PIN.`}
         value={unlockOnStart}
         onChange={setUnlockOnStart}
       />

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import CarFront from 'lucide-react-native/icons/car-front';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Hand from 'lucide-react-native/icons/hand';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -59,9 +59,9 @@ export function DrivingSection(): ReactNode {
       />
       {isAlertOn && <SpeedLimitRow />}
       <SwitchRow
-        icon={CarFront}
+        icon={Hand}
         title={t`Driving lock`}
-        description={t`Above ${lockSpeed}, only a passenger can change the set-up.`}
+        description={t`Above ${lockSpeed}, only a passenger can change the setup.`}
         value={isLockOn}
         onChange={setIsLockOn}
       />

@@ -29,7 +29,7 @@ export function LocationSection(): ReactNode {
   ];
 
   return (
-    <Section title={t`Location`}>
+    <Section title={t`Location`} footnote={t`Speed needs high accuracy.`}>
       {access !== 'available' && (
         <LinkRow
           icon={MapPinOff}
@@ -37,15 +37,14 @@ export function LocationSection(): ReactNode {
           onPress={() => void locationAccess.requestAccess()}
         />
       )}
+      <PlaceLanguageRow />
       <ChoiceRow
         icon={LocateFixed}
         title={t`Accuracy`}
-        description={t`Speed needs high accuracy.`}
         choices={accuracyChoices}
         value={accuracy}
         onChange={setAccuracy}
       />
-      <PlaceLanguageRow />
     </Section>
   );
 }
