@@ -19,6 +19,11 @@ const SIZING_TEXTS: Record<DisplayType, string> = {
   date: '00.00.0000',
 };
 
+/** In dp. In less width, a date with its year would be smaller than 16 sp. */
+const MIN_FULL_DATE_WIDTH = 84;
+
+const YEAR_PATTERN = /\/?\d{4}$/;
+
 interface Props {
   type: DisplayType;
   formatOverrides?: Partial<DisplayFormats>;
@@ -29,6 +34,9 @@ interface Props {
 export function DisplayValue({ type, formatOverrides, maxSize }: Props): ReactNode {
   const text = useDisplayValue(type, formatOverrides);
   const isWarning = useStore(useServices().speedAlert.store, (state) => type === 'speed' && state.isWarning);
+  if (type === 'date' && maxSize.width < MIN_FULL_DATE_WIDTH) {
+    return <FittedValue text={text.replace(YEAR_PATTERN, '')} maxSize={maxSize} />;
+  }
   const Value = isWarning ? SpeedWarning : FittedValue;
   return <Value text={text} sizingText={SIZING_TEXTS[type]} maxSize={maxSize} />;
 }

@@ -12,6 +12,7 @@ import { useKeyboardHeight } from '../layout/useKeyboardHeight';
 import { AppText } from '../text/AppText';
 import { usePalette } from '../theme/PaletteProvider';
 import { CONTROL_SIZE, CORNER_RADIUS, SPACING } from '../theme/tokens';
+import { useIsVoiceActive } from '../voice/useIsVoiceActive';
 
 import { NOTICE_MESSAGES } from './noticeMessages';
 
@@ -22,10 +23,19 @@ function NoticeContent({ notice, keyboardHeight }: { notice: Notice; keyboardHei
   const insets = useSafeAreaInsets();
   const isOverTopBar = useStore(navigation.store, (state) => isDrivingScreen(state.screenKind));
   const position = isOverTopBar ? { top: insets.top } : { bottom: insets.bottom + keyboardHeight + SPACING.md };
+  const isOverVoiceBar = useIsVoiceActive() && isOverTopBar;
   const { text, actionLabel } = NOTICE_MESSAGES[notice.code];
 
   return (
-    <View testID="notice-banner" style={[styles.container, position, { left: insets.left, right: insets.right }]}>
+    <View
+      testID="notice-banner"
+      style={[
+        styles.container,
+        isOverVoiceBar && styles.besideStopButton,
+        position,
+        { left: insets.left, right: insets.right },
+      ]}
+    >
       <View style={[styles.banner, { backgroundColor: palette.badge }]}>
         <Pressable role="alert" aria-live="polite" onPress={notices.dismissNotice} style={styles.message}>
           <AppText variant="emphasis" color="badgeText">
@@ -53,6 +63,7 @@ export function NoticeBanner(): ReactNode {
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', alignItems: 'center', paddingHorizontal: SPACING.sm, pointerEvents: 'box-none' },
+  besideStopButton: { paddingRight: '25%' },
   banner: { width: '100%', maxWidth: 560, flexDirection: 'row', borderRadius: CORNER_RADIUS.tile, overflow: 'hidden' },
   message: {
     flex: 1,

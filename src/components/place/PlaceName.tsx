@@ -5,12 +5,17 @@ import { useStore } from 'zustand';
 
 import { getLocationAccess } from '../../features/location/createLocationAccessService';
 import { useServices } from '../../services/ServicesContext';
-import { TOP_BAR_MAX_FONT_SCALE } from '../layout/TopBarFrame';
-import { AppText } from '../text/AppText';
+import { FittedTitle } from '../layout/FittedTitle';
 import { SPACING } from '../theme/tokens';
 
+interface Props {
+  /** In sp. */
+  maxFontSize?: number;
+  textAlign?: 'left' | 'center';
+}
+
 /** The town, or else the country. Renders nothing before the first answer and without location access. */
-export function PlaceName(): ReactNode {
+export function PlaceName({ maxFontSize = 24, textAlign = 'left' }: Props): ReactNode {
   const { t } = useLingui();
   const { permissions, place } = useServices();
   const access = useStore(permissions.store, getLocationAccess);
@@ -22,21 +27,19 @@ export function PlaceName(): ReactNode {
   }
 
   return (
-    <AppText
+    <FittedTitle
       testID="place-name"
       aria-label={isStale ? t`Last known place: ${name}` : undefined}
-      variant="driving"
       color={isStale ? 'secondaryText' : 'label'}
-      numberOfLines={1}
-      maxFontSizeMultiplier={TOP_BAR_MAX_FONT_SCALE}
-      style={[styles.name, isStale && styles.stale]}
+      maxFontSize={maxFontSize}
+      style={[styles.name, { textAlign }, isStale && styles.stale]}
     >
       {name}
-    </AppText>
+    </FittedTitle>
   );
 }
 
 const styles = StyleSheet.create({
-  name: { maxWidth: '100%', paddingHorizontal: SPACING.md },
+  name: { marginHorizontal: SPACING.md },
   stale: { fontWeight: '400' },
 });

@@ -1,5 +1,6 @@
+import { sumBy } from 'es-toolkit/math';
 import { use, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import type { Size } from '../../features/buttons/gridLayout';
 import type { Palette } from '../theme/createPalette';
@@ -10,6 +11,12 @@ import { estimateTextWidthEm } from './estimateTextWidthEm';
 import { ValueClearanceContext } from './ValueClearanceContext';
 
 const LINE_HEIGHT_EM = 1.1;
+
+/** A unit or day period with the space before it, such as " ft" or " PM". */
+const UNIT_PATTERN = /(\s[a-z/]+)/i;
+
+/** A smaller unit leaves more of the width to the digits. */
+const UNIT_FONT_SIZE_EM = 0.6;
 
 /**
  * In dp. Android rounds `lineHeight` up to a whole pixel, and `adjustsFontSizeToFit` does not reduce it. If the line
@@ -25,9 +32,28 @@ interface Props {
   color?: keyof Palette;
 }
 
+function estimateValueWidthEm(text: string): number {
+  return sumBy(
+    text.split(UNIT_PATTERN),
+    (part) => estimateTextWidthEm(part) * (UNIT_PATTERN.test(part) ? UNIT_FONT_SIZE_EM : 1),
+  );
+}
+
+function renderWithSmallUnits(text: string, fontSize: number): ReactNode {
+  return text.split(UNIT_PATTERN).map((part) =>
+    UNIT_PATTERN.test(part) ? (
+      <Text key={part} allowFontScaling={false} style={{ fontSize: fontSize * UNIT_FONT_SIZE_EM }}>
+        {part}
+      </Text>
+    ) : (
+      part
+    ),
+  );
+}
+
 /** One line of bold text, as large as `maxSize` allows, whatever the system font scale. */
 export function FittedValue({ text, sizingText = '', maxSize, color = 'cockpitValue' }: Props): ReactNode {
-  const widthEm = Math.max(estimateTextWidthEm(text), estimateTextWidthEm(sizingText));
+  const widthEm = Math.max(estimateValueWidthEm(text), estimateValueWidthEm(sizingText));
   const maxFontSize = Math.max(1, Math.floor(Math.min(maxSize.width / widthEm, maxSize.height / LINE_HEIGHT_EM)));
   const { fontSize, offsetY } = applyClearance(maxFontSize, widthEm, use(ValueClearanceContext));
   const lineHeight = fontSize * LINE_HEIGHT_EM;
@@ -41,7 +67,7 @@ export function FittedValue({ text, sizingText = '', maxSize, color = 'cockpitVa
       adjustsFontSizeToFit
       style={[styles.value, { top: offsetY, height: lineHeight + LINE_ROUNDING_MARGIN, fontSize, lineHeight }]}
     >
-      {text}
+      {UNIT_PATTERN.test(text) ? renderWithSmallUnits(text, fontSize) : text}
     </AppText>
   );
 }

@@ -58,6 +58,17 @@ test.each(THEME_NAMES)('every surface keeps the default %s colours', (themeName)
   expect(createPalettes(colors)).toMatchObject({ setup: colors, topBar: colors, background: colors, tile: colors });
 });
 
+test('the label of a toggle that is on has 4.5:1 with any colours', () => {
+  fc.assert(
+    fc.property(colorsArbitrary, (colors) => {
+      const { label, button } = createPalettes(colors).activeTile;
+
+      expect(getContrastRatio(label, button)).toBeGreaterThanOrEqual(4.5);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
 test('tiles keep a dim label that the user chose', () => {
   expect(createPalettes({ ...DEFAULT_COLORS.night, label: '#800000' }).tile.label).toBe('#800000');
 });

@@ -30,11 +30,11 @@ export interface Palette extends ThemeColors {
 }
 
 /**
- * What content is drawn on: set-up screens, menus and dialogs; the top bar; the background of the driving screens; or
- * one of their tiles. Only `tile` shows colours that are hard to read as the user chose them. On every other surface,
- * all text colours are readable on the surface itself and on its `background` and `button` fills.
+ * What content is drawn on: set-up screens, menus and dialogs; the top bar; the background of the driving screens; one
+ * of their tiles; or the tile of a toggle that is on. Only `tile` shows colours that are hard to read as the user chose
+ * them. On every other surface, all text colours are readable on the surface and on its `background` and `button` fills.
  */
-export type SurfaceName = 'setup' | 'topBar' | 'background' | 'tile';
+export type SurfaceName = 'setup' | 'topBar' | 'background' | 'tile' | 'activeTile';
 
 /** Mixes in RGB, because the default, Lab, turns a lightened blue violet. */
 function mixColors(color: string, targetColor: string, ratio: number): string {
@@ -92,10 +92,12 @@ function createReadablePalette(colors: ThemeColors, surfaceColor: string): Palet
 export function createPalettes(colors: ThemeColors): Record<SurfaceName, Palette> {
   const { background, button, topBar } = colors;
   const topBarBadge = raiseContrast(colors.badge, pickBlackOrWhite(topBar), [topBar], MIN_GRAPHIC_CONTRAST);
+  const tile = derivePalette(colors, [button]);
   return {
     setup: createReadablePalette(colors, button),
     topBar: createReadablePalette({ ...colors, badge: topBarBadge }, topBar),
     background: createReadablePalette(colors, background),
-    tile: derivePalette(colors, [button]),
+    tile,
+    activeTile: createReadablePalette({ ...colors, button: tile.accent, label: tile.accentText }, tile.accent),
   };
 }

@@ -27,7 +27,7 @@ describe('a toggle button', () => {
 
     await act(() => platform.audioOutput.store.setState(change));
 
-    expect(screen.getByTestId('toggle-on-outline')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { selected: true })).toHaveStyle({ backgroundColor: '#0B4FC2' });
   });
 
   test('shows a change that happened while another app was in front', async () => {
@@ -37,7 +37,7 @@ describe('a toggle button', () => {
 
     await act(() => platform.appLifecycle.resumeApp());
 
-    expect(screen.getByTestId('toggle-on-outline')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { selected: true })).toHaveStyle({ backgroundColor: '#0B4FC2' });
   });
 
   test('stays unmarked if Android refuses the speaker change', async () => {
@@ -46,7 +46,7 @@ describe('a toggle button', () => {
 
     await pressButton('Speaker');
 
-    expect(screen.queryByTestId('toggle-on-outline')).not.toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Speaker' })).toHaveStyle({ backgroundColor: '#FFFFFF' });
   });
 });
 

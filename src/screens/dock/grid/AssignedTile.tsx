@@ -24,9 +24,10 @@ interface Props {
 export function AssignedTile({ button, frame, face }: Props): ReactNode {
   const { buttonActions } = useServices();
   const { openEditor, accessibilityProps } = useButtonEditor(button);
-  const palette = usePalette('tile');
   const defaultLabel = useButtonLabel({ ...button, label: null });
   const isOn = useToggleState(button.action.type);
+  const surfaceName = isOn ? 'activeTile' : 'tile';
+  const palette = usePalette(surfaceName);
   const labelAreaTop = getLabelAreaTop(useFaceLayout(button.label ?? defaultLabel, frame), frame.height);
 
   function handleLongPress({ y }: { y: number }): void {
@@ -46,9 +47,10 @@ export function AssignedTile({ button, frame, face }: Props): ReactNode {
         onPress={() => void buttonActions.pressButton(button)}
         delayLongPress={EDITOR_DELAY_MS}
         onLongPress={handleLongPress}
+        underlayColor={palette.accent}
         style={{ backgroundColor: palette.button }}
       >
-        <Surface name="tile">{face ?? <ButtonFace button={button} tileSize={frame} />}</Surface>
+        <Surface name={surfaceName}>{face ?? <ButtonFace button={button} tileSize={frame} />}</Surface>
       </Tile>
     </DragHandle>
   );

@@ -50,7 +50,7 @@ export function DockSlot({ position, frame, overlay: Overlay }: Props): ReactNod
   return (
     // Not collapsable: a change of opacity would otherwise reparent the tile's native view, which cancels its gesture.
     <View collapsable={false} style={[styles.slot, frame, isDragged && styles.dragged]}>
-      {button ? <ButtonTile button={button} frame={frame} /> : <EmptyTile position={position} />}
+      {button ? <ButtonTile button={button} frame={frame} /> : <EmptyTile position={position} tileSize={frame} />}
       {Overlay && (
         <View style={styles.overlay}>
           <Overlay position={position} tileSize={frame} button={button} />

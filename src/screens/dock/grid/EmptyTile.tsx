@@ -2,18 +2,24 @@ import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { AppText } from '../../../components/text/AppText';
 import { usePalette } from '../../../components/theme/PaletteProvider';
-import { CORNER_RADIUS } from '../../../components/theme/tokens';
+import { CORNER_RADIUS, SPACING } from '../../../components/theme/tokens';
 import type { SlotPosition } from '../../../features/buttons/Button';
+import type { Size } from '../../../features/buttons/gridLayout';
+import { useServices } from '../../../services/ServicesContext';
 import { useStackNavigation } from '../../useStackNavigation';
+import { getSetupHint } from '../getSetupHint';
 
 import { Tile } from './Tile';
 
-export function EmptyTile({ position }: { position: SlotPosition }): ReactNode {
+export function EmptyTile({ position, tileSize }: { position: SlotPosition; tileSize: Size }): ReactNode {
   const { t } = useLingui();
   const navigation = useStackNavigation();
   const palette = usePalette();
+  const hint = useStore(useServices().buttons.store, ({ buttons }) => getSetupHint(buttons, position, tileSize));
   const buttonNumber = position.slotIndex + 1;
 
   function openAssignSheet(): void {
@@ -23,7 +29,12 @@ export function EmptyTile({ position }: { position: SlotPosition }): ReactNode {
   return (
     <Tile accessibilityLabel={t`Empty button ${buttonNumber}`} onPress={openAssignSheet} onLongPress={openAssignSheet}>
       <View style={[styles.outline, { borderColor: palette.outline }]}>
-        <Plus color={palette.outline} size={40} strokeWidth={1.6} />
+        <Plus color={hint ? palette.accent : palette.outline} size={36} />
+        {hint && (
+          <AppText variant="emphasis" color="secondaryText" allowFontScaling={false} style={styles.hint}>
+            {t(hint)}
+          </AppText>
+        )}
       </View>
     </Tile>
   );
@@ -39,4 +50,5 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS.tile,
     pointerEvents: 'none',
   },
+  hint: { maxWidth: 148, paddingHorizontal: SPACING.xs, textAlign: 'center' },
 });

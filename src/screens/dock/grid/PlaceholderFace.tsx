@@ -27,9 +27,7 @@ export function PlaceholderFace({ name, icon: Icon, reason, tileSize }: Props): 
 
   return (
     <View style={styles.face}>
-      {freeHeight >= MIN_ICON_SIZE && (
-        <Icon color={palette.secondaryText} size={Math.min(imageSize, freeHeight)} strokeWidth={1.6} />
-      )}
+      {freeHeight >= MIN_ICON_SIZE && <Icon color={palette.secondaryText} size={Math.min(imageSize, freeHeight)} />}
       <AppText
         variant="driving"
         allowFontScaling={false}
