@@ -20,7 +20,10 @@ function DiagnosticsOffer(): ReactNode {
   const navigation = useStackNavigation();
   const pairedDevices = usePairedDevices();
   const [chosenIds] = useSetting('triggerBluetoothIds');
-  const lacksPermission = useRequirements().some(({ status }) => status !== 'granted');
+  // Voice control counts as used by the phone's microphone status, which no backup changes.
+  const lacksPermission = useRequirements().some(
+    ({ status, features }) => status !== 'granted' && features.some((feature) => feature !== 'voiceControl'),
+  );
   // While Bluetooth is off, no device is known to be paired.
   const lacksDevice = pairedDevices !== undefined && listUnpairedDeviceIds(chosenIds, pairedDevices ?? []).length > 0;
 

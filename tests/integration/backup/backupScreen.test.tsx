@@ -103,6 +103,14 @@ describe('after an import', () => {
     expect(screen.queryByRole('button', { name: 'Open Diagnostics' })).not.toBeOnTheScreen();
   });
 
+  test('does not offer Diagnostics for a blocked microphone that no imported button needs', async () => {
+    await renderAndPickFile(createBackupText(), { permissions: { microphone: 'blocked' } });
+
+    await confirmImport();
+
+    expect(screen.queryByRole('button', { name: 'Open Diagnostics' })).not.toBeOnTheScreen();
+  });
+
   test('undoes it once the user confirms', async () => {
     const { services } = await renderAndPickFile(createBackupText(), { settings: { pageCount: 6 } });
     await confirmImport();

@@ -55,33 +55,18 @@ test('names the number of a direct dial beside its label, also on a hidden butto
   expect(screen.getByText('Radio')).toBeOnTheScreen();
 });
 
-test('names the number of a shortcut that is a call intent', async () => {
+test.each([
+  ['03023125001', { action: 'android.intent.action.CALL', dataScheme: 'tel', dataSchemeSpecificPart: '03023125001' }],
+  ['traffic.example.org', { dataScheme: 'https', dataSchemeSpecificPart: '//traffic.example.org/a9?lane=1' }],
+])('names the target %s of an intent shortcut', async (expectedText, intentDescription) => {
   const platform = await createTestPlatform();
-  const intentUri = 'intent:03023125001#Intent;scheme=tel;action=android.intent.action.CALL;end';
-  platform.intentLauncher.defineIntent(intentUri, {
-    action: 'android.intent.action.CALL',
-    dataScheme: 'tel',
-    dataSchemeSpecificPart: '03023125001',
-  });
+  const intentUri = 'intent:#Intent;end';
+  platform.intentLauncher.defineIntent(intentUri, intentDescription);
   const action = { type: 'intentShortcut', name: 'Playlist', packageName: 'com.example.music', intentUri };
 
   await renderAndPickFile(createBackupText({ buttons: [{ action }] }), { platform });
 
-  expect(screen.getByText('03023125001')).toBeOnTheScreen();
-});
-
-test('names the website of a shortcut that is a link', async () => {
-  const platform = await createTestPlatform();
-  const intentUri = 'intent://traffic.example.org/a9?lane=1#Intent;scheme=https;end';
-  platform.intentLauncher.defineIntent(intentUri, {
-    dataScheme: 'https',
-    dataSchemeSpecificPart: '//traffic.example.org/a9?lane=1',
-  });
-  const action = { type: 'intentShortcut', name: 'Playlist', packageName: 'com.example.music', intentUri };
-
-  await renderAndPickFile(createBackupText({ buttons: [{ action }] }), { platform });
-
-  expect(screen.getByText('traffic.example.org')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test.each([
