@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { MAX_TEXT_LENGTH } from '../../features/storage/textGuards';
 import { AppText } from '../text/AppText';
 import { usePalette } from '../theme/PaletteProvider';
 import { CONTROL_SIZE, CORNER_RADIUS, SPACING } from '../theme/tokens';
@@ -28,6 +29,7 @@ export function TextField({ label, hint, errorMessage, ...inputProps }: Props): 
         aria-label={label}
         placeholderTextColor={palette.secondaryText}
         cursorColor={palette.accent}
+        maxLength={MAX_TEXT_LENGTH}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
