@@ -18,6 +18,8 @@
   max-height: 100%;
   overflow: hidden;
   border-radius: 16px;
+  /* On Android, a swipe or a long press selects no text. */
+  user-select: none;
 }
 
 .phone.landscape {

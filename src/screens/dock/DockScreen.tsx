@@ -40,5 +40,5 @@ export function DockScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, userSelect: 'none' },
+  screen: { flex: 1 },
 });
