@@ -42,7 +42,7 @@ export function AutomationSection({ settings }: { settings: Settings }): ReactNo
         <RowContent
           icon={LockOpen}
           title={t`Unlock on start`}
-          description={t`Skips the lock screen. If it has a PIN, only in dock mode: your buttons then work without the PIN.`}
+          description={t`Skips the lock screen. In dock mode, your buttons work without your PIN.`}
         />
       )}
     </Section>
