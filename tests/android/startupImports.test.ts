@@ -42,6 +42,10 @@ test.each([
   { name: 'Sentry', moduleName: '@sentry/react-native' },
   { name: 'the set-up screens', moduleName: 'SettingsScreen.tsx' },
   { name: 'the reorderable list', moduleName: 'react-native-reorderable-list' },
+  { name: 'the image picker', moduleName: 'expo-image-picker' },
+  { name: 'image resizing', moduleName: 'expo-image-manipulator' },
+  { name: 'the document picker', moduleName: 'expo-document-picker' },
+  { name: 'the share sheet', moduleName: 'expo-sharing' },
 ])('the entry point reaches $name, but through no static import', ({ moduleName }) => {
   const modulePath = expect.stringContaining(moduleName);
 
