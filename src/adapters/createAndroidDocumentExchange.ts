@@ -1,6 +1,4 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 
 import type { DocumentExchange, PickedDocument } from '../platform/DocumentExchange';
 
@@ -17,6 +15,7 @@ async function shareJsonFile(fileName: string, json: string): Promise<void> {
   // The file stays until the next call, because the receiving app may read it after the share sheet has closed.
   const file = new File(createEmptyCacheDirectory('shared-document'), fileName);
   await file.write(json);
+  const { shareAsync } = await import('expo-sharing');
   await shareAsync(file.uri, { mimeType: 'application/json' });
 }
 
@@ -33,6 +32,7 @@ async function readCachedCopy(sourceUri: string, maxSizeBytes: number): Promise<
 }
 
 async function pickTextFile(maxSizeBytes: number): Promise<PickedDocument> {
+  const { getDocumentAsync } = await import('expo-document-picker');
   // The picker's own copy runs on the main thread, whatever the file's size.
   const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
   if (!assets?.[0]) {

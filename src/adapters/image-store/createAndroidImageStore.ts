@@ -1,5 +1,4 @@
 import { File, Paths } from 'expo-file-system';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import { nanoid } from 'nanoid/non-secure';
 
 import { decodeImageBase64 } from '../../platform/decodeImageBase64';
@@ -12,6 +11,7 @@ import { saveImageSizes } from './saveImageSizes';
 const MAX_EXPORTED_FILE_BYTES = (MAX_IMAGE_BASE64_LENGTH / 4) * 3;
 
 async function pickImage(imageId: string): Promise<ImageWriteResult | 'canceled'> {
+  const { launchImageLibraryAsync } = await import('expo-image-picker');
   let cachedFile: File | undefined;
   try {
     // At a quality of 1 the picker copies the file to the cache. Any other value decodes it at full size.

@@ -1,15 +1,13 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import type { ImageRef } from 'expo-image-manipulator';
 
 import type { ImageWriteResult } from '../../platform/ImageStore';
 
 import { getImageDirectory, getImageFile, IMAGE_SIZES_PX } from './imageFiles';
 
-/** WebP keeps transparency, and is a fraction of a PNG's size for a photo. */
-const SAVE_OPTIONS = { format: SaveFormat.WEBP, compress: 0.9 };
-
 /** Downsamples while decoding and applies the EXIF orientation. Never enlarges. The caller releases the result. */
 async function loadImage(source: string | ImageRef, maxSizePx: number): Promise<ImageRef> {
+  const { ImageManipulator } = await import('expo-image-manipulator');
   const context = ImageManipulator.manipulate(source, { maxWidth: maxSizePx, maxHeight: maxSizePx });
   try {
     return await context.renderAsync();
@@ -19,9 +17,11 @@ async function loadImage(source: string | ImageRef, maxSizePx: number): Promise<
 }
 
 async function saveResizedImage(source: ImageRef, maxSizePx: number, outputFile: File): Promise<void> {
+  const { SaveFormat } = await import('expo-image-manipulator');
   const image = await loadImage(source, maxSizePx);
   try {
-    const { uri } = await image.saveAsync(SAVE_OPTIONS);
+    // WebP keeps transparency, and is a fraction of a PNG's size for a photo.
+    const { uri } = await image.saveAsync({ format: SaveFormat.WEBP, compress: 0.9 });
     await new File(uri).move(outputFile);
   } finally {
     image.release();

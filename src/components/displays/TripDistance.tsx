@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import type { Size } from '../../features/buttons/gridLayout';
 import { formatDistance } from '../../features/trip/tripFormats';
@@ -7,11 +6,14 @@ import { useServices } from '../../services/ServicesContext';
 import { useSetting } from '../../services/useSetting';
 import { FittedValue } from '../text/FittedValue';
 
+import { useFocusedValue } from './useFocusedValue';
+
 export function TripDistance({ maxSize }: { maxSize: Size }): ReactNode {
+  const { trip } = useServices();
   const [speedUnit] = useSetting('speedUnit');
   const [language] = useSetting('language');
-  const text = useStore(useServices().trip.store, ({ totals }) =>
-    formatDistance(totals.distanceM, speedUnit, language),
+  const text = useFocusedValue(trip.store.subscribe, () =>
+    formatDistance(trip.store.getState().totals.distanceM, speedUnit, language),
   );
   return <FittedValue text={text} sizingText="00.0 km" maxSize={maxSize} />;
 }

@@ -1,4 +1,3 @@
-import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -6,6 +5,8 @@ import { isGpsDisplayType, type DisplayType } from '../../features/displays/Disp
 import { formatDisplayValue } from '../../features/displays/formatDisplayValue';
 import type { DisplayFormats } from '../../features/settings/Settings';
 import { useServices } from '../../services/ServicesContext';
+
+import { useFocusedValue } from './useFocusedValue';
 
 function selectDisplayFormats(settings: DisplayFormats): DisplayFormats {
   const { speedUnit, altitudeUnit, directionLanguage, clockFormat, dateStyle } = settings;
@@ -21,7 +22,7 @@ export function useDisplayValue(type: DisplayType, formatOverrides?: Partial<Dis
     return platform.deviceInfo.getLocalDate(Date.now());
   }
 
-  return useSyncExternalStore(isGpsDisplayType(type) ? location.store.subscribe : clock.subscribeToMinutes, () =>
+  return useFocusedValue(isGpsDisplayType(type) ? location.store.subscribe : clock.subscribeToMinutes, () =>
     formatDisplayValue(type, { gpsValues: location.store.getState().reading, getLocalDate, formats }),
   );
 }

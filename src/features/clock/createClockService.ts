@@ -16,24 +16,41 @@ interface Dependencies {
 }
 
 export function createClockService({ scheduler, lifecycle }: Dependencies): ClockService {
-  function startMinuteTimer(listener: () => void): CancelTimeout {
+  const listeners = new Set<() => void>();
+  let stopClock: Unsubscribe | undefined;
+
+  function startMinuteTimer(): CancelTimeout {
     let cancelTimeout: CancelTimeout;
 
     function handleTick(): void {
       cancelTimeout = scheduler.scheduleTimeout(handleTick, MINUTE_MS - (Date.now() % MINUTE_MS));
-      listener();
+      listeners.forEach((listener) => listener());
     }
 
     handleTick();
     return () => cancelTimeout();
   }
 
-  return {
-    subscribeToMinutes: (listener) =>
-      runStoreEffect(
-        [lifecycle.store],
-        () => lifecycle.store.getState().isForeground,
-        (isForeground) => (isForeground ? startMinuteTimer(listener) : undefined),
-      ),
-  };
+  /** The listeners share one timer, so that all displays of a new minute render in one commit. */
+  function subscribeToMinutes(listener: () => void): Unsubscribe {
+    stopClock ??= runStoreEffect(
+      [lifecycle.store],
+      () => lifecycle.store.getState().isForeground,
+      (isForeground) => (isForeground ? startMinuteTimer() : undefined),
+    );
+    listeners.add(listener);
+    if (lifecycle.store.getState().isForeground) {
+      listener();
+    }
+
+    return () => {
+      listeners.delete(listener);
+      if (listeners.size === 0) {
+        stopClock?.();
+        stopClock = undefined;
+      }
+    };
+  }
+
+  return { subscribeToMinutes };
 }

@@ -7,9 +7,14 @@ function interpolateAt(index: number, getValue: (integerIndex: number) => number
   return lowerValue + (getValue(Math.ceil(index)) - lowerValue) * (index % 1);
 }
 
+function getGridHeightM(rowIndex: number, columnIndex: number): number {
+  const byte = atob(geoidGrid[rowIndex] ?? '').charCodeAt(columnIndex);
+  return byte > 127 ? byte - 256 : byte;
+}
+
 /** Returns the height of mean sea level above the WGS 84 ellipsoid, or NaN for coordinates that are out of range. */
 export function getGeoidHeightM(latitude: number, longitude: number): number {
   return interpolateAt(90 - latitude, (rowIndex) =>
-    interpolateAt(longitude + 180, (columnIndex) => geoidGrid[rowIndex]?.[columnIndex] ?? NaN),
+    interpolateAt(longitude + 180, (columnIndex) => getGridHeightM(rowIndex, columnIndex)),
   );
 }

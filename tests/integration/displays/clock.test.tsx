@@ -44,3 +44,11 @@ test('runs no timer in the background', async () => {
 
   expect(platform.scheduler.getPendingTimeoutCount()).toBe(0);
 });
+
+test('shares one timer between the time and the date', async () => {
+  const { platform } = await renderClockAt('14:05:00');
+
+  await advanceTime(60_000);
+
+  expect(platform.scheduler.getPendingTimeoutCount()).toBe(1);
+});
