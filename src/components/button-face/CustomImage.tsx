@@ -7,7 +7,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useSetting } from '../../services/useSetting';
 import { usePalette } from '../theme/PaletteProvider';
 
-import { BUILT_IN_ICONS } from './builtInIcons';
+import type * as BuiltInIconsModule from './builtInIcons';
 
 interface Props {
   image: Exclude<ButtonImage, { kind: 'default' }>;
@@ -43,6 +43,8 @@ export function CustomImage({ image, size }: Props): ReactNode {
   if (image.kind === 'gallery') {
     return <GalleryImage imageId={image.imageId} size={size} />;
   }
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Evaluates the icons only if a button shows one.
+  const { BUILT_IN_ICONS } = require('./builtInIcons') as typeof BuiltInIconsModule;
   const { Icon } = BUILT_IN_ICONS[image.iconName];
   return <Icon color={palette.label} size={size} />;
 }
