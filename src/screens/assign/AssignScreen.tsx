@@ -55,7 +55,7 @@ export function AssignScreen({ navigation, route }: ScreenProps<'Assign'>): Reac
               <PressableArea
                 key={option.type}
                 onPress={() => selectOption(option)}
-                style={{ width: `${Math.floor(100 / columnCount)}%` }}
+                style={[styles.option, { width: `${Math.floor(100 / columnCount)}%` }]}
               >
                 {option.type === 'widget' && widgetOption.isLocked ? (
                   <RowContent icon={Lock} title={t(ACTION_TITLES.widget)} description={t`Needs Pro`} />
@@ -73,4 +73,5 @@ export function AssignScreen({ navigation, route }: ScreenProps<'Assign'>): Reac
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap' },
+  option: { justifyContent: 'center' },
 });
