@@ -16,6 +16,9 @@ import { useSafeAreaSize } from './useSafeAreaSize';
 /** In sp. */
 const TITLE_FONT_SIZE = 22;
 
+/** In dp. It keeps the preview next to the sections on a tablet. */
+const MAX_WIDTH_WITH_PREVIEW = 920;
+
 interface FrameProps extends PropsWithChildren {
   /** Fills the top bar beside the Back button. */
   header: ReactNode;
@@ -73,7 +76,7 @@ export function SetupScreen({ title, action, preview, children }: Props): ReactN
   const { width, height } = useSafeAreaSize();
   return (
     <SetupScreenFrame header={<SetupHeader title={title} action={action} />}>
-      <View style={[styles.fill, width > height && styles.row]}>
+      <View style={[styles.fill, Boolean(preview) && width > height && styles.row]}>
         {preview && <View style={styles.preview}>{preview}</View>}
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.fill} contentContainerStyle={styles.content}>
           {children}
@@ -85,7 +88,7 @@ export function SetupScreen({ title, action, preview, children }: Props): ReactN
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  row: { flexDirection: 'row' },
+  row: { width: '100%', maxWidth: MAX_WIDTH_WITH_PREVIEW, alignSelf: 'center', flexDirection: 'row' },
   preview: { alignItems: 'center', justifyContent: 'center', padding: SPACING.md, overflow: 'hidden' },
   title: { flex: 1, marginHorizontal: SPACING.sm },
   content: {

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { Suspense, type ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { OptionalContent } from '../../components/layout/OptionalContent';
 import { AD_STRIP_HEIGHT } from '../../components/layout/useGridSize';
 import { AppText } from '../../components/text/AppText';
 import { usePalette } from '../../components/theme/PaletteProvider';
@@ -15,7 +15,7 @@ import { useProStatus } from '../../services/useProStatus';
 
 function BannerArea(): ReactNode {
   const { t } = useLingui();
-  const { ads, errors, platform } = useServices();
+  const { ads, platform } = useServices();
   const canShowAds = useStore(ads.store, (state) => state.isSdkStarted && state.canRequestAds);
 
   return (
@@ -25,11 +25,9 @@ function BannerArea(): ReactNode {
       </AppText>
       {canShowAds && (
         <View style={StyleSheet.absoluteFill}>
-          <ErrorBoundary fallback={null} onError={(error) => errors.reportError(error)}>
-            <Suspense>
-              <platform.AdBanner />
-            </Suspense>
-          </ErrorBoundary>
+          <OptionalContent>
+            <platform.AdBanner />
+          </OptionalContent>
         </View>
       )}
     </View>

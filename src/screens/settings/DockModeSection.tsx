@@ -34,7 +34,7 @@ export function DockModeSection(): ReactNode {
   const [unlockOnStart, setUnlockOnStart] = useSetting('unlockOnStart');
 
   return (
-    <Section title={t`Car dock mode`}>
+    <Section title={t`Dock mode`}>
       <LinkRow
         icon={CarFront}
         title={t`Start with`}
