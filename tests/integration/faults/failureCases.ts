@@ -133,6 +133,7 @@ export const INFALLIBLE_METHODS = [
   // These read a value that JavaScript already holds.
   'appLifecycle.isForeground',
   'deviceInfo.getAppVersion',
+  'deviceInfo.getPrivacyPolicyUrl',
   'deviceInfo.getTotalMemoryBytes',
   // These catch their own errors.
   'locationSource.watchLocation',
