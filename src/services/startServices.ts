@@ -1,3 +1,4 @@
+import { waitWithTimeout } from '../features/clock/waitWithTimeout';
 import { getDefaultSettings } from '../features/settings/defaultSettings';
 import { runStoreEffect } from '../features/state/runStoreEffect';
 import { getDatabaseProblem } from '../platform/SqlDriver';
@@ -7,12 +8,10 @@ import type { Services } from './Services';
 const START_TIMEOUT_MS = 10_000;
 const DEVICE_STATE_TIMEOUT_MS = 2_000;
 
-/** The Dock works without this state, so an answer after `DEVICE_STATE_TIMEOUT_MS` is applied but not awaited. */
-function loadDeviceState({ automaticTheme, permissions, platform }: Services): Promise<unknown> {
-  return new Promise((resolve, reject) => {
-    const cancelTimeout = platform.scheduler.scheduleTimeout(() => resolve(null), DEVICE_STATE_TIMEOUT_MS);
-    Promise.all([automaticTheme.loadState(), permissions.loadState()]).finally(cancelTimeout).then(resolve, reject);
-  });
+/** The Dock works without this state, so a result after `DEVICE_STATE_TIMEOUT_MS` is applied but not awaited. */
+async function loadDeviceState({ automaticTheme, permissions, platform }: Services): Promise<void> {
+  const pendingLoads = Promise.all([automaticTheme.loadState(), permissions.loadState()]);
+  await waitWithTimeout(pendingLoads, DEVICE_STATE_TIMEOUT_MS, platform.scheduler);
 }
 
 async function loadStoredState(services: Services): Promise<void> {
@@ -37,7 +36,7 @@ async function loadStoredState(services: Services): Promise<void> {
   await Promise.all(statefulServices.map((service) => service.loadState()));
 }
 
-function followLanguageSetting({ i18n, settings }: Services): void {
+function applyLanguageSetting({ i18n, settings }: Services): void {
   runStoreEffect(
     [settings.store],
     () => settings.store.getState().language,
@@ -111,7 +110,7 @@ export async function startServices(services: Services): Promise<void> {
   try {
     await Promise.all([loadStoredState(services), loadDeviceState(services)]);
     if (!isStarted(services)) {
-      followLanguageSetting(services);
+      applyLanguageSetting(services);
       startSubscriptions(services);
       startupStore.setState({ status: 'ready' });
     }

@@ -1,7 +1,7 @@
 import type { DockModeService } from '../dock-mode/createDockModeService';
 import type { LifecycleService } from '../lifecycle/createLifecycleService';
 import type { PermissionService } from '../permissions/createPermissionService';
-import { runStoreEffect } from '../state/runStoreEffect';
+import { runWhile } from '../state/runWhile';
 import type { StorageService } from '../storage/createStorageService';
 
 import { AUTO_RESPONSE_PERMISSIONS, type AutoResponseName } from './AutoResponse';
@@ -30,23 +30,23 @@ export function createAutoResponseService(dependencies: Dependencies): AutoRespo
     return settings.store.getState()[name] && permissions.isGranted(AUTO_RESPONSE_PERMISSIONS[name]);
   }
 
+  /** Excludes the grace period at the end of dock mode, when the phone may already have left the car. */
+  function shouldAnswerCalls(): boolean {
+    return dockMode.store.getState().isHeld && isEnabled('autoAnswer');
+  }
+
+  function shouldReplyToSms(): boolean {
+    return dockMode.store.getState().isActive && isEnabled('smsReply');
+  }
+
   function deleteExpiredRecords(): void {
     void errors.runGuarded(replyLimiter.deleteExpiredRecords);
   }
 
   function startService(): void {
     const stores = [dockMode.store, permissions.store, settings.store];
-    runStoreEffect(
-      stores,
-      // Excludes the grace period at the end of dock mode, when the phone may already be in a pocket.
-      () => dockMode.store.getState().isHeld && isEnabled('autoAnswer'),
-      (shouldAnswer) => (shouldAnswer ? startAutoAnswer(dependencies) : undefined),
-    );
-    runStoreEffect(
-      stores,
-      () => dockMode.store.getState().isActive && isEnabled('smsReply'),
-      (shouldReply) => (shouldReply ? startSmsReplies(dependencies, replyLimiter) : undefined),
-    );
+    runWhile(stores, shouldAnswerCalls, () => startAutoAnswer(dependencies));
+    runWhile(stores, shouldReplyToSms, () => startSmsReplies(dependencies, replyLimiter));
 
     // Driven by events, because no timer may run in the background outside dock mode.
     deleteExpiredRecords();
@@ -54,5 +54,5 @@ export function createAutoResponseService(dependencies: Dependencies): AutoRespo
     lifecycle.addResumeListener(deleteExpiredRecords);
   }
 
-  return { loadState: replyLimiter.loadRecords, startService };
+  return { loadState: replyLimiter.loadState, startService };
 }

@@ -12,7 +12,7 @@ type ReplyTimes = Record<string, number>;
 
 /** Allows one reply to each phone number in `REPLY_INTERVAL_MS`, also across restarts. */
 export interface ReplyLimiter {
-  loadRecords: () => Promise<void>;
+  loadState: () => Promise<void>;
   deleteExpiredRecords: () => Promise<void>;
   /** Stores a reply to `phoneNumber`. Resolves to false if the limit forbids it or it could not be stored. */
   reserveReply: (phoneNumber: string) => Promise<boolean>;
@@ -48,5 +48,5 @@ export function createReplyLimiter(storage: StorageService): ReplyLimiter {
     return isCommitted && isAllowed;
   }
 
-  return { loadRecords: records.loadValue, deleteExpiredRecords, reserveReply };
+  return { loadState: records.loadValue, deleteExpiredRecords, reserveReply };
 }

@@ -1,7 +1,7 @@
 import type { CancelTimeout, Scheduler } from '../../platform/Scheduler';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { LifecycleService } from '../lifecycle/createLifecycleService';
-import { runStoreEffect } from '../state/runStoreEffect';
+import { runWhile } from '../state/runWhile';
 
 const MINUTE_MS = 60_000;
 
@@ -33,13 +33,9 @@ export function createClockService({ scheduler, lifecycle }: Dependencies): Cloc
 
   /** The listeners share one timer, so that all displays of a new minute render in one commit. */
   function subscribeToMinutes(listener: () => void): Unsubscribe {
-    stopClock ??= runStoreEffect(
-      [lifecycle.store],
-      () => lifecycle.store.getState().isForeground,
-      (isForeground) => (isForeground ? startMinuteTimer() : undefined),
-    );
+    stopClock ??= runWhile([lifecycle.store], lifecycle.isForeground, startMinuteTimer);
     listeners.add(listener);
-    if (lifecycle.store.getState().isForeground) {
+    if (lifecycle.isForeground()) {
       listener();
     }
 

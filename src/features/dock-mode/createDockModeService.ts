@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '../../platform/Unsubscribe';
+import { createRetainCounter } from '../state/createRetainCounter';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { runStoreEffect } from '../state/runStoreEffect';
 import type { StorageService } from '../storage/createStorageService';
@@ -37,7 +38,7 @@ export function createDockModeService(dependencies: Dependencies): DockModeServi
   const { appActivity, errors, lifecycle, settings } = dependencies;
   const store = createStore<DockModeState>(() => ({ isActive: false, isHeld: false }));
   const machine = createDockStateMachine(dependencies);
-  const retainCountStore = createStore<number>(() => 0);
+  const retainCounter = createRetainCounter();
 
   function selectModeState(): DockModeState {
     const state = machine.store.getState();
@@ -58,14 +59,9 @@ export function createDockModeService(dependencies: Dependencies): DockModeServi
     // Schedules the deadline of a restored run.
     machine.dispatchInput({ type: 'timeout' });
     openDockOnTrigger(dependencies);
-    runDockWatcher(machine, retainCountStore, dependencies);
+    runDockWatcher(machine, retainCounter, dependencies);
     lifecycle.addResumeListener(() => void startOnIconLaunch());
     void startOnIconLaunch();
-  }
-
-  function retainForegroundService(): Unsubscribe {
-    retainCountStore.setState((count) => count + 1);
-    return () => retainCountStore.setState((count) => count - 1);
   }
 
   return {
@@ -74,6 +70,6 @@ export function createDockModeService(dependencies: Dependencies): DockModeServi
     startService,
     startDockMode: () => machine.dispatchInput({ type: 'start', cause: 'manualStart' }),
     endDockMode: (cause) => machine.dispatchInput({ type: 'end', cause }),
-    retainForegroundService,
+    retainForegroundService: retainCounter.retainResource,
   };
 }

@@ -7,7 +7,7 @@ import type { LifecycleService } from '../lifecycle/createLifecycleService';
 import type { NavigationService } from '../navigation/createNavigationService';
 import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { PermissionService } from '../permissions/createPermissionService';
-import { runStoreEffect } from '../state/runStoreEffect';
+import { runWhile } from '../state/runWhile';
 
 import type { DockEventLog } from './createDockEventLog';
 import type { DockNotificationTexts } from './DockNotificationTexts';
@@ -42,7 +42,7 @@ export function openDockOnTrigger(dependencies: OpenDockDependencies): void {
     dockEvents.recordEvent({ cause: 'openFailure', outcome: canNotify ? 'notified' : 'notNotified' });
   }
 
-  function startOpening(): () => void {
+  function startOpenAttempt(): () => void {
     const cancelTimeout = scheduler.scheduleTimeout(showOpenPrompt, OPEN_TIMEOUT_MS);
     navigation.requestRoute({ name: 'Dock' });
     void errors.runGuarded(appActivity.bringToFront);
@@ -52,10 +52,10 @@ export function openDockOnTrigger(dependencies: OpenDockDependencies): void {
     };
   }
 
-  runStoreEffect([isOpeningStore], isOpeningStore.getState, (isOpening) => (isOpening ? startOpening() : undefined));
+  runWhile([isOpeningStore], isOpeningStore.getState, startOpenAttempt);
   lifecycle.addResumeListener(() => isOpeningStore.setState(false));
   dockEvents.addEventListener(({ cause, outcome }) => {
-    if (outcome === 'started' && isTrigger(cause) && !lifecycle.store.getState().isForeground) {
+    if (outcome === 'started' && isTrigger(cause) && !lifecycle.isForeground()) {
       isOpeningStore.setState(true);
     } else if (outcome === 'ended') {
       isOpeningStore.setState(false);

@@ -3,7 +3,7 @@ import type { LifecycleService } from '../lifecycle/createLifecycleService';
 import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { PermissionService } from '../permissions/createPermissionService';
 import type { SettingsService } from '../settings/createSettingsService';
-import type { ReadonlyStore } from '../state/ReadonlyStore';
+import type { RetainCounter } from '../state/createRetainCounter';
 import { runStoreEffect } from '../state/runStoreEffect';
 
 import type { DockStateMachine } from './createDockStateMachine';
@@ -37,11 +37,11 @@ function getMagnetSampling(state: DockState): DockWatchOptions['magnetSampling']
 
 /**
  * Runs the foreground service while a trigger is switched on or dock mode is active, and feeds `machine` from it. The
- * service stops only once the count in `retainCountStore` is 0.
+ * service does not stop while `retainCounter` is retained.
  */
 export function runDockWatcher(
   machine: DockStateMachine,
-  retainCountStore: ReadonlyStore<number>,
+  retainCounter: RetainCounter,
   dependencies: DockWatcherDependencies,
 ): void {
   const { dockWatcher, errors, lifecycle, notificationTexts, permissions, settings } = dependencies;
@@ -81,7 +81,7 @@ export function runDockWatcher(
   }
 
   function stopUnusedService(): void {
-    if (retainCountStore.getState() === 0 && !selectOptions()) {
+    if (!retainCounter.isRetained() && !selectOptions()) {
       void errors.runGuarded(dockWatcher.stopWatching);
     }
   }
@@ -89,7 +89,7 @@ export function runDockWatcher(
   function applyOptions(options: DockWatchOptions | null): undefined {
     if (options) {
       // A start from the background is repeated on resume, so its failure needs no notice.
-      const noticeCode = lifecycle.store.getState().isForeground ? 'backgroundServiceFailed' : undefined;
+      const noticeCode = lifecycle.isForeground() ? 'backgroundServiceFailed' : undefined;
       void errors.runGuarded(() => dockWatcher.startWatching(options), noticeCode);
     } else {
       stopUnusedService();
@@ -105,7 +105,7 @@ export function runDockWatcher(
     }
   });
   runStoreEffect([machine.store, permissions.store, settings.store], selectOptions, applyOptions);
-  retainCountStore.subscribe(stopUnusedService);
+  retainCounter.store.subscribe(stopUnusedService);
   // Android can refuse to start the service from the background, and some phones stop it.
   lifecycle.addResumeListener(() => applyOptions(selectOptions()));
 }

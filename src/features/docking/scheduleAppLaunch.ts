@@ -3,7 +3,7 @@ import type { AppService } from '../apps/createAppService';
 import type { LifecycleService } from '../lifecycle/createLifecycleService';
 import type { LockScreenService } from '../lock-screen/createLockScreenService';
 import type { NavigationService } from '../navigation/createNavigationService';
-import { runStoreEffect } from '../state/runStoreEffect';
+import { runWhile } from '../state/runWhile';
 
 /** Leaves time to start the foreground services that Android allows only while the activity is resumed. */
 const LAUNCH_DELAY_MS = 1_000;
@@ -24,17 +24,17 @@ export function scheduleAppLaunch(dependencies: AppLaunchDependencies, packageNa
   const { scheduler, apps, lifecycle, lockScreen, navigation } = dependencies;
 
   function launchApp(): void {
-    stopWaiting();
+    unsubscribe();
     // Switching on a trigger that is already present starts dock mode, and must not take the user out of Settings.
     if (navigation.store.getState().screenKind !== 'setup') {
       void apps.launchApp(packageName);
     }
   }
 
-  const stopWaiting = runStoreEffect(
+  const unsubscribe = runWhile(
     [lifecycle.store, lockScreen.store],
-    () => lifecycle.store.getState().isForeground && !lockScreen.store.getState().isLocked,
-    (canLaunch) => (canLaunch ? scheduler.scheduleTimeout(launchApp, LAUNCH_DELAY_MS) : undefined),
+    () => lifecycle.isForeground() && !lockScreen.store.getState().isLocked,
+    () => scheduler.scheduleTimeout(launchApp, LAUNCH_DELAY_MS),
   );
-  return stopWaiting;
+  return unsubscribe;
 }

@@ -10,6 +10,7 @@ interface LifecycleState {
 export interface LifecycleService {
   store: ReadonlyStore<LifecycleState>;
   startService: () => void;
+  isForeground: () => boolean;
   /** Calls `listener` each time the activity resumes, for the life of the process. */
   addResumeListener: (listener: () => void) => void;
 }
@@ -30,5 +31,5 @@ export function createLifecycleService({ appLifecycle }: { appLifecycle: AppLife
     });
   }
 
-  return { store, startService, addResumeListener };
+  return { store, startService, isForeground: () => store.getState().isForeground, addResumeListener };
 }

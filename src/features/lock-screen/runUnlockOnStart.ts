@@ -4,6 +4,7 @@ import type { LifecycleService } from '../lifecycle/createLifecycleService';
 import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { SettingsService } from '../settings/createSettingsService';
 import { runStoreEffect } from '../state/runStoreEffect';
+import { runWhile } from '../state/runWhile';
 
 export interface UnlockOnStartDependencies {
   keyguard: Keyguard;
@@ -31,13 +32,9 @@ export function runUnlockOnStart({ keyguard, dockMode, errors, lifecycle, settin
       void errors.runGuarded(() => keyguard.setShowWhenLocked(isShownWhenLocked));
     },
   );
-  runStoreEffect(
+  runWhile(
     [lifecycle.store, settings.store],
-    () => settings.store.getState().unlockOnStart && lifecycle.store.getState().isForeground,
-    (shouldDismissLock) => {
-      if (shouldDismissLock) {
-        void errors.runGuarded(dismissLockWithoutPin);
-      }
-    },
+    () => settings.store.getState().unlockOnStart && lifecycle.isForeground(),
+    () => void errors.runGuarded(dismissLockWithoutPin),
   );
 }

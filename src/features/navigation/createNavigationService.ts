@@ -6,6 +6,7 @@ import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { DisplayType } from '../displays/DisplayType';
 import type { SettingsService } from '../settings/createSettingsService';
 import type { DisplayFormats } from '../settings/Settings';
+import { createRetainCounter } from '../state/createRetainCounter';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 
 export interface CockpitParams {
@@ -38,7 +39,7 @@ export interface NavigationService {
   requestRoute: (routeRequest: RouteRequest) => void;
   clearRouteRequest: () => void;
   setScreenKind: (screenKind: ScreenKind) => void;
-  /** Clears `screenKind` once the last navigator has gone. A replaced activity can unmount after its successor mounted. */
+  /** Clears `screenKind` when the last navigator unmounts. A replaced activity can unmount after its successor mounts. */
   registerNavigator: () => Unsubscribe;
 }
 
@@ -53,7 +54,7 @@ export function isDrivingScreen(screenKind: ScreenKind | null): boolean {
 
 export function createNavigationService({ homeScreen, settings }: Dependencies): NavigationService {
   const store = createStore<NavigationState>(() => ({ pageIndex: 0, screenKind: null, routeRequest: null }));
-  let navigatorCount = 0;
+  const navigatorCounter = createRetainCounter();
 
   function showPage(pageIndex: number): void {
     store.setState({ pageIndex: clamp(pageIndex, 0, settings.store.getState().pageCount - 1) });
@@ -63,19 +64,14 @@ export function createNavigationService({ homeScreen, settings }: Dependencies):
     store.setState({ routeRequest });
   }
 
-  function registerNavigator(): Unsubscribe {
-    navigatorCount += 1;
-    return () => {
-      navigatorCount -= 1;
-      if (navigatorCount === 0) {
-        store.setState({ screenKind: null });
-      }
-    };
-  }
-
   function startService(): void {
     settings.store.subscribe(() => showPage(store.getState().pageIndex));
     homeScreen.subscribeToHomePresses(() => requestRoute({ name: 'Dock' }));
+    navigatorCounter.store.subscribe((navigatorCount) => {
+      if (navigatorCount === 0) {
+        store.setState({ screenKind: null });
+      }
+    });
   }
 
   return {
@@ -85,6 +81,6 @@ export function createNavigationService({ homeScreen, settings }: Dependencies):
     requestRoute,
     clearRouteRequest: () => store.setState({ routeRequest: null }),
     setScreenKind: (screenKind) => store.setState({ screenKind }),
-    registerNavigator,
+    registerNavigator: navigatorCounter.retainResource,
   };
 }

@@ -33,7 +33,7 @@ export function createNoticeService({ scheduler, lifecycle }: Dependencies): Not
 
   function scheduleExpiry(): void {
     const { notice } = store.getState();
-    if (notice && lifecycle.store.getState().isForeground) {
+    if (notice && lifecycle.isForeground()) {
       const durationMs = notice.onAction ? ACTION_NOTICE_DURATION_MS : NOTICE_DURATION_MS;
       cancelExpiry ??= scheduler.scheduleTimeout(dismissNotice, durationMs);
     }

@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 
-interface Subscribable {
+export interface Subscribable {
   subscribe: (listener: () => void) => Unsubscribe;
 }
 

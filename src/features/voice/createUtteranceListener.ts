@@ -43,7 +43,7 @@ export function createUtteranceListener(
   }
 
   function canExecuteCommand({ command, isLabel }: CommandMatch): boolean {
-    const scope = getCommandScope(lifecycle.store.getState().isForeground, navigation.store.getState().screenKind);
+    const scope = getCommandScope(lifecycle.isForeground(), navigation.store.getState().screenKind);
     if (command.type !== 'pressButton') {
       return isCommandAllowed(command, scope);
     }

@@ -6,6 +6,7 @@ import type { CallService } from '../calls/createCallService';
 import type { DockModeService } from '../dock-mode/createDockModeService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { runStoreEffect } from '../state/runStoreEffect';
+import { runWhile } from '../state/runWhile';
 
 import { createUtteranceListener } from './createUtteranceListener';
 import type { CommandDependencies } from './executeCommand';
@@ -60,7 +61,7 @@ export function createVoiceService(dependencies: VoiceDependencies): VoiceServic
     if (failure) {
       handleFailure(failure);
     } else {
-      // `runSession` changes this to `listening` unless there is a call.
+      // `startSession` changes this to `listening` unless there is a call.
       store.setState({ status: 'paused' });
     }
   }
@@ -70,7 +71,7 @@ export function createVoiceService(dependencies: VoiceDependencies): VoiceServic
   }
 
   /** The foreground service outlasts a call, because it could not be started again from the background. */
-  function runSession(): Unsubscribe {
+  function startSession(): Unsubscribe {
     const subscriptions = [
       runStoreEffect([settings.store], () => settings.store.getState().language, startMicrophoneService),
       microphoneService.subscribeToStopRequests(stopListening),
@@ -82,7 +83,7 @@ export function createVoiceService(dependencies: VoiceDependencies): VoiceServic
     };
   }
 
-  function runListening(): Unsubscribe {
+  function startCommandRecognition(): Unsubscribe {
     const utteranceListener = createUtteranceListener({ ...dependencies, stopListening }, (lastPhrase) =>
       store.setState({ lastPhrase }),
     );
@@ -93,17 +94,9 @@ export function createVoiceService(dependencies: VoiceDependencies): VoiceServic
     };
   }
 
-  function runEffectWhile(isEnabled: (state: VoiceState) => boolean, runEffect: () => Unsubscribe): void {
-    runStoreEffect(
-      [store],
-      () => isEnabled(store.getState()),
-      (shouldRun) => (shouldRun ? runEffect() : undefined),
-    );
-  }
-
   function startService(): void {
-    runEffectWhile(isVoiceActive, runSession);
-    runEffectWhile(({ status }) => status === 'listening', runListening);
+    runWhile([store], () => isVoiceActive(store.getState()), startSession);
+    runWhile([store], () => store.getState().status === 'listening', startCommandRecognition);
     buttonActions.addExitListener(stopListening);
     dockMode.store.subscribe((state, previousState) => {
       if (previousState.isActive && !state.isActive) {

@@ -48,7 +48,7 @@ function showDockPage(pageIndex: number, { navigation }: CommandDependencies): v
 function showDock({ appActivity, dialCountdown, errors, lifecycle, navigation }: CommandDependencies): void {
   dialCountdown.cancelCountdown();
   navigation.requestRoute({ name: 'Dock' });
-  if (!lifecycle.store.getState().isForeground) {
+  if (!lifecycle.isForeground()) {
     void errors.runGuarded(appActivity.bringToFront);
   }
 }
