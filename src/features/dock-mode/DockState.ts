@@ -1,6 +1,6 @@
 import { difference } from 'es-toolkit/array';
 
-import { TRIGGERS, type StartCause, type TimeoutCause, type Trigger } from './DockEvent';
+import type { DockEvent, StartCause, TimeoutCause, Trigger } from './DockEvent';
 
 export const GRACE_PERIOD_MS = 15_000;
 export const SCREEN_OFF_TIMEOUT_MS = 10 * 60_000;
@@ -9,7 +9,7 @@ export const MAGNET_THRESHOLD_MICROTESLA = 300;
 
 interface IgnoredTrigger {
   trigger: Trigger;
-  /** When it counts again, or null while it is still present. */
+  /** When it stops being ignored, or null while it is still present. */
   deadlineMs: number | null;
 }
 
@@ -31,11 +31,9 @@ export interface DockState {
   endDeadlinesMs: Partial<Record<TimeoutCause, number>>;
 }
 
-/** The part of `DockState` that survives a process restart. */
-export interface StoredDockState {
-  startCause: StartCause | null;
-  holdingTriggers: readonly Trigger[];
-  ignoredTriggers: readonly Trigger[];
+export interface Transition {
+  state: DockState;
+  events: DockEvent[];
 }
 
 export const INITIAL_DOCK_STATE: DockState = {
@@ -49,10 +47,6 @@ export const INITIAL_DOCK_STATE: DockState = {
   endDeadlinesMs: {},
 };
 
-export function isTrigger(cause: string | null): cause is Trigger {
-  return TRIGGERS.some((trigger) => trigger === cause);
-}
-
 export function getIgnoredTriggers(state: DockState): Trigger[] {
   return state.ignoredTriggers.map(({ trigger }) => trigger);
 }
@@ -61,10 +55,15 @@ export function getHoldingTriggers(state: DockState): Trigger[] {
   return difference(state.presentTriggers, getIgnoredTriggers(state));
 }
 
+export function isActive(state: DockState): boolean {
+  return state.startCause !== null;
+}
+
 /** Returns false while dock mode is inactive or in a grace period. */
-export function isHeld({ startCause, endDeadlinesMs }: DockState): boolean {
-  const graceDeadlineMs = endDeadlinesMs.triggerTimeout ?? endDeadlinesMs.powerTimeout ?? endDeadlinesMs.restartTimeout;
-  return startCause !== null && graceDeadlineMs === undefined;
+export function isHeld(state: DockState): boolean {
+  const { triggerTimeout, powerTimeout, restartTimeout } = state.endDeadlinesMs;
+  const graceDeadlineMs = triggerTimeout ?? powerTimeout ?? restartTimeout;
+  return isActive(state) && graceDeadlineMs === undefined;
 }
 
 /** Returns true while a run from before a process restart waits for one of its triggers. */
@@ -80,28 +79,4 @@ export function getNextDeadlineMs(state: DockState): number | null {
     ...Object.values(state.endDeadlinesMs),
   ].filter((deadlineMs) => typeof deadlineMs === 'number');
   return deadlinesMs.length > 0 ? Math.min(...deadlinesMs) : null;
-}
-
-export function getStoredState(state: DockState): StoredDockState {
-  return {
-    startCause: state.startCause,
-    holdingTriggers: getHoldingTriggers(state),
-    ignoredTriggers: getIgnoredTriggers(state),
-  };
-}
-
-/**
- * The process may have been dead for hours, so a stored run resumes in a grace period: it goes on only if one of its
- * triggers turns out to be present. An ignored trigger counts as present until the first signals arrive.
- */
-export function restoreDockState(storedState: StoredDockState, nowMs: number): DockState {
-  const { startCause, holdingTriggers, ignoredTriggers } = storedState;
-  return {
-    ...INITIAL_DOCK_STATE,
-    startCause,
-    presentTriggers: ignoredTriggers,
-    ignoredTriggers: ignoredTriggers.map((trigger) => ({ trigger, deadlineMs: null })),
-    restoredTriggers: holdingTriggers,
-    endDeadlinesMs: startCause ? { restartTimeout: nowMs + GRACE_PERIOD_MS } : {},
-  };
 }

@@ -5,9 +5,9 @@ import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { createDeviceValue } from '../storage/createDeviceValue';
 import type { StorageService } from '../storage/createStorageService';
-import { hasFields, isArrayOf, isOneOf } from '../storage/typeGuards';
+import { hasFields, isArrayOf } from '../storage/typeGuards';
 
-import { START_CAUSES, TIMEOUT_CAUSES, TRIGGERS, type DockEvent } from './DockEvent';
+import { isDockEvent, type DockEvent } from './DockEvent';
 
 const MAX_ENTRY_COUNT = 20;
 
@@ -32,30 +32,10 @@ interface Dependencies {
   storage: StorageService;
 }
 
-const hasLogEntryFields = hasFields({
-  id: isNumber,
-  timestampMs: isNumber,
-  cause: isOneOf<DockEvent['cause']>([
-    ...START_CAUSES,
-    ...TRIGGERS.map((trigger) => `${trigger}Loss` as const),
-    ...TIMEOUT_CAUSES,
-    'exit',
-    'manualStop',
-    'openFailure',
-  ]),
-  outcome: isOneOf<DockEvent['outcome']>([
-    'started',
-    'continued',
-    'ignored',
-    'ending',
-    'ended',
-    'notified',
-    'notNotified',
-  ]),
-});
+const hasLogFields = hasFields({ id: isNumber, timestampMs: isNumber });
 
 function isLogEntry(value: unknown): value is DockLogEntry {
-  return hasLogEntryFields(value);
+  return isDockEvent(value) && hasLogFields(value);
 }
 
 export function createDockEventLog({ monitor, errors, storage }: Dependencies): DockEventLog {

@@ -8,7 +8,7 @@ import type { StorageService } from '../storage/createStorageService';
 
 import { createDockStateMachine } from './createDockStateMachine';
 import type { UserEndCause } from './DockEvent';
-import { isHeld } from './DockState';
+import { isActive, isHeld } from './DockState';
 import { openDockOnTrigger, type OpenDockDependencies } from './openDockOnTrigger';
 import { runDockWatcher, type DockWatcherDependencies } from './runDockWatcher';
 
@@ -22,7 +22,7 @@ export interface DockModeService {
   store: ReadonlyStore<DockModeState>;
   loadState: () => Promise<void>;
   startService: () => void;
-  /** Starts dock mode by hand. */
+  /** Records the start cause `manualStart`. */
   startDockMode: () => void;
   /** Ends dock mode at once. A trigger that is present stays ignored until it has been absent for the grace period. */
   endDockMode: (cause: UserEndCause) => void;
@@ -42,7 +42,7 @@ export function createDockModeService(dependencies: Dependencies): DockModeServi
 
   function selectModeState(): DockModeState {
     const state = machine.store.getState();
-    return { isActive: state.startCause !== null, isHeld: isHeld(state) };
+    return { isActive: isActive(state), isHeld: isHeld(state) };
   }
 
   async function startOnIconLaunch(): Promise<void> {

@@ -1,4 +1,4 @@
-import { isNumber, isEqual } from 'es-toolkit/predicate';
+import { isEqual, isNumber } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
 
 import type { DockWatcher } from '../../platform/DockWatcher';
@@ -7,30 +7,16 @@ import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { createDeviceValue } from '../storage/createDeviceValue';
 import type { StorageService } from '../storage/createStorageService';
-import { hasFields, isArrayOf, isNullOr, isOneOf } from '../storage/typeGuards';
+import { hasFields, isNullOr } from '../storage/typeGuards';
 
 import type { DockEventLog } from './createDockEventLog';
-import { START_CAUSES, TRIGGERS } from './DockEvent';
-import {
-  getNextDeadlineMs,
-  getStoredState,
-  INITIAL_DOCK_STATE,
-  restoreDockState,
-  type DockState,
-  type StoredDockState,
-} from './DockState';
+import { getNextDeadlineMs, INITIAL_DOCK_STATE, type DockState } from './DockState';
 import { reduceDockState, type DockInput } from './reduceDockState';
+import { getStoredState, isStoredDockState, restoreDockState } from './StoredDockState';
 
-const isSnapshot = hasFields({
-  state: hasFields<StoredDockState>({
-    startCause: isNullOr(isOneOf(START_CAUSES)),
-    holdingTriggers: isArrayOf(isOneOf(TRIGGERS)),
-    ignoredTriggers: isArrayOf(isOneOf(TRIGGERS)),
-  }),
-  bootCount: isNullOr(isNumber),
-});
+const isSnapshot = hasFields({ state: isStoredDockState, bootCount: isNullOr(isNumber) });
 
-/** Runs `reduceDockState` on the clock, and keeps its state across a process restart but not across a boot. */
+/** Runs `reduceDockState` on each input and deadline. Its state survives a process restart, but not a reboot. */
 export interface DockStateMachine {
   store: ReadonlyStore<DockState>;
   loadState: () => Promise<void>;

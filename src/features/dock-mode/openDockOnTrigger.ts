@@ -10,8 +10,8 @@ import type { PermissionService } from '../permissions/createPermissionService';
 import { runWhile } from '../state/runWhile';
 
 import type { DockEventLog } from './createDockEventLog';
+import { isTrigger } from './DockEvent';
 import type { DockNotificationTexts } from './DockNotificationTexts';
-import { isTrigger } from './DockState';
 
 /** Android blocks an activity start silently, so one that has not resumed the app after this time counts as blocked. */
 const OPEN_TIMEOUT_MS = 3_000;

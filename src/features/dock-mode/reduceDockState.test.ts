@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { TRIGGERS } from './DockEvent';
-import { getHoldingTriggers, getNextDeadlineMs, INITIAL_DOCK_STATE, isHeld, isTrigger } from './DockState';
+import { isTrigger, TRIGGERS } from './DockEvent';
+import { getHoldingTriggers, getNextDeadlineMs, INITIAL_DOCK_STATE, isHeld } from './DockState';
 import { reduceDockState } from './reduceDockState';
 
-const OPTIONS = { seed: 5, numRuns: 500 };
+const PROPERTY_OPTIONS = { seed: 5, numRuns: 500 };
 const NO_SIGNALS = { type: 'signals', detectedTriggers: [], isPowerConnected: false, isScreenOn: false };
 
 const signalsArbitrary = fc.record({
@@ -48,7 +48,7 @@ test('alternates between started and ended', () => {
 
       expect(boundaries.join('')).toMatch(/^(startedended)*(started)?$/);
     }),
-    OPTIONS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -59,7 +59,7 @@ test('is held whenever a trigger is present and not ignored', () => {
     fc.property(holdingStates, (state) => {
       expect(isHeld(state)).toBe(true);
     }),
-    OPTIONS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -70,7 +70,7 @@ test('holds a run that a trigger started only through a trigger', () => {
     fc.property(triggeredStates, (state) => {
       expect(isHeld(state)).toBe(getHoldingTriggers(state).length > 0);
     }),
-    OPTIONS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -86,7 +86,7 @@ test('ends and leaves no deadline after 10 minutes with no signal and the screen
       expect(state).toMatchObject({ startCause: null, ignoredTriggers: [] });
       expect(getNextDeadlineMs(state)).toBeNull();
     }),
-    OPTIONS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -102,7 +102,7 @@ test('stays inactive after Exit for as long as the signals do not change', () =>
 
       expect(state.startCause).toBeNull();
     }),
-    OPTIONS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -113,6 +113,6 @@ test('never leaves a deadline in the past', () => {
     fc.property(pendingResults, ({ state, nowMs }) => {
       expect(getNextDeadlineMs(state)).toBeGreaterThan(nowMs);
     }),
-    OPTIONS,
+    PROPERTY_OPTIONS,
   );
 });

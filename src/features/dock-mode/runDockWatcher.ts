@@ -8,7 +8,7 @@ import { runStoreEffect } from '../state/runStoreEffect';
 
 import type { DockStateMachine } from './createDockStateMachine';
 import type { DockNotificationTexts } from './DockNotificationTexts';
-import { getHoldingTriggers, isHeld, MAGNET_THRESHOLD_MICROTESLA, type DockState } from './DockState';
+import { getHoldingTriggers, isActive, isHeld, MAGNET_THRESHOLD_MICROTESLA, type DockState } from './DockState';
 import { detectTriggers, getEnabledTriggers } from './triggerSettings';
 
 /** Replaces the last signals once nothing watches them, so that a stale value cannot start or end a later run. */
@@ -30,14 +30,14 @@ export interface DockWatcherDependencies {
 
 /** With the screen off the sensor runs only while a magnet holds dock mode, is about to, or could prevent its end. */
 function getMagnetSampling(state: DockState): DockWatchOptions['magnetSampling'] {
-  const isInGracePeriod = state.startCause !== null && !isHeld(state);
+  const isInGracePeriod = isActive(state) && !isHeld(state);
   const hasMagnet = state.magnetDeadlineMs !== null || getHoldingTriggers(state).includes('magnet');
   return hasMagnet || isInGracePeriod ? 'always' : 'whileScreenOn';
 }
 
 /**
- * Runs the foreground service while a trigger is switched on or dock mode is active, and feeds `machine` from it. The
- * service does not stop while `retainCounter` is retained.
+ * Runs the foreground service while a trigger is switched on or dock mode is active, and dispatches its signals to
+ * `machine`. The service does not stop while `retainCounter` is retained.
  */
 export function runDockWatcher(
   machine: DockStateMachine,
@@ -63,17 +63,16 @@ export function runDockWatcher(
     const state = machine.store.getState();
     const { autoAnswer, smsReply } = settings.store.getState();
     const enabledTriggers = getEnabledTriggers(settings.store.getState());
-    const isActive = state.startCause !== null;
-    if (!isActive && enabledTriggers.length === 0) {
+    if (!isActive(state) && enabledTriggers.length === 0) {
       return null;
     }
     return {
       ...notificationTexts.getStatusText({
-        isActive,
+        isActive: isActive(state),
         answersCalls: autoAnswer && permissions.isGranted('answerCalls'),
         repliesToSms: smsReply && permissions.isGranted('sms'),
       }),
-      stopLabel: isActive ? notificationTexts.getStopLabel() : null,
+      stopLabel: isActive(state) ? notificationTexts.getStopLabel() : null,
       watchesBluetooth: enabledTriggers.includes('bluetooth') && permissions.isGranted('bluetooth'),
       magnetSampling: enabledTriggers.includes('magnet') ? getMagnetSampling(state) : 'never',
       magnetThresholdMicrotesla: MAGNET_THRESHOLD_MICROTESLA,

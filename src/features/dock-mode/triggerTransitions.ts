@@ -1,19 +1,16 @@
 import { without } from 'es-toolkit/array';
 
-import type { DockEvent, Trigger } from './DockEvent';
+import type { Trigger } from './DockEvent';
 import {
   getHoldingTriggers,
   getIgnoredTriggers,
   GRACE_PERIOD_MS,
+  isActive,
   isRestoring,
   MAGNET_HOLD_MS,
   type DockState,
+  type Transition,
 } from './DockState';
-
-export interface Transition {
-  state: DockState;
-  events: DockEvent[];
-}
 
 function setIgnoreDeadline(state: DockState, trigger: Trigger, deadlineMs: number | null): DockState {
   return {
@@ -29,7 +26,7 @@ export function addTrigger(previousState: DockState, trigger: Trigger): Transiti
   if (getIgnoredTriggers(state).includes(trigger)) {
     return { state: setIgnoreDeadline(state, trigger, null), events: [{ cause: trigger, outcome: 'ignored' }] };
   }
-  // A run restored from the charger at night must not absorb the start by the car's Bluetooth in the morning.
+  // A trigger that did not hold the restored run starts a new one, as the car's Bluetooth after a night on a charger.
   if (isRestoring(state) && !state.restoredTriggers.includes(trigger)) {
     return {
       state: { ...state, startCause: trigger, endDeadlinesMs: {} },
@@ -41,7 +38,7 @@ export function addTrigger(previousState: DockState, trigger: Trigger): Transiti
   }
   return {
     state: { ...state, startCause: state.startCause ?? trigger, endDeadlinesMs: {} },
-    events: [{ cause: trigger, outcome: state.startCause ? 'continued' : 'started' }],
+    events: [{ cause: trigger, outcome: isActive(state) ? 'continued' : 'started' }],
   };
 }
 
