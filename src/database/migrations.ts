@@ -1,4 +1,4 @@
-/** The statements at index N take the schema from version N to N + 1. A released entry never changes. */
+/** The statements at index N migrate the schema from version N to N + 1. A released entry never changes. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
   [
     `CREATE TABLE settings (

@@ -27,7 +27,7 @@ async function rebuildDatabase(sqlDriver: SqlDriver): Promise<void> {
   await Promise.allSettled(tableDumps.map((statements) => sqlDriver.executeBatch(statements)));
 }
 
-/** Leaves an intact database with the current schema. Calls `onCorruption` before it replaces a corrupt one. */
+/** Migrates the database. If it is corrupt, calls `onCorruption` and then rebuilds it. */
 export async function openDatabase(sqlDriver: SqlDriver, onCorruption: (error: unknown) => void): Promise<void> {
   try {
     await migrateDatabase(sqlDriver);

@@ -1,6 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { VoiceServices } from '../features/voice/createVoiceServices';
 import type { DevicePlatform } from '../platform/DevicePlatform';
 import type { DatabaseProblem } from '../platform/SqlDriver';
 
@@ -11,6 +10,7 @@ import type { DrivingServices } from './groups/createDrivingServices';
 import type { ProServices } from './groups/createProServices';
 import type { SetupServices } from './groups/createSetupServices';
 import type { ThemeServices } from './groups/createThemeServices';
+import type { VoiceServices } from './groups/createVoiceServices';
 
 export interface StartupState {
   status: 'starting' | 'ready' | 'failed';

@@ -1,7 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createVoiceServices } from '../features/voice/createVoiceServices';
-import { createVoiceTexts } from '../i18n/createVoiceTexts';
 import type { DevicePlatform } from '../platform/DevicePlatform';
 
 import { createActionServices } from './groups/createActionServices';
@@ -11,10 +9,11 @@ import { createDrivingServices } from './groups/createDrivingServices';
 import { createProServices } from './groups/createProServices';
 import { createSetupServices } from './groups/createSetupServices';
 import { createThemeServices } from './groups/createThemeServices';
+import { createVoiceServices } from './groups/createVoiceServices';
 import type { Services, StartupState } from './Services';
 
 /**
- * Connects the services in dependency order. Has no side effects: `startServices` starts them. A factory is handed
+ * Connects the services in dependency order. Has no side effects: `startServices` starts them. A factory receives
  * more than it needs, and its `Dependencies` type names the part that it may use.
  */
 export function createServices(platform: DevicePlatform): Services {
@@ -25,7 +24,7 @@ export function createServices(platform: DevicePlatform): Services {
   const theme = createThemeServices({ ...dependencies, ...driving });
   const pro = createProServices({ ...dependencies, ...dockMode, ...driving });
   const actions = createActionServices({ ...dependencies, ...pro, ...theme });
-  const voice = createVoiceServices({ ...dependencies, ...actions, ...dockMode, texts: createVoiceTexts(core.i18n) });
+  const voice = createVoiceServices({ ...dependencies, ...actions, ...dockMode });
   const setup = createSetupServices({ ...dependencies, ...theme });
   const startupStore = createStore<StartupState>(() => ({ status: 'starting' }));
 

@@ -17,54 +17,70 @@ interface Usage {
   statuses: PermissionStatuses;
 }
 
-interface FeatureNeeds {
+interface FeatureRequirement {
   feature: string;
-  needs: readonly PermissionName[];
+  permissions: readonly PermissionName[];
   isUsed: (usage: Usage) => boolean;
 }
 
-const LOCATION: PermissionName[] = ['location', 'locationServices'];
+const LOCATION_PERMISSIONS: PermissionName[] = ['location', 'locationServices'];
 
 /** Voice control has no switch, but only it requests the microphone. A `denied` one is requested on each start. */
 function isVoiceControlUsed({ statuses }: Usage): boolean {
   return statuses.microphone === 'granted' || statuses.microphone === 'blocked';
 }
 
-const FEATURE_NEEDS = [
+const FEATURE_REQUIREMENTS = [
   {
     feature: 'automaticStart',
-    needs: ['notifications', 'overlay', 'unrestrictedBattery'],
+    permissions: ['notifications', 'overlay', 'unrestrictedBattery'],
     isUsed: ({ settings }) => getEnabledTriggers(settings).length > 0,
   },
   {
     feature: 'bluetoothStart',
-    needs: ['bluetooth'],
+    permissions: ['bluetooth'],
     isUsed: ({ settings }) => settings.triggerBluetoothIds.length > 0,
   },
-  { feature: 'autoAnswer', needs: ['answerCalls', 'notifications'], isUsed: ({ settings }) => settings.autoAnswer },
-  { feature: 'smsReply', needs: ['sms', 'notifications'], isUsed: ({ settings }) => settings.smsReply },
-  { feature: 'gpsButtons', needs: LOCATION, isUsed: ({ actionTypes }) => actionTypes.some(isGpsDisplayType) },
-  { feature: 'tripButton', needs: LOCATION, isUsed: ({ actionTypes }) => actionTypes.includes('trip') },
-  { feature: 'speedAlert', needs: LOCATION, isUsed: ({ settings }) => settings.speedAlert },
-  { feature: 'drivingLock', needs: LOCATION, isUsed: ({ settings }) => settings.drivingLock },
-  { feature: 'sunTheme', needs: LOCATION, isUsed: ({ settings }) => settings.themeMode === 'sun' },
-  { feature: 'dialButtons', needs: ['placeCalls'], isUsed: ({ actionTypes }) => actionTypes.includes('dial') },
-  { feature: 'appShortcuts', needs: ['homeRole'], isUsed: ({ actionTypes }) => actionTypes.includes('appShortcut') },
+  {
+    feature: 'autoAnswer',
+    permissions: ['answerCalls', 'notifications'],
+    isUsed: ({ settings }) => settings.autoAnswer,
+  },
+  { feature: 'smsReply', permissions: ['sms', 'notifications'], isUsed: ({ settings }) => settings.smsReply },
+  {
+    feature: 'gpsButtons',
+    permissions: LOCATION_PERMISSIONS,
+    isUsed: ({ actionTypes }) => actionTypes.some(isGpsDisplayType),
+  },
+  {
+    feature: 'tripButton',
+    permissions: LOCATION_PERMISSIONS,
+    isUsed: ({ actionTypes }) => actionTypes.includes('trip'),
+  },
+  { feature: 'speedAlert', permissions: LOCATION_PERMISSIONS, isUsed: ({ settings }) => settings.speedAlert },
+  { feature: 'drivingLock', permissions: LOCATION_PERMISSIONS, isUsed: ({ settings }) => settings.drivingLock },
+  { feature: 'sunTheme', permissions: LOCATION_PERMISSIONS, isUsed: ({ settings }) => settings.themeMode === 'sun' },
+  { feature: 'dialButtons', permissions: ['placeCalls'], isUsed: ({ actionTypes }) => actionTypes.includes('dial') },
+  {
+    feature: 'appShortcuts',
+    permissions: ['homeRole'],
+    isUsed: ({ actionTypes }) => actionTypes.includes('appShortcut'),
+  },
   {
     feature: 'nowPlayingButton',
-    needs: ['notificationAccess'],
+    permissions: ['notificationAccess'],
     isUsed: ({ actionTypes }) => actionTypes.includes('nowPlaying'),
   },
-  { feature: 'voiceControl', needs: ['microphone', 'notifications'], isUsed: isVoiceControlUsed },
-  // For "home" behind another app.
+  { feature: 'voiceControl', permissions: ['microphone', 'notifications'], isUsed: isVoiceControlUsed },
+  // The "home" command starts the activity from the background.
   {
     feature: 'voiceControl',
-    needs: ['overlay'],
+    permissions: ['overlay'],
     isUsed: (usage) => isVoiceControlUsed(usage) && usage.statuses.homeRole !== 'granted',
   },
-] as const satisfies FeatureNeeds[];
+] as const satisfies FeatureRequirement[];
 
-export type FeatureName = (typeof FEATURE_NEEDS)[number]['feature'];
+export type FeatureName = (typeof FEATURE_REQUIREMENTS)[number]['feature'];
 
 export interface Requirement {
   permissionName: PermissionName;
@@ -81,13 +97,13 @@ interface Setup {
 /** Lists each permission that `setup` needs, granted or not. */
 export function listRequirements({ settings, buttons }: Setup, statuses: PermissionStatuses): Requirement[] {
   const actionTypes = buttons.filter((button) => isVisiblePosition(button, settings)).map(({ action }) => action.type);
-  const usedFeatures = FEATURE_NEEDS.filter(({ isUsed }) => isUsed({ settings, actionTypes, statuses }));
+  const usedFeatures = FEATURE_REQUIREMENTS.filter(({ isUsed }) => isUsed({ settings, actionTypes, statuses }));
 
   return PERMISSION_NAMES.map((permissionName) => ({
     permissionName,
     status: statuses[permissionName] ?? 'denied',
     features: usedFeatures
-      .filter(({ needs }) => needs.some((name) => name === permissionName))
+      .filter(({ permissions }) => permissions.some((name) => name === permissionName))
       .map(({ feature }) => feature),
   })).filter(({ features }) => features.length > 0);
 }

@@ -39,7 +39,7 @@ interface Dependencies extends AppLaunchDependencies {
 export function createDockingActionService(dependencies: Dependencies): DockingActionService {
   const { audioModeSource, audioOutput, scheduler } = dependencies;
   const { dockEvents, dockMode, errors, media, settings, storage } = dependencies;
-  const volume = createDockingVolume(audioOutput, storage);
+  const mediaVolume = createDockingVolume(audioOutput, storage);
   const runInOrder = pLimit(1);
   let cancelAudioStart: CancelTimeout | undefined;
   let cancelAppLaunch: CancelTimeout | undefined;
@@ -53,7 +53,7 @@ export function createDockingActionService(dependencies: Dependencies): DockingA
   function startAudio(): void {
     const { dockingVolume, resumeMusicOnDocking } = settings.store.getState();
     if (dockingVolume !== null) {
-      enqueueAudioTask(() => volume.applyVolume(dockingVolume));
+      enqueueAudioTask(() => mediaVolume.applyVolume(dockingVolume));
     }
     if (resumeMusicOnDocking) {
       enqueueAudioTask(resumeMusicOutsideCall);
@@ -79,11 +79,11 @@ export function createDockingActionService(dependencies: Dependencies): DockingA
   function handleEnd({ cause }: DockEvent): void {
     cancelAudioStart?.();
     cancelAppLaunch?.();
-    // A run that ends after a process restart may have left the car hours ago, so what plays now is unrelated.
+    // After a process restart the phone may have left the car hours ago, so the current playback is unrelated.
     if (settings.store.getState().pauseMusicOnLeaving && cause !== 'restartTimeout') {
       enqueueAudioTask(() => media.sendMediaKey('pause'));
     }
-    enqueueAudioTask(volume.restoreVolume);
+    enqueueAudioTask(mediaVolume.restoreVolume);
     void runInOrder(releaseForegroundService);
   }
 
@@ -99,9 +99,9 @@ export function createDockingActionService(dependencies: Dependencies): DockingA
       releaseForegroundService = dockMode.retainForegroundService();
     } else {
       // A shutdown ends dock mode without an event.
-      enqueueAudioTask(volume.restoreVolume);
+      enqueueAudioTask(mediaVolume.restoreVolume);
     }
   }
 
-  return { loadState: volume.loadState, startService };
+  return { loadState: mediaVolume.loadState, startService };
 }

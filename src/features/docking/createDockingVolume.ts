@@ -12,7 +12,7 @@ interface SavedVolume {
 
 const isSavedVolume = hasFields<SavedVolume>({ volume: isNumber, isMediaDeviceConnected: isBoolean });
 
-/** Changes the media volume and remembers the previous one, also across a process restart. */
+/** Changes the media volume and stores the previous one, so that it survives a process restart. */
 interface DockingVolume {
   loadState: () => Promise<void>;
   applyVolume: (volume: number) => Promise<void>;
@@ -21,28 +21,28 @@ interface DockingVolume {
 }
 
 export function createDockingVolume(audioOutput: AudioOutput, storage: StorageService): DockingVolume {
-  const savedValue = createDeviceValue(storage, 'volumeBeforeDocking', null, isNullOr(isSavedVolume));
+  const volumeBeforeDocking = createDeviceValue(storage, 'volumeBeforeDocking', null, isNullOr(isSavedVolume));
 
   async function applyVolume(dockingVolume: number): Promise<void> {
     const { volume, isMediaDeviceConnected } = await audioOutput.getState();
-    const isSaved = await savedValue.updateValue(() => ({ volume, isMediaDeviceConnected }));
+    const isSaved = await volumeBeforeDocking.updateValue(() => ({ volume, isMediaDeviceConnected }));
     if (isSaved) {
       await audioOutput.setVolume(dockingVolume);
     }
   }
 
   async function restoreVolume(): Promise<void> {
-    const saved = savedValue.store.getState();
-    if (!saved) {
+    const savedVolume = volumeBeforeDocking.store.getState();
+    if (!savedVolume) {
       return;
     }
     // Android keeps one volume for each output. The car's volume must not be written to the phone's speaker.
     const { isMediaDeviceConnected } = await audioOutput.getState();
-    if (isMediaDeviceConnected === saved.isMediaDeviceConnected) {
-      await audioOutput.setVolume(saved.volume);
+    if (isMediaDeviceConnected === savedVolume.isMediaDeviceConnected) {
+      await audioOutput.setVolume(savedVolume.volume);
     }
-    await savedValue.updateValue(() => null);
+    await volumeBeforeDocking.updateValue(() => null);
   }
 
-  return { loadState: savedValue.loadValue, applyVolume, restoreVolume };
+  return { loadState: volumeBeforeDocking.loadValue, applyVolume, restoreVolume };
 }

@@ -5,7 +5,7 @@ import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { runUnlockOnStart, type UnlockOnStartDependencies } from './runUnlockOnStart';
 
 interface LockScreenState {
-  /** True while the lock screen is up, even if the Dock covers it. */
+  /** Also true while the Dock covers the lock screen. */
   isLocked: boolean;
 }
 
@@ -13,7 +13,7 @@ interface LockScreenState {
 export interface LockScreenService {
   store: ReadonlyStore<LockScreenState>;
   startService: () => void;
-  /** Asks for the PIN if there is one. The result arrives in `store`. */
+  /** Prompts for the PIN if there is one, and updates `store`. */
   requestUnlock: () => Promise<void>;
 }
 
@@ -34,7 +34,7 @@ export function createLockScreenService(dependencies: UnlockOnStartDependencies)
 
   async function requestUnlock(): Promise<void> {
     await errors.runGuarded(keyguard.requestDismissal, 'actionFailed');
-    // Android reports no change if the lock screen was already gone.
+    // Android reports no change if the phone was already unlocked.
     refreshState();
   }
 

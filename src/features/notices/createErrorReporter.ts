@@ -5,7 +5,7 @@ import type { NoticeCode } from './Notice';
 
 /** The one path for failures. A crash can cost a home app its role, so no error may stay unhandled. */
 export interface ErrorReporter {
-  /** Records `error` and, if `noticeCode` is given, tells the user. */
+  /** Records `error` and, if `noticeCode` is given, shows that notice. */
   reportError: (error: unknown, noticeCode?: NoticeCode) => void;
   /** Never rejects: if `task` throws or rejects, reports the error and resolves to undefined. */
   runGuarded: <Result>(task: () => Result | Promise<Result>, noticeCode?: NoticeCode) => Promise<Result | undefined>;

@@ -19,8 +19,8 @@ export interface PermissionService {
   startService: () => void;
   isGranted: (name: PermissionName) => boolean;
   /**
-   * Takes the user to where the permission can be granted: the system dialog, or the system settings once Android no
-   * longer shows it. Resolves to whether it is granted afterwards. Never rejects.
+   * Shows the system dialog, or the system settings once Android suppresses the dialog. Resolves to whether the
+   * permission is granted afterwards. Never rejects.
    */
   requestPermission: (name: PermissionName) => Promise<boolean>;
   openSettings: (name: PermissionName) => Promise<void>;
@@ -44,13 +44,13 @@ export function createPermissionService({ systemPermissions, errors, lifecycle }
     });
   }
 
-  async function loadState(): Promise<void> {
+  async function refreshStatuses(): Promise<void> {
     await Promise.all(PERMISSION_NAMES.map(refreshStatus));
   }
 
   function startService(): void {
-    lifecycle.addResumeListener(() => void loadState());
-    systemPermissions.subscribeToChanges(() => void loadState());
+    lifecycle.addResumeListener(() => void refreshStatuses());
+    systemPermissions.subscribeToChanges(() => void refreshStatuses());
   }
 
   function isGranted(name: PermissionName): boolean {
@@ -73,5 +73,5 @@ export function createPermissionService({ systemPermissions, errors, lifecycle }
     return isGranted(name);
   }
 
-  return { store, loadState, startService, isGranted, requestPermission, openSettings };
+  return { store, loadState: refreshStatuses, startService, isGranted, requestPermission, openSettings };
 }

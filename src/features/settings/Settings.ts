@@ -53,7 +53,7 @@ export interface Settings extends DisplayFormats {
   triggerOnStart: boolean;
   unlockOnStart: boolean;
 
-  /** Media volume from 0 to 1 to set when dock mode starts, or null to leave it. */
+  /** Media volume from 0 to 1 to set when dock mode starts, or null for no change. */
   dockingVolume: number | null;
   /** The app to open when dock mode starts, or null for none. */
   dockingApp: { packageName: string; name: string } | null;

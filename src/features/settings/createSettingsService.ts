@@ -1,4 +1,3 @@
-import { isNumber } from 'es-toolkit/predicate';
 import { createStore } from 'zustand/vanilla';
 
 import type { DeviceInfo } from '../../platform/DeviceInfo';
@@ -7,14 +6,12 @@ import type { NoticeService } from '../notices/createNoticeService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { createDeviceValue } from '../storage/createDeviceValue';
 import type { PendingWrite, StorageService } from '../storage/createStorageService';
-import { hasFields, isNullOr } from '../storage/typeGuards';
+import { isNullOr } from '../storage/typeGuards';
 
 import { DEFAULT_SETTINGS, getDefaultSettings } from './defaultSettings';
-import { applyDeviceCap, calculateDeviceCap, NO_DEVICE_CAP, type DeviceCap } from './deviceCap';
+import { applyDeviceCap, calculateDeviceCap, isDeviceCap, NO_DEVICE_CAP, type DeviceCap } from './deviceCap';
 import type { Settings } from './Settings';
 import { buildSaveSettingsStatement, parseSettingsRow, SELECT_SETTINGS } from './settingsSql';
-
-const isDeviceCap = hasFields<DeviceCap>({ maxPageCount: isNumber, maxButtonsPerPage: isNumber });
 
 export interface SettingsService {
   store: ReadonlyStore<Settings>;

@@ -1,6 +1,7 @@
 import type { DeviceLocale } from '../../platform/DeviceInfo';
+import { isOneOf } from '../storage/typeGuards';
 
-import { LANGUAGES, type Language, type Settings } from './Settings';
+import { LANGUAGES, type Settings } from './Settings';
 
 /** The United States and its territories. */
 const US_REGION_CODES = ['US', 'AS', 'GU', 'MP', 'PR', 'VI'];
@@ -55,13 +56,9 @@ export const DEFAULT_SETTINGS: Settings = {
   drivingLock: false,
 };
 
-function isSupportedLanguage(languageCode: string): languageCode is Language {
-  return LANGUAGES.some((language) => language === languageCode);
-}
-
 /** Returns the settings of a first start on a phone with `locale`. */
 export function getDefaultSettings(locale: DeviceLocale): Settings {
-  const language = locale.languageCodes.find(isSupportedLanguage) ?? 'en';
+  const language = locale.languageCodes.find(isOneOf(LANGUAGES)) ?? 'en';
   const regionCode = locale.regionCode ?? '';
   const isUsRegion = US_REGION_CODES.includes(regionCode);
 

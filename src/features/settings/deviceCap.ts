@@ -1,3 +1,7 @@
+import { isNumber } from 'es-toolkit/predicate';
+
+import { hasFields } from '../storage/typeGuards';
+
 import { MAX_BUTTONS_PER_PAGE, MAX_PAGE_COUNT, type Settings } from './Settings';
 
 const BYTES_PER_GIB = 2 ** 30;
@@ -10,6 +14,8 @@ export interface DeviceCap {
   maxPageCount: number;
   maxButtonsPerPage: number;
 }
+
+export const isDeviceCap = hasFields<DeviceCap>({ maxPageCount: isNumber, maxButtonsPerPage: isNumber });
 
 export const NO_DEVICE_CAP: DeviceCap = { maxPageCount: MAX_PAGE_COUNT, maxButtonsPerPage: MAX_BUTTONS_PER_PAGE };
 

@@ -1,7 +1,7 @@
 import { SETTING_GUARDS } from './settingGuards';
 import type { Settings } from './Settings';
 
-/** Leaves out each stored field that is no setting, or whose value the app cannot work with. */
+/** Omits each field that has no entry in `SETTING_GUARDS` or fails its guard. */
 export function pickValidSettings(storedFields: Record<string, unknown>): Partial<Settings> {
   const validEntries = Object.entries(SETTING_GUARDS).filter(([key, isValid]) => isValid(storedFields[key]));
   return Object.fromEntries(validEntries.map(([key]) => [key, storedFields[key]]));

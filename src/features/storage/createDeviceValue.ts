@@ -10,13 +10,13 @@ import type { TypeGuard } from './typeGuards';
 export interface DeviceValue<Value> {
   store: ReadonlyStore<Value>;
   loadValue: () => Promise<void>;
-  /** `getNextValue` receives the value that all earlier writes left. Resolves to whether the write was committed. */
+  /** `getNextValue` receives the result of all earlier writes. Resolves to whether the write was committed. */
   updateValue: (getNextValue: (value: Value) => Value, options?: WriteOptions) => Promise<boolean>;
   /** Prepares replacing the value as part of a larger transaction. */
   prepareWrite: (value: Value) => PendingWrite;
 }
 
-/** A stored value that `isValue` refuses is reported, and `defaultValue` takes its place. */
+/** A stored value that fails `isValue` is reported, without its content, and replaced by `defaultValue`. */
 export function createDeviceValue<Value>(
   storage: StorageService,
   key: string,

@@ -12,13 +12,13 @@ export interface ImportOfferService {
 }
 
 export function createImportOfferService({ storage }: { storage: StorageService }): ImportOfferService {
-  const answeredCount = createDeviceValue(storage, 'answeredQuarantineCount', 0, isNumber);
+  const answeredQuarantineCount = createDeviceValue(storage, 'answeredQuarantineCount', 0, isNumber);
 
   return {
-    loadState: answeredCount.loadValue,
-    isOfferDue: () => storage.getQuarantineCount() > answeredCount.store.getState(),
+    loadState: answeredQuarantineCount.loadValue,
+    isOfferDue: () => storage.getQuarantineCount() > answeredQuarantineCount.store.getState(),
     async closeOffer() {
-      await answeredCount.updateValue(storage.getQuarantineCount);
+      await answeredQuarantineCount.updateValue(storage.getQuarantineCount);
     },
   };
 }

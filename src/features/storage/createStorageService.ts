@@ -20,9 +20,9 @@ export interface StorageService {
   openStorage: () => Promise<void>;
   /** The number of corrupt databases that this installation has quarantined. */
   getQuarantineCount: () => number;
-  /** Whether a quarantined database or a row that `readRows` left out may refer to images, widget ids or pins. */
+  /** Whether a quarantined database or a row that `readRows` omitted may refer to images, widget ids or pins. */
   hasUnreadableData: () => boolean;
-  /** Returns the parsed rows. A row for which `parseRow` throws is reported and left out. */
+  /** Returns the parsed rows. A row for which `parseRow` throws is reported and omitted. */
   readRows: <Value>(statement: SqlStatement, parseRow: (row: SqlRow) => Value) => Promise<Value[]>;
   /**
    * Calls `prepareWrite` after all earlier writes have finished, so that it sees their result, and commits what it
@@ -37,13 +37,13 @@ interface Dependencies {
 }
 
 export function createStorageService({ sqlDriver, errors }: Dependencies): StorageService {
-  const enqueueWrite = pLimit(1);
+  const runInOrder = pLimit(1);
   /** Undefined while it is unknown. */
   let quarantineCount: number | undefined;
   let hasUnreadableRow = false;
 
   async function openStorage(): Promise<void> {
-    await enqueueWrite(openDatabase, sqlDriver, errors.reportError);
+    await runInOrder(openDatabase, sqlDriver, errors.reportError);
     quarantineCount = await errors.runGuarded(sqlDriver.countQuarantinedDatabases);
   }
 
@@ -78,7 +78,7 @@ export function createStorageService({ sqlDriver, errors }: Dependencies): Stora
 
     async commitWrite(prepareWrite, { isSilent = false } = {}) {
       const noticeCode = isSilent ? undefined : 'saveFailed';
-      const isCommitted = await errors.runGuarded(() => enqueueWrite(executeWrite, prepareWrite), noticeCode);
+      const isCommitted = await errors.runGuarded(() => runInOrder(executeWrite, prepareWrite), noticeCode);
       return isCommitted ?? false;
     },
   };

@@ -1,4 +1,4 @@
-export interface HeardPhrase {
+export interface RecognizedPhrase {
   text: string;
   isUnderstood: boolean;
 }
@@ -6,7 +6,7 @@ export interface HeardPhrase {
 export interface VoiceState {
   /** `starting` covers the permission dialogs. `paused` lasts for a call, with the microphone released. */
   status: 'idle' | 'starting' | 'listening' | 'paused';
-  lastPhrase: HeardPhrase | null;
+  lastPhrase: RecognizedPhrase | null;
 }
 
 export const IDLE_STATE: VoiceState = { status: 'idle', lastPhrase: null };

@@ -3,8 +3,7 @@ import { isDrivingScreen, type ScreenKind } from '../navigation/createNavigation
 
 import type { VoiceCommand } from './commands/VoiceCommand';
 
-/** `awaitingReturn` applies while another app is in front. */
-export type CommandScope = 'driving' | 'setup' | 'awaitingReturn';
+export type CommandScope = 'driving' | 'setup' | 'background';
 
 const MEDIA_AND_VOLUME_TYPES: readonly ActionType[] = [
   'playPause',
@@ -19,15 +18,15 @@ const MEDIA_AND_VOLUME_TYPES: readonly ActionType[] = [
 
 export function getCommandScope(isForeground: boolean, screenKind: ScreenKind | null): CommandScope {
   if (!isForeground) {
-    return 'awaitingReturn';
+    return 'background';
   }
   return isDrivingScreen(screenKind) ? 'driving' : 'setup';
 }
 
-/** `labelledType` is the action type of the button whose label was spoken, or undefined for any other command. */
-export function isCommandAllowed(command: VoiceCommand, scope: CommandScope, labelledType?: ActionType): boolean {
+/** `labelActionType` is the action type of the button whose label was spoken, or undefined for other commands. */
+export function isCommandAllowed(command: VoiceCommand, scope: CommandScope, labelActionType?: ActionType): boolean {
   if (scope === 'driving' || command.type === 'showDock' || command.type === 'stopListening') {
     return true;
   }
-  return scope === 'awaitingReturn' && labelledType !== undefined && MEDIA_AND_VOLUME_TYPES.includes(labelledType);
+  return scope === 'background' && labelActionType !== undefined && MEDIA_AND_VOLUME_TYPES.includes(labelActionType);
 }

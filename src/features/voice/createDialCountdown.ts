@@ -36,7 +36,7 @@ export interface DialCountdown {
   cancelCountdown: () => void;
 }
 
-export interface DialCountdownDependencies {
+interface Dependencies {
   scheduler: Scheduler;
   speechSynthesizer: SpeechSynthesizer;
   errors: ErrorReporter;
@@ -44,7 +44,7 @@ export interface DialCountdownDependencies {
   texts: VoiceTexts;
 }
 
-export function createDialCountdown(dependencies: DialCountdownDependencies): DialCountdown {
+export function createDialCountdown(dependencies: Dependencies): DialCountdown {
   const { scheduler, speechSynthesizer, errors, settings, texts } = dependencies;
   const store = createStore<CountdownState>(() => ({ pendingDial: null }));
   let currentRequest: DialRequest | null = null;

@@ -19,14 +19,14 @@ export interface SpeechSupportService {
   downloadPack: (language: Language) => Promise<void>;
 }
 
-export interface SpeechSupportDependencies {
+interface Dependencies {
   deviceInfo: DeviceInfo;
   speechRecognizer: SpeechRecognizer;
   errors: ErrorReporter;
   notices: NoticeService;
 }
 
-export function createSpeechSupportService(dependencies: SpeechSupportDependencies): SpeechSupportService {
+export function createSpeechSupportService(dependencies: Dependencies): SpeechSupportService {
   const { deviceInfo, speechRecognizer, errors, notices } = dependencies;
   const store = createStore<SpeechSupportState>(() => ({ isInstalled: true, offlineLocales: [], regionCode: null }));
 

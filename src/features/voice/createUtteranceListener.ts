@@ -4,12 +4,12 @@ import { getCommandScope, isCommandAllowed } from './commandScope';
 import { executeCommand, findNumberedButton, type CommandDependencies } from './executeCommand';
 import { listPageLabels } from './pageButtons';
 import type { Transcripts, UtteranceListener } from './recognition/createUtteranceCollector';
-import type { HeardPhrase } from './VoiceState';
+import type { RecognizedPhrase } from './VoiceState';
 
 interface CommandMatch {
   transcript: string;
   command: VoiceCommand;
-  isLabel: boolean;
+  isLabelMatch: boolean;
 }
 
 /** Returns the best of the alternatives that is a command. */
@@ -17,23 +17,23 @@ function findCommandMatch(transcripts: Transcripts, context: CommandContext): Co
   for (const transcript of transcripts) {
     const command = parseVoiceCommand(transcript, context);
     if (command) {
-      return { transcript, command, isLabel: parseFixedCommand(transcript, context) === null };
+      return { transcript, command, isLabelMatch: parseFixedCommand(transcript, context) === null };
     }
   }
   return null;
 }
 
-/** Executes each utterance that is a command allowed on the current screen, and reports what it heard to `onPhrase`. */
+/** Executes each utterance that is a command allowed on the current screen, and reports its text to `onPhrase`. */
 export function createUtteranceListener(
   dependencies: CommandDependencies,
-  onPhrase: (phrase: HeardPhrase) => void,
+  onPhrase: (phrase: RecognizedPhrase) => void,
 ): UtteranceListener {
   const { dialCountdown, lifecycle, navigation, settings } = dependencies;
   /** Such an utterance may be the dial announcement, so it presses nothing and is never "Not understood". */
   let isUtteranceDuringDial = false;
 
   /** Cancels without waiting for a final result or a whole utterance: the word can merge with the announcement. */
-  function handleSpeech(transcripts: Transcripts): void {
+  function checkPendingDial(transcripts: Transcripts): void {
     if (dialCountdown.store.getState().pendingDial) {
       isUtteranceDuringDial = true;
       if (transcripts.some(containsCancelWord)) {
@@ -42,17 +42,17 @@ export function createUtteranceListener(
     }
   }
 
-  function canExecuteCommand({ command, isLabel }: CommandMatch): boolean {
+  function canExecuteCommand({ command, isLabelMatch }: CommandMatch): boolean {
     const scope = getCommandScope(lifecycle.isForeground(), navigation.store.getState().screenKind);
     if (command.type !== 'pressButton') {
       return isCommandAllowed(command, scope);
     }
-    const labelledButton = isLabel ? findNumberedButton(command.buttonNumber, dependencies) : undefined;
-    return !isUtteranceDuringDial && isCommandAllowed(command, scope, labelledButton?.action.type);
+    const matchedButton = isLabelMatch ? findNumberedButton(command.buttonNumber, dependencies) : undefined;
+    return !isUtteranceDuringDial && isCommandAllowed(command, scope, matchedButton?.action.type);
   }
 
   function handleUtterance(transcripts: Transcripts): void {
-    handleSpeech(transcripts);
+    checkPendingDial(transcripts);
     const match = findCommandMatch(transcripts, {
       pageCount: settings.store.getState().pageCount,
       buttonLabels: listPageLabels(dependencies, navigation.store.getState().pageIndex),
@@ -71,5 +71,5 @@ export function createUtteranceListener(
     isUtteranceDuringDial = false;
   }
 
-  return { onInterim: handleSpeech, onUtterance: handleUtterance, onDiscard: resetUtterance };
+  return { onInterim: checkPendingDial, onUtterance: handleUtterance, onDiscard: resetUtterance };
 }

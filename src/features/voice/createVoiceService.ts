@@ -25,15 +25,14 @@ export interface VoiceService {
   stopListening: () => void;
 }
 
-export interface VoiceDependencies
-  extends Omit<CommandDependencies, 'stopListening'>, FailureDependencies, ListeningDependencies {
+interface Dependencies extends Omit<CommandDependencies, 'stopListening'>, FailureDependencies, ListeningDependencies {
   microphoneService: MicrophoneService;
   calls: CallService;
   dockMode: DockModeService;
 }
 
 /** The methods only change `status`. The microphone, the foreground service and the timers follow from it. */
-export function createVoiceService(dependencies: VoiceDependencies): VoiceService {
+export function createVoiceService(dependencies: Dependencies): VoiceService {
   const { microphoneService, texts } = dependencies;
   const { buttonActions, calls, dialCountdown, dockMode, errors, lifecycle, settings } = dependencies;
   const store = createStore<VoiceState>(() => IDLE_STATE);

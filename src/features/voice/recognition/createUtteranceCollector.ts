@@ -6,11 +6,11 @@ import type { RecognitionListener } from '../../../platform/SpeechRecognizer';
 export type Transcripts = readonly [string, ...string[]];
 
 export interface UtteranceListener {
-  /** The words so far, which may still change. */
+  /** Receives a partial result, which may still change. */
   onInterim: (transcripts: Transcripts) => void;
   /** Called once for each complete utterance. */
   onUtterance: (transcripts: Transcripts) => void;
-  /** Called when an error ends the recognition: no `onUtterance` follows for the words so far. */
+  /** Called when an error ends the recognition: no `onUtterance` follows for the interim results. */
   onDiscard: () => void;
 }
 
@@ -20,7 +20,7 @@ interface UtteranceCollector {
   flushUtterance: () => void;
 }
 
-/** Recognizers often report a single word as an interim result and then an empty final one: the interim then counts. */
+/** Recognizers often report a single word as an interim result and then an empty final one: the interim one is used. */
 export function createUtteranceCollector({ onInterim, onUtterance }: UtteranceListener): UtteranceCollector {
   let pendingTranscripts: Transcripts | null = null;
 

@@ -1,7 +1,7 @@
 import { getNextStep } from './getNextStep';
 
 const INITIAL_STATE = { errorCount: 0, isOnDevice: false };
-const IMMEDIATE_ERROR = { errorCode: 'busy', durationMs: 50, hasHeardSpeech: false, isOffline: false };
+const IMMEDIATE_ERROR = { errorCode: 'busy', durationMs: 50, hasTranscript: false, isOffline: false };
 
 test.each([
   [0, 500],

@@ -13,7 +13,7 @@ const IMMEDIATE_ERROR_DURATION_MS = 3_000;
 const MIN_SILENCE_DURATION_MS = 200;
 
 export interface RetryState {
-  /** The number of immediate errors in a row. */
+  /** The number of consecutive immediate errors. */
   errorCount: number;
   isOnDevice: boolean;
 }
@@ -21,17 +21,17 @@ export interface RetryState {
 export interface RecognitionOutcome {
   errorCode: RecognitionErrorCode | null;
   durationMs: number;
-  hasHeardSpeech: boolean;
+  hasTranscript: boolean;
   isOffline: boolean;
 }
 
 type NextStep = { type: 'restart'; delayMs: number; retryState: RetryState } | { type: 'fail'; failure: VoiceFailure };
 
-function isImmediateError({ errorCode, durationMs, hasHeardSpeech }: RecognitionOutcome): boolean {
-  return !hasHeardSpeech && durationMs < (errorCode ? IMMEDIATE_ERROR_DURATION_MS : MIN_SILENCE_DURATION_MS);
+function isImmediateError({ errorCode, durationMs, hasTranscript }: RecognitionOutcome): boolean {
+  return !hasTranscript && durationMs < (errorCode ? IMMEDIATE_ERROR_DURATION_MS : MIN_SILENCE_DURATION_MS);
 }
 
-/** Decides what follows the end of one recognition. */
+/** Decides whether to restart or fail after a recognition has ended. */
 export function getNextStep({ errorCount, isOnDevice }: RetryState, outcome: RecognitionOutcome): NextStep {
   const { errorCode, isOffline } = outcome;
 

@@ -47,30 +47,30 @@ export function runRecognitionLoop(
   function startRecognition(): void {
     const startedAtMs = scheduler.getElapsedMs();
     const collector = createUtteranceCollector(listener);
-    let hasHeardSpeech = false;
+    let hasTranscript = false;
 
     try {
       cancelStep = speechRecognizer.startRecognition(
         { ...options, isOnDevice: retryState.isOnDevice },
         {
           onResult(result) {
-            hasHeardSpeech ||= result.transcripts.some(Boolean);
+            hasTranscript ||= result.transcripts.some(Boolean);
             collector.addResult(result);
           },
           onEnd(errorCode) {
             if (errorCode === null) {
               collector.flushUtterance();
             } else {
-              // The error may have cut the utterance short, leaving "six" of "sixteen".
+              // The error may have truncated the utterance, leaving "six" of "sixteen".
               listener.onDiscard();
             }
-            void handleEnd({ errorCode, hasHeardSpeech, durationMs: scheduler.getElapsedMs() - startedAtMs });
+            void handleEnd({ errorCode, hasTranscript, durationMs: scheduler.getElapsedMs() - startedAtMs });
           },
         },
       );
     } catch (error) {
       errors.reportError(error);
-      void handleEnd({ errorCode: 'unknown', hasHeardSpeech, durationMs: 0 });
+      void handleEnd({ errorCode: 'unknown', hasTranscript, durationMs: 0 });
     }
   }
 
