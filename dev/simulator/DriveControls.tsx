@@ -3,7 +3,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { FakePlatform } from '../fakes/createFakePlatform';
 import { replayDrive, type DriveSample } from '../fakes/replayDrive';
 
-const PLAYBACK_RATES = [1, 5, 20];
+import { SelectField } from './SelectField';
+
+const RATE_OPTIONS = [1, 5, 20].map((rate) => ({ value: rate, label: String(rate) }));
 
 export function DriveControls({ platform }: { platform: FakePlatform }): ReactNode {
   const [samples, setSamples] = useState<DriveSample[]>([]);
@@ -16,7 +18,7 @@ export function DriveControls({ platform }: { platform: FakePlatform }): ReactNo
     try {
       const content: unknown = JSON.parse((await file?.text()) ?? '[]');
       if (!Array.isArray(content)) {
-        throw new TypeError('A drive file must hold a JSON array of samples');
+        throw new TypeError(`A drive file must hold a JSON array of samples, received ${typeof content}`);
       }
       setSamples(content as DriveSample[]);
       setErrorMessage('');
@@ -28,14 +30,7 @@ export function DriveControls({ platform }: { platform: FakePlatform }): ReactNo
   return (
     <details>
       <summary>Recorded drive</summary>
-      <label>
-        Playback rate
-        <select value={playbackRate} onChange={(event) => setPlaybackRate(Number(event.target.value))}>
-          {PLAYBACK_RATES.map((rate) => (
-            <option key={rate}>{rate}</option>
-          ))}
-        </select>
-      </label>
+      <SelectField label="Playback rate" value={playbackRate} options={RATE_OPTIONS} onChange={setPlaybackRate} />
       {playbackRate > 1 && <p>A reading still lasts 7 real seconds, so a short loss of the fix does not show.</p>}
       <form onReset={() => setSamples([])}>
         <label>

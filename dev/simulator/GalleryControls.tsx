@@ -4,6 +4,14 @@ import { useStore } from 'zustand';
 import { DAMAGED_PHOTO_BASE64, SAMPLE_PHOTO_BASE64 } from '../fakes/createFakeImageStore';
 import type { FakePlatform } from '../fakes/createFakePlatform';
 
+import { SelectField } from './SelectField';
+
+const PHOTO_OPTIONS = [
+  { value: SAMPLE_PHOTO_BASE64, label: 'a photo' },
+  { value: DAMAGED_PHOTO_BASE64, label: 'a damaged file' },
+  { value: null, label: 'nothing' },
+];
+
 export function GalleryControls({ platform }: { platform: FakePlatform }): ReactNode {
   const { store } = platform.imageStore;
   const galleryPhotoBase64 = useStore(store, (state) => state.galleryPhotoBase64);
@@ -11,17 +19,12 @@ export function GalleryControls({ platform }: { platform: FakePlatform }): React
   return (
     <details>
       <summary>Gallery</summary>
-      <label>
-        The picker returns
-        <select
-          value={galleryPhotoBase64 ?? ''}
-          onChange={({ target }) => store.setState({ galleryPhotoBase64: target.value || null })}
-        >
-          <option value={SAMPLE_PHOTO_BASE64}>a photo</option>
-          <option value={DAMAGED_PHOTO_BASE64}>a damaged file</option>
-          <option value="">nothing</option>
-        </select>
-      </label>
+      <SelectField
+        label="The picker returns"
+        value={galleryPhotoBase64}
+        options={PHOTO_OPTIONS}
+        onChange={(value) => store.setState({ galleryPhotoBase64: value })}
+      />
     </details>
   );
 }

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { FakePlatform } from '../fakes/createFakePlatform';
 
+import { Checkbox } from './Checkbox';
 import { NumberField } from './NumberField';
 
 export function LightControls({ platform }: { platform: FakePlatform }): ReactNode {
@@ -18,14 +19,11 @@ export function LightControls({ platform }: { platform: FakePlatform }): ReactNo
         initialValue={illuminanceLux ?? 0}
         onChange={(value) => lightSensor.setIlluminance(value || 0)}
       />
-      <label>
-        Has a light sensor (after reload)
-        <input
-          type="checkbox"
-          checked={isAvailable}
-          onChange={(event) => lightSensor.store.setState({ isAvailable: event.target.checked })}
-        />
-      </label>
+      <Checkbox
+        label="Has a light sensor (after a reload)"
+        isChecked={isAvailable}
+        onChange={(isChecked) => lightSensor.store.setState({ isAvailable: isChecked })}
+      />
       <p>
         Brightness: {brightness ?? 'system'}, orientation: {orientation}
       </p>

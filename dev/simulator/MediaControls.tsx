@@ -4,6 +4,8 @@ import { useStore } from 'zustand';
 import { MAX_VOLUME_INDEX } from '../fakes/createFakeAudioOutput';
 import type { FakePlatform } from '../fakes/createFakePlatform';
 
+import { Checkbox } from './Checkbox';
+
 const AUDIO_SWITCHES = [
   { key: 'isMuted', label: 'Muted' },
   { key: 'isSpeakerOn', label: 'Speaker on' },
@@ -26,26 +28,20 @@ export function MediaControls({ platform }: { platform: FakePlatform }): ReactNo
     <details>
       <summary>Media and sound</summary>
       {TRACKS.map((track) => (
-        <label key={track.packageName}>
-          Play {track.artist}
-          <input
-            type="checkbox"
-            checked={sessions.some((session) => session.packageName === track.packageName && session.isPlaying)}
-            onChange={({ target }) =>
-              mediaPlayers.updateSession(track.packageName, { ...track, isPlaying: target.checked })
-            }
-          />
-        </label>
+        <Checkbox
+          key={track.packageName}
+          label={`Play ${track.artist}`}
+          isChecked={sessions.some((session) => session.packageName === track.packageName && session.isPlaying)}
+          onChange={(isPlaying) => mediaPlayers.updateSession(track.packageName, { ...track, isPlaying })}
+        />
       ))}
       {AUDIO_SWITCHES.map(({ key, label }) => (
-        <label key={key}>
-          {label}
-          <input
-            type="checkbox"
-            checked={audioState[key]}
-            onChange={({ target }) => audioOutput.store.setState({ [key]: target.checked })}
-          />
-        </label>
+        <Checkbox
+          key={key}
+          label={label}
+          isChecked={audioState[key]}
+          onChange={(isChecked) => audioOutput.store.setState({ [key]: isChecked })}
+        />
       ))}
       <output>
         Volume {audioState.volumeIndex}/{MAX_VOLUME_INDEX}, last key: {sentKeys.at(-1) ?? 'none'}, clicks: {clickCount},

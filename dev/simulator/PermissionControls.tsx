@@ -4,7 +4,10 @@ import { useStore } from 'zustand';
 import { PERMISSION_NAMES, type PermissionStatus } from '../../src/platform/Permissions';
 import type { FakePlatform } from '../fakes/createFakePlatform';
 
+import { SelectField } from './SelectField';
+
 const STATUSES: PermissionStatus[] = ['granted', 'denied', 'blocked', 'approximate', 'unsupported', 'undeclared'];
+const STATUS_OPTIONS = STATUSES.map((status) => ({ value: status, label: status }));
 
 export function PermissionControls({ platform }: { platform: FakePlatform }): ReactNode {
   const statuses = useStore(platform.permissions.store);
@@ -13,17 +16,13 @@ export function PermissionControls({ platform }: { platform: FakePlatform }): Re
     <details>
       <summary>Permissions</summary>
       {PERMISSION_NAMES.map((name) => (
-        <label key={name}>
-          {name}
-          <select
-            value={statuses[name] ?? 'denied'}
-            onChange={(event) => platform.permissions.setStatus(name, event.target.value as PermissionStatus)}
-          >
-            {STATUSES.map((status) => (
-              <option key={status}>{status}</option>
-            ))}
-          </select>
-        </label>
+        <SelectField
+          key={name}
+          label={name}
+          value={statuses[name] ?? 'denied'}
+          options={STATUS_OPTIONS}
+          onChange={(status) => platform.permissions.setStatus(name, status)}
+        />
       ))}
     </details>
   );

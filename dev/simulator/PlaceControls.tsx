@@ -1,26 +1,27 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import type { PlaceResult } from '../../src/platform/PlaceLookup';
 import type { FakePlatform } from '../fakes/createFakePlatform';
 
 import { NumberField } from './NumberField';
+import { SelectField } from './SelectField';
+
+const RESPONSE_OPTIONS = [
+  { value: 'success', label: '200' },
+  { value: 'rateLimited', label: '429' },
+  { value: 'unavailable', label: '503' },
+] as const;
 
 function FakeServerControls({ platform: { placeLookup } }: { platform: FakePlatform }): ReactNode {
   const { status, queries } = useStore(placeLookup.store);
   return (
     <>
-      <label>
-        Response
-        <select
-          value={status}
-          onChange={(event) => placeLookup.store.setState({ status: event.target.value as PlaceResult['status'] })}
-        >
-          <option value="success">200</option>
-          <option value="rateLimited">429</option>
-          <option value="unavailable">503</option>
-        </select>
-      </label>
+      <SelectField
+        label="Response"
+        value={status}
+        options={RESPONSE_OPTIONS}
+        onChange={(value) => placeLookup.store.setState({ status: value })}
+      />
       <NumberField
         label="Latency (ms)"
         initialValue={0}

@@ -14,6 +14,7 @@ import { GalleryControls } from './GalleryControls';
 import { LightControls } from './LightControls';
 import { LocationControls } from './LocationControls';
 import { MediaControls } from './MediaControls';
+import { OtherApp } from './OtherApp';
 import { PermissionControls } from './PermissionControls';
 import { PlaceControls } from './PlaceControls';
 import { StoreControls } from './StoreControls';
@@ -22,19 +23,6 @@ import { WidgetControls } from './WidgetControls';
 
 /** With `?panel=off` the app fills the window, for browser tests and screenshots. */
 const IS_PANEL_HIDDEN = new URLSearchParams(location.search).get('panel') === 'off';
-
-/** Covers the app while another one is in front, and names it. */
-function OtherApp({ platform }: { platform: FakePlatform }): ReactNode {
-  const otherAppName = useStore(platform.appLifecycle.store, (state) => state.otherAppName);
-  return (
-    otherAppName !== null && (
-      <div className="other-app">
-        <h2>{otherAppName}</h2>
-        <button onClick={platform.appLifecycle.resumeApp}>Return to Car Dock</button>
-      </div>
-    )
-  );
-}
 
 export function Simulator({ platform, children }: PropsWithChildren<{ platform: FakePlatform }>): ReactNode {
   const [isRotated, setIsRotated] = useState(false);

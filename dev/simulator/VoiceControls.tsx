@@ -4,11 +4,12 @@ import { useStore } from 'zustand';
 import { RECOGNITION_ERROR_CODES } from '../../src/platform/SpeechRecognizer';
 import type { FakePlatform } from '../fakes/createFakePlatform';
 
+import { Checkbox } from './Checkbox';
+
 export function VoiceControls({ platform }: { platform: FakePlatform }): ReactNode {
-  const { connectivity, microphoneService, speechRecognizer, speechSynthesizer } = platform;
+  const { microphoneService, speechRecognizer, speechSynthesizer } = platform;
   const [phrase, setPhrase] = useState('');
   const { isInstalled } = useStore(speechRecognizer.store);
-  const { isOnline } = useStore(connectivity.store);
   const { lastAnnouncement } = useStore(speechSynthesizer.store);
 
   function emitPhrase(emitResult: (...transcripts: string[]) => void): void {
@@ -38,22 +39,11 @@ export function VoiceControls({ platform }: { platform: FakePlatform }): ReactNo
         </button>
       ))}
       <button onClick={microphoneService.pressStop}>Stop on the voice notification</button>
-      <label>
-        Recognizer installed
-        <input
-          type="checkbox"
-          checked={isInstalled}
-          onChange={() => speechRecognizer.store.setState({ isInstalled: !isInstalled })}
-        />
-      </label>
-      <label>
-        Recognizer online
-        <input
-          type="checkbox"
-          checked={isOnline}
-          onChange={() => connectivity.store.setState({ isOnline: !isOnline })}
-        />
-      </label>
+      <Checkbox
+        label="Recognizer installed"
+        isChecked={isInstalled}
+        onChange={(isChecked) => speechRecognizer.store.setState({ isInstalled: isChecked })}
+      />
       {lastAnnouncement && <p>Said aloud: {lastAnnouncement.text}</p>}
     </details>
   );
