@@ -103,10 +103,10 @@ describe('answers nothing', () => {
 
   test.each([
     ['the caller hangs up', ({ platform }) => platform.telephony.endCall()],
-    ['the user answers by hand', ({ platform }) => platform.telephony.startCall()],
+    ['the user answers manually', ({ platform }) => platform.telephony.startCall()],
     ['the call ends unreported', ({ platform }) => platform.telephony.store.setState({ phoneState: 'idle' })],
     ['a VoIP call starts', ({ platform }) => platform.audioModeSource.setAudioMode('inCall')],
-    ['the last trigger goes', ({ platform }) => platform.dockWatcher.setPowerConnected(false)],
+    ['the last trigger is lost', ({ platform }) => platform.dockWatcher.setPowerConnected(false)],
     ['the user presses Stop', ({ platform }) => platform.dockWatcher.pressStop()],
     ['the setting is switched off', ({ services }) => services.settings.updateSettings({ autoAnswer: false })],
   ])('if %s during the delay', async (_description, interruptDelay) => {

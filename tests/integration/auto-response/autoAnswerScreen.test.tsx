@@ -1,21 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { renderSettings, renderSettingsRow } from '../../support/settingsActions';
 import { getRow, pressButton, pressRow } from '../../support/userActions';
-
-import { openSettings, openSettingsRow } from './openSettings';
 
 test.each([
   [{}, /Off/],
   [{ autoAnswer: true }, /After 5 s/],
   [{ autoAnswer: true, autoAnswerDelaySec: 0 }, /Immediately/],
 ])('with the settings %j the row shows %s', async (settings, expectedText) => {
-  await openSettings({ settings, permissions: { answerCalls: 'granted' } });
+  await renderSettings({ settings, permissions: { answerCalls: 'granted' } });
 
   expect(getRow('Answer calls')).toHaveTextContent(expectedText);
 });
 
 test('saves the delay', async () => {
-  const { getSettings } = await openSettingsRow('Answer calls');
+  const { getSettings } = await renderSettingsRow('Answer calls');
 
   await fireEvent(screen.getByLabelText('When to answer'), 'slidingComplete', 8);
 
@@ -27,7 +26,7 @@ describe.each([
   ['triggerOnPower', 'autoAnswer', 'Start with', 'Power'],
 ])('switching %s while %s is on', (settingKey, otherKey, rowTitle, switchTitle) => {
   test('switches on after the confirmation', async () => {
-    const { getSettings } = await openSettingsRow(rowTitle, { settings: { [otherKey]: true } });
+    const { getSettings } = await renderSettingsRow(rowTitle, { settings: { [otherKey]: true } });
     await pressRow(switchTitle, 'switch');
 
     await pressButton('Switch on');
@@ -36,7 +35,7 @@ describe.each([
   });
 
   test('stays off if the confirmation is cancelled', async () => {
-    const { getSettings } = await openSettingsRow(rowTitle, { settings: { [otherKey]: true } });
+    const { getSettings } = await renderSettingsRow(rowTitle, { settings: { [otherKey]: true } });
     await pressRow(switchTitle, 'switch');
 
     await pressButton('Cancel');
@@ -45,7 +44,7 @@ describe.each([
   });
 
   test('switches off without a confirmation', async () => {
-    const { getSettings } = await openSettingsRow(rowTitle, { settings: { [settingKey]: true, [otherKey]: true } });
+    const { getSettings } = await renderSettingsRow(rowTitle, { settings: { [settingKey]: true, [otherKey]: true } });
 
     await pressRow(switchTitle, 'switch');
 

@@ -1,11 +1,10 @@
-import { createTestPlatform } from '../../support/createTestPlatform';
+import { createBackgroundPlatform } from '../../support/dockMode';
 
 import { receiveCall, receiveSms, startDockedServices } from './startDockedServices';
 
 /** The process starts in the background because power was connected. */
 async function startByTrigger() {
-  const platform = await createTestPlatform();
-  platform.appLifecycle.showOtherApp('Maps');
+  const platform = await createBackgroundPlatform();
   platform.dockWatcher.setPowerConnected(true);
   await startDockedServices({ platform });
   return platform;

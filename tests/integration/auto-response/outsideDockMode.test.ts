@@ -4,13 +4,13 @@ import { CAR_DEVICE } from '../../../dev/fakes/createFakeBluetoothDevices';
 
 import { receiveCall, startDockedServices } from './startDockedServices';
 
-const EVENTS = {
+const EVENT_HANDLERS = {
   connectPower: ({ platform }) => platform.dockWatcher.setPowerConnected(true),
   disconnectPower: ({ platform }) => platform.dockWatcher.setPowerConnected(false),
   connectCar: ({ platform }) => platform.bluetoothDevices.setConnected(CAR_DEVICE.id, true),
   disconnectCar: ({ platform }) => platform.bluetoothDevices.setConnected(CAR_DEVICE.id, false),
   switchScreenOff: ({ platform }) => platform.dockWatcher.setScreenOn(false),
-  startByHand: ({ services }) => services.dockMode.startDockMode(),
+  startManually: ({ services }) => services.dockMode.startDockMode(),
   pressStop: ({ platform }) => platform.dockWatcher.pressStop(),
   receiveCall: ({ platform }) => platform.telephony.receiveCall(),
   endCall: ({ platform }) => platform.telephony.endCall(),
@@ -20,7 +20,7 @@ const EVENTS = {
 
 /** An event name, or a wait in milliseconds. Events with no wait between them interrupt asynchronous work. */
 const anyStep = fc.oneof(
-  { weight: 2, arbitrary: fc.constantFrom(...Object.keys(EVENTS)) },
+  { weight: 2, arbitrary: fc.constantFrom(...Object.keys(EVENT_HANDLERS)) },
   { weight: 1, arbitrary: fc.constantFrom(0, 3_000, 5_000, 14_000, 15_000, 600_000) },
 );
 
@@ -40,7 +40,7 @@ async function recordResponses(steps, autoAnswerDelaySec) {
     if (typeof step === 'number') {
       await jest.advanceTimersByTimeAsync(step);
     } else {
-      EVENTS[step](app);
+      EVENT_HANDLERS[step](app);
     }
   }
   return responses;

@@ -1,15 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { renderSettings, renderSettingsRow } from '../../support/settingsActions';
 import { getRow, pressButton, pressRow } from '../../support/userActions';
-
-import { openSettings, openSettingsRow } from './openSettings';
 
 describe.each([
   ['Answer calls', 'Answer automatically', 'autoAnswer', 'answerCalls'],
   ['Reply to SMS', 'Reply automatically', 'smsReply', 'sms'],
 ])('%s', (rowTitle, switchTitle, settingKey, permissionName) => {
   test('switches on once the user grants the permission', async () => {
-    await openSettingsRow(rowTitle);
+    await renderSettingsRow(rowTitle);
 
     await pressRow(switchTitle, 'switch');
 
@@ -17,7 +16,7 @@ describe.each([
   });
 
   test('stays off if the user refuses the permission', async () => {
-    const { platform } = await openSettingsRow(rowTitle);
+    const { platform } = await renderSettingsRow(rowTitle);
     platform.permissions.setDialogAnswer(permissionName, 'denied');
 
     await pressRow(switchTitle, 'switch');
@@ -27,7 +26,7 @@ describe.each([
 
   test('shows a revoked permission beside the switch', async () => {
     const setup = { settings: { [settingKey]: true }, permissions: { [permissionName]: 'granted' } };
-    const { platform } = await openSettingsRow(rowTitle, setup);
+    const { platform } = await renderSettingsRow(rowTitle, setup);
 
     await act(() => platform.permissions.setStatus(permissionName, 'denied'));
 
@@ -35,14 +34,14 @@ describe.each([
   });
 
   test('shows a revoked permission in Settings', async () => {
-    await openSettings({ settings: { [settingKey]: true } });
+    await renderSettings({ settings: { [settingKey]: true } });
 
     expect(getRow(rowTitle)).toHaveTextContent(/No permission/);
   });
 
   test('can be switched off while the permission is blocked', async () => {
     const setup = { settings: { [settingKey]: true }, permissions: { [permissionName]: 'blocked' } };
-    const { getSettings } = await openSettingsRow(rowTitle, setup);
+    const { getSettings } = await renderSettingsRow(rowTitle, setup);
 
     await pressRow(switchTitle, 'switch');
 
@@ -50,7 +49,7 @@ describe.each([
   });
 
   test('leads to the system settings while the permission is blocked', async () => {
-    const { platform } = await openSettingsRow(rowTitle, { permissions: { [permissionName]: 'blocked' } });
+    const { platform } = await renderSettingsRow(rowTitle, { permissions: { [permissionName]: 'blocked' } });
 
     await pressButton('Open settings');
 
@@ -65,13 +64,13 @@ test.each([
   ['Reply to SMS', { sms: 'unsupported' }, /can’t send SMS/],
   ['Reply to SMS', { sms: 'undeclared' }, /Google Play must approve them/],
 ])('disables "%s" with the reason for %j', async (rowTitle, permissions, expectedReason) => {
-  await openSettingsRow(rowTitle, { permissions });
+  await renderSettingsRow(rowTitle, { permissions });
 
   expect(screen.getByRole('switch', { name: expectedReason })).toBeDisabled();
 });
 
 test('shows the SMS reply as off in a build without it, whatever the stored setting', async () => {
-  await openSettings({ settings: { smsReply: true }, permissions: { sms: 'undeclared' } });
+  await renderSettings({ settings: { smsReply: true }, permissions: { sms: 'undeclared' } });
 
   expect(getRow('Reply to SMS')).toHaveTextContent(/Off/);
 });

@@ -2,7 +2,7 @@ import { createRestartedPlatform, startTestServices } from '../../support/startT
 
 import { receiveSms, startDockedServices } from './startDockedServices';
 
-const TEN_MINUTES_MS = 600_000;
+const REPLY_INTERVAL_MS = 600_000;
 
 async function startAfterOneReply() {
   const { platform } = await startDockedServices();
@@ -28,9 +28,9 @@ test.each([
 
 test('counts the 10 minutes from the reply, not from the latest message', async () => {
   const platform = await startAfterOneReply();
-  await jest.advanceTimersByTimeAsync(TEN_MINUTES_MS / 2);
+  await jest.advanceTimersByTimeAsync(REPLY_INTERVAL_MS / 2);
   await receiveSms(platform, '+49 171 3920012');
-  await jest.advanceTimersByTimeAsync(TEN_MINUTES_MS / 2);
+  await jest.advanceTimersByTimeAsync(REPLY_INTERVAL_MS / 2);
 
   await receiveSms(platform, '+49 171 3920012');
 
@@ -75,7 +75,7 @@ test('blocks a sender for only 10 minutes after the clock was set back by a year
   const platform = await startAfterOneReply();
   jest.setSystemTime(new Date('2026-01-08T14:05:00'));
   await receiveSms(platform, '+49 171 3920012');
-  await jest.advanceTimersByTimeAsync(TEN_MINUTES_MS);
+  await jest.advanceTimersByTimeAsync(REPLY_INTERVAL_MS);
 
   await receiveSms(platform, '+49 171 3920012');
 
@@ -107,7 +107,7 @@ test.each([
   ['another sender gets a reply', (platform) => receiveSms(platform, '+49 171 3920013')],
 ])('deletes an expired sender record when %s', async (_description, triggerDeletion) => {
   const platform = await startAfterOneReply();
-  await jest.advanceTimersByTimeAsync(TEN_MINUTES_MS);
+  await jest.advanceTimersByTimeAsync(REPLY_INTERVAL_MS);
 
   await triggerDeletion(platform);
   await jest.advanceTimersByTimeAsync(0);

@@ -1,17 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { renderSettingsRow } from '../../support/settingsActions';
 import { pressButton } from '../../support/userActions';
 
-import { openSettingsRow } from './openSettings';
-
-test('says that RCS and messenger chats are not answered', async () => {
-  await openSettingsRow('Reply to SMS');
+test('shows that RCS and messenger chats are not answered', async () => {
+  await renderSettingsRow('Reply to SMS');
 
   expect(screen.getByText(/^RCS chats and messengers .* are not answered/)).toBeOnTheScreen();
 });
 
 test('saves the reply text as it is typed', async () => {
-  const { getSettings } = await openSettingsRow('Reply to SMS');
+  const { getSettings } = await renderSettingsRow('Reply to SMS');
 
   await fireEvent.changeText(screen.getByLabelText('Reply text'), 'On the road');
 
@@ -19,7 +18,7 @@ test('saves the reply text as it is typed', async () => {
 });
 
 test('stores a blank reply text as the default', async () => {
-  const { getSettings } = await openSettingsRow('Reply to SMS', { settings: { smsReplyText: 'On the road' } });
+  const { getSettings } = await renderSettingsRow('Reply to SMS', { settings: { smsReplyText: 'On the road' } });
 
   await fireEvent.changeText(screen.getByLabelText('Reply text'), ' ');
 
@@ -27,7 +26,7 @@ test('stores a blank reply text as the default', async () => {
 });
 
 test('keeps the field empty while the user replaces the text', async () => {
-  await openSettingsRow('Reply to SMS');
+  await renderSettingsRow('Reply to SMS');
 
   await fireEvent.changeText(screen.getByLabelText('Reply text'), '');
 
@@ -35,7 +34,7 @@ test('keeps the field empty while the user replaces the text', async () => {
 });
 
 test('restores the default text', async () => {
-  await openSettingsRow('Reply to SMS', { settings: { smsReplyText: 'On the road' } });
+  await renderSettingsRow('Reply to SMS', { settings: { smsReplyText: 'On the road' } });
 
   await pressButton('Use default text');
 

@@ -24,7 +24,7 @@ test('leaves the speaker off if a headset is connected', async () => {
   expect(await isSpeakerOn(platform)).toBe(false);
 });
 
-test('leaves the speaker off for a call that the user answers by hand', async () => {
+test('leaves the speaker off for a call that the user answers manually', async () => {
   const { platform } = await startDockedServices();
   await receiveCall(platform, 3_000);
 

@@ -2,20 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { createButtons } from '../../support/createButton';
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { advanceTime } from '../../support/renderApp';
+import { renderListeningApp } from '../../support/renderListeningApp';
 import { pressButton } from '../../support/userActions';
-import { sayPhrase, swipeDown } from '../../support/voiceActions';
+import { sayPhrase } from '../../support/voiceActions';
 
 const BUTTONS = createButtons({ type: 'time' }, { type: 'trip' });
-
-async function renderListeningApp() {
-  const app = await renderApp({ buttons: BUTTONS, settings: { pageCount: 2 }, permissions: { microphone: 'granted' } });
-  await swipeDown();
-  return app;
-}
+const SETUP = { buttons: BUTTONS, settings: { pageCount: 2 }, permissions: { microphone: 'granted' } };
 
 test('Back returns to the Dock from a Trip screen that was opened from the Cockpit', async () => {
-  const { platform, services } = await renderListeningApp();
+  const { platform, services } = await renderListeningApp(SETUP);
   await sayPhrase(platform, 'time');
   await sayPhrase(platform, 'trip');
 
@@ -25,7 +21,7 @@ test('Back returns to the Dock from a Trip screen that was opened from the Cockp
 });
 
 test.each(['home', 'time'])('"%s" closes the dialog of the Trip screen', async (phrase) => {
-  const { platform } = await renderListeningApp();
+  const { platform } = await renderListeningApp(SETUP);
   await sayPhrase(platform, 'trip');
   await pressButton('Reset');
 
@@ -35,7 +31,7 @@ test.each(['home', 'time'])('"%s" closes the dialog of the Trip screen', async (
 });
 
 test('a button dragged during a spoken page change is dropped on the new page', async () => {
-  const { platform, services } = await renderListeningApp();
+  const { platform, services } = await renderListeningApp(SETUP);
   const gesture = createGestureController(`drag-${BUTTONS[0].id}`);
   await act(() => gesture.begin());
   await act(() => gesture.activate({ x: 84, y: 130 }));

@@ -33,7 +33,7 @@ test('a spoken number presses its button under the driving lock', async () => {
   expect(getPressedNumbers()).toEqual([1]);
 });
 
-test('an automatically answered call has the microphone', async () => {
+test('voice control releases the microphone for an automatically answered call', async () => {
   const { platform, recognizer } = await startDockedSession({ autoAnswer: true });
 
   platform.telephony.receiveCall();

@@ -10,7 +10,7 @@ async function startManualRun() {
 
 test('the foreground service runs until the volume is restored', async () => {
   const { platform, isServiceRunning } = await startManualRun();
-  jest.spyOn(platform.audioOutput, 'setVolume').mockReturnValue(new Promise(jest.fn()));
+  jest.spyOn(platform.audioOutput, 'setVolume').mockReturnValue(new Promise(() => {}));
 
   platform.dockWatcher.pressStop();
   await jest.advanceTimersByTimeAsync(0);
@@ -40,7 +40,7 @@ test('a run that starts while the volume is restored keeps the foreground servic
 
 test('the foreground service runs until the volume is restored after a process restart', async () => {
   const { platform } = await restartInBackground((await startManualRun()).platform);
-  const setVolume = jest.spyOn(platform.audioOutput, 'setVolume').mockReturnValue(new Promise(jest.fn()));
+  const setVolume = jest.spyOn(platform.audioOutput, 'setVolume').mockReturnValue(new Promise(() => {}));
 
   await jest.advanceTimersByTimeAsync(15_000);
 

@@ -1,5 +1,7 @@
 import { ALL_TRIGGERS, startInBackground } from '../../support/dockMode';
 
+import { dockOnPower } from './dockOnPower';
+
 const settings = ALL_TRIGGERS;
 
 function getWatchOptions(platform) {
@@ -47,7 +49,7 @@ describe('the ongoing notification', () => {
     [{ smsReply: true }, 'granted', 'SMS messages are answered automatically.'],
     [{ autoAnswer: true, smsReply: true }, 'granted', 'Calls and SMS messages are answered automatically.'],
     [{ autoAnswer: true, smsReply: true }, 'denied', 'Tap to open Car Dock.'],
-  ])('with %j and the permissions %s says "%s"', async (responseSettings, status, body) => {
+  ])('with %j and the permissions %s has the body "%s"', async (responseSettings, status, body) => {
     const { platform, setPower } = await startInBackground({
       settings: { ...settings, ...responseSettings },
       permissions: { answerCalls: status, sms: status },
@@ -69,9 +71,8 @@ describe('the ongoing notification', () => {
 
 describe('the notification that opens the Dock', () => {
   async function dockWithOverlayStatus(overlay) {
-    const phone = await startInBackground({ settings, permissions: { overlay } });
-    await phone.setPower(true, 3_000);
-    return { ...phone, getOpenPrompt: () => phone.platform.dockWatcher.store.getState().openPrompt };
+    const app = await dockOnPower({ permissions: { overlay } }, 3_000);
+    return { ...app, getOpenPrompt: () => app.platform.dockWatcher.store.getState().openPrompt };
   }
 
   test('appears when Android blocks the activity start', async () => {

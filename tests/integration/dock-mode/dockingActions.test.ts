@@ -1,5 +1,7 @@
 import { ALL_TRIGGERS, rebootPhone, restartInBackground, startInBackground } from '../../support/dockMode';
 
+import { dockOnPower } from './dockOnPower';
+
 const INITIAL_VOLUME_INDEX = 5;
 
 const settings = {
@@ -14,14 +16,13 @@ function getAudio({ audioOutput, mediaPlayers }) {
   return { volumeIndex: audioOutput.store.getState().volumeIndex, keys: mediaPlayers.store.getState().sentKeys };
 }
 
-async function dockOnPower(setup = {}, durationMs = 10_000) {
-  const phone = await startInBackground({ settings, ...setup });
-  await phone.setPower(true, durationMs);
-  return phone;
+/** Waits until every docking action has run. */
+function dockWithActions() {
+  return dockOnPower({ settings }, 10_000);
 }
 
 test('changes no audio by default', async () => {
-  const { platform, setPower } = await dockOnPower({ settings: ALL_TRIGGERS });
+  const { platform, setPower } = await dockOnPower({ settings: ALL_TRIGGERS }, 10_000);
 
   await setPower(false, 15_000);
 
@@ -29,13 +30,13 @@ test('changes no audio by default', async () => {
 });
 
 test('sets the volume and resumes music on docking', async () => {
-  const { platform } = await dockOnPower();
+  const { platform } = await dockWithActions();
 
   expect(getAudio(platform)).toEqual({ volumeIndex: 8, keys: ['play'] });
 });
 
 test('applies and restores once for overlapping triggers', async () => {
-  const { platform, setPower, setCarBluetooth } = await dockOnPower();
+  const { platform, setPower, setCarBluetooth } = await dockWithActions();
 
   await setCarBluetooth(true, 10_000);
   await setPower(false, 60_000);
@@ -45,7 +46,7 @@ test('applies and restores once for overlapping triggers', async () => {
 });
 
 test('does not apply again after a process restart', async () => {
-  const { platform: oldPlatform } = await dockOnPower();
+  const { platform: oldPlatform } = await dockWithActions();
   oldPlatform.audioOutput.store.setState({ volumeIndex: 9 });
 
   const { platform } = await restartInBackground(oldPlatform);
@@ -56,7 +57,7 @@ test('does not apply again after a process restart', async () => {
 });
 
 test('pauses and restores on leaving after a process restart', async () => {
-  const { platform, setPower } = await restartInBackground((await dockOnPower()).platform);
+  const { platform, setPower } = await restartInBackground((await dockWithActions()).platform);
 
   await setPower(false, 15_000);
 
@@ -66,8 +67,8 @@ test('pauses and restores on leaving after a process restart', async () => {
 test.each([
   ['a process restart', restartInBackground],
   ['a reboot', rebootPhone],
-])('restores without pausing when the trigger went during %s', async (_description, restartPhone) => {
-  const { platform } = await restartPhone((await dockOnPower()).platform, { isPowerConnected: false });
+])('restores without pausing when the trigger was lost during %s', async (_description, restartPhone) => {
+  const { platform } = await restartPhone((await dockWithActions()).platform, { isPowerConnected: false });
 
   await jest.advanceTimersByTimeAsync(15_000);
 
@@ -100,7 +101,7 @@ test.each(['isHeadsetConnected', 'isMusicOnlyDeviceConnected'])(
 );
 
 test('sets the volume and resumes music when another trigger replaces a restored run', async () => {
-  const { platform: oldPlatform } = await dockOnPower();
+  const { platform: oldPlatform } = await dockWithActions();
   const { platform, setCarBluetooth } = await restartInBackground(oldPlatform, { isPowerConnected: false });
 
   await setCarBluetooth(true, 10_000);

@@ -8,13 +8,9 @@ import {
   startInBackground,
 } from '../../support/dockMode';
 
-const settings = ALL_TRIGGERS;
+import { dockOnPower } from './dockOnPower';
 
-async function dockOnPower() {
-  const phone = await startInBackground({ settings });
-  await phone.setPower(true);
-  return phone;
-}
+const settings = ALL_TRIGGERS;
 
 test('starts dock mode and opens the Dock on a cold start by a trigger', async () => {
   const platform = await createBackgroundPlatform();
@@ -43,7 +39,7 @@ test('does not cover the app in front after a process restart', async () => {
   expect(platform.appLifecycle.isForeground()).toBe(false);
 });
 
-test('ends a restored run whose trigger went while no process ran', async () => {
+test('ends a restored run whose trigger was lost while no process ran', async () => {
   const { platform } = await dockOnPower();
 
   const { isActive } = await restartInBackground(platform, { isPowerConnected: false });
@@ -71,9 +67,9 @@ test('ends dock mode if Stop was pressed before JavaScript was running', async (
 });
 
 test('ignores Bluetooth that is first reported after Stop has ended a restored run', async () => {
-  const oldPhone = await startInBackground({ settings });
-  await oldPhone.setCarBluetooth(true);
-  const platform = await killProcess(oldPhone.platform);
+  const oldApp = await startInBackground({ settings });
+  await oldApp.setCarBluetooth(true);
+  const platform = await killProcess(oldApp.platform);
   // A restarted service reads the existing Bluetooth links asynchronously.
   platform.bluetoothDevices.setConnected(CAR_DEVICE.id, false);
   platform.dockWatcher.pressStop();
@@ -85,10 +81,10 @@ test('ignores Bluetooth that is first reported after Stop has ended a restored r
 });
 
 test('does not hold a restored manual run', async () => {
-  const oldPhone = await startInBackground();
-  oldPhone.services.dockMode.startDockMode();
+  const oldApp = await startInBackground();
+  oldApp.services.dockMode.startDockMode();
 
-  const { services } = await restartInBackground(oldPhone.platform);
+  const { services } = await restartInBackground(oldApp.platform);
 
   expect(services.dockMode.store.getState().isHeld).toBe(false);
 });

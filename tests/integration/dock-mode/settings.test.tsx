@@ -2,27 +2,18 @@ import { act, screen } from '@testing-library/react-native';
 
 import { CAR_DEVICE } from '../../../dev/fakes/createFakeBluetoothDevices';
 import { TRIGGER_PERMISSIONS } from '../../support/dockMode';
-import { renderApp } from '../../support/renderApp';
-import { getRow, pressButton, pressRow, selectMenuItem } from '../../support/userActions';
-
-async function openSettingsRow(title, setup = {}) {
-  const { platform, services } = await renderApp(setup);
-  await selectMenuItem('Settings');
-  await pressRow(title);
-  return { platform, getSettings: services.settings.store.getState };
-}
+import { renderSettings, renderSettingsRow } from '../../support/settingsActions';
+import { getRow, pressButton, pressRow } from '../../support/userActions';
 
 test('names the switched-on triggers in Settings', async () => {
-  await renderApp({ settings: { triggerBluetoothIds: [CAR_DEVICE.id], triggerOnStart: true } });
-
-  await selectMenuItem('Settings');
+  await renderSettings({ settings: { triggerBluetoothIds: [CAR_DEVICE.id], triggerOnStart: true } });
 
   expect(getRow('Start with')).toHaveAccessibleName('Start with Bluetooth, App start');
 });
 
 describe('switching a trigger on', () => {
-  test('gives the reason before Android asks', async () => {
-    const { platform } = await openSettingsRow('Start with');
+  test('shows the reason before the permission request', async () => {
+    const { platform } = await renderSettingsRow('Start with');
 
     await pressRow('Power', 'switch');
 
@@ -31,7 +22,7 @@ describe('switching a trigger on', () => {
   });
 
   test('requests each missing permission in turn', async () => {
-    const { platform } = await openSettingsRow('Start with');
+    const { platform } = await renderSettingsRow('Start with');
     await pressRow('Power', 'switch');
 
     await pressButton('Continue');
@@ -41,7 +32,7 @@ describe('switching a trigger on', () => {
   });
 
   test('lists what the user declined as still needed', async () => {
-    await openSettingsRow('Start with', { permissions: { notifications: 'granted' } });
+    await renderSettingsRow('Start with', { permissions: { notifications: 'granted' } });
     await pressRow('Power', 'switch');
 
     await pressButton('Not now');
@@ -53,7 +44,7 @@ describe('switching a trigger on', () => {
 
 describe('the Bluetooth screen', () => {
   test('lists the paired devices once the permission is granted', async () => {
-    await openSettingsRow('Start with');
+    await renderSettingsRow('Start with');
     await pressRow('Bluetooth');
 
     await pressButton('Allow');
@@ -62,7 +53,7 @@ describe('the Bluetooth screen', () => {
   });
 
   test('stores the chosen device', async () => {
-    const { getSettings } = await openSettingsRow('Start with', { permissions: TRIGGER_PERMISSIONS });
+    const { getSettings } = await renderSettingsRow('Start with', { permissions: TRIGGER_PERMISSIONS });
     await pressRow('Bluetooth');
 
     await pressRow('Car Audio', 'switch');
@@ -72,7 +63,7 @@ describe('the Bluetooth screen', () => {
 
   test('lets the user remove a chosen device that is not paired', async () => {
     const settings = { triggerBluetoothIds: ['00:00:5E:00:53:FF'] };
-    const { getSettings } = await openSettingsRow('Start with', { settings, permissions: TRIGGER_PERMISSIONS });
+    const { getSettings } = await renderSettingsRow('Start with', { settings, permissions: TRIGGER_PERMISSIONS });
     await pressRow('Bluetooth');
 
     await pressRow('00:00:5E:00:53:FF Not paired with this phone', 'switch');
@@ -85,7 +76,7 @@ describe('the Bluetooth screen', () => {
     ['while Bluetooth is off', 'granted', false],
   ])('lets the user switch the trigger off %s', async (_description, bluetooth, isEnabled) => {
     const settings = { triggerBluetoothIds: [CAR_DEVICE.id] };
-    const { platform, getSettings } = await openSettingsRow('Start with', { settings, permissions: { bluetooth } });
+    const { platform, getSettings } = await renderSettingsRow('Start with', { settings, permissions: { bluetooth } });
     platform.bluetoothDevices.store.setState({ isEnabled });
     await pressRow('Bluetooth');
 
@@ -94,8 +85,8 @@ describe('the Bluetooth screen', () => {
     expect(getSettings().triggerBluetoothIds).toEqual([]);
   });
 
-  test('says when Bluetooth is off', async () => {
-    const { platform } = await openSettingsRow('Start with', { permissions: TRIGGER_PERMISSIONS });
+  test('shows that Bluetooth is off', async () => {
+    const { platform } = await renderSettingsRow('Start with', { permissions: TRIGGER_PERMISSIONS });
     platform.bluetoothDevices.store.setState({ isEnabled: false });
 
     await pressRow('Bluetooth');
@@ -109,7 +100,7 @@ describe('the magnet screen', () => {
     [300, '300 µT', 'Does not count as docked'],
     [300.2, '301 µT', 'Counts as docked'],
   ])('shows a field of %d as "%s", "%s"', async (fieldMicrotesla, expectedReading, expectedStatus) => {
-    const { platform } = await openSettingsRow('Start with');
+    const { platform } = await renderSettingsRow('Start with');
     await pressRow('Magnet');
 
     await act(() => platform.magnetometer.setFieldStrength(fieldMicrotesla));
@@ -119,7 +110,7 @@ describe('the magnet screen', () => {
   });
 
   test('stops the sensor in the background', async () => {
-    const { platform } = await openSettingsRow('Start with');
+    const { platform } = await renderSettingsRow('Start with');
     await pressRow('Magnet');
 
     await act(() => platform.appLifecycle.showOtherApp('Maps'));
@@ -128,7 +119,7 @@ describe('the magnet screen', () => {
   });
 
   test('disables the switch with the reason on a phone without the sensor', async () => {
-    const { platform } = await openSettingsRow('Start with');
+    const { platform } = await renderSettingsRow('Start with');
     platform.magnetometer.store.setState({ isAvailable: false });
 
     await pressRow('Magnet');
@@ -138,7 +129,7 @@ describe('the magnet screen', () => {
 });
 
 test('stores the app that opens on docking', async () => {
-  const { getSettings } = await openSettingsRow('Docking and leaving');
+  const { getSettings } = await renderSettingsRow('Docking and leaving');
   await pressRow('Open an app', 'switch');
 
   await pressButton('Maps');

@@ -18,11 +18,11 @@ test.each([
   ['bluetooth', 'setCarBluetooth', true],
   ['magnet', 'setField', 900],
 ])('logs trigger_fired when %s starts dock mode', async (reasonCode, setterName, value) => {
-  const phone = await startInBackground({ settings });
+  const app = await startInBackground({ settings });
 
-  await phone[setterName](value, 2_000);
+  await app[setterName](value, 2_000);
 
-  expect(phone.platform.monitor.loggedEvents).toEqual([{ name: 'trigger_fired', reasonCode }]);
+  expect(app.platform.monitor.loggedEvents).toEqual([{ name: 'trigger_fired', reasonCode }]);
 });
 
 test('ignores power while only another trigger is switched on', async () => {
@@ -36,7 +36,7 @@ test('ignores power while only another trigger is switched on', async () => {
 test.each([
   [14_999, { isActive: true, isHeld: false }],
   [15_000, { isActive: false, isHeld: false }],
-])('%i ms after the last trigger goes, the state is %j', async (durationMs, expectedState) => {
+])('%i ms after the last trigger is lost, the state is %j', async (durationMs, expectedState) => {
   const { services, setPower } = await startInBackground({ settings });
   await setPower(true);
 
@@ -96,7 +96,7 @@ test.each([
   expect(isActive()).toBe(expectedIsActive);
 });
 
-test('restarts the 2 s when the field drops in between', async () => {
+test('restarts the magnet hold time when the field drops in between', async () => {
   const { isActive, setField } = await startInBackground({ settings });
 
   await setField(900, 1_500);

@@ -8,7 +8,7 @@ test.each([
   [true, 'dismissible', 'unlocked'],
   [true, 'secured', 'secured'],
   [false, 'dismissible', 'dismissible'],
-])('set to %s turns a %s lock into %s on resume', async (unlockOnStart, status, expectedStatus) => {
+])('unlockOnStart = %s turns a %s lock into %s on resume', async (unlockOnStart, status, expectedStatus) => {
   const { platform } = await startWithUnlockOnStart(unlockOnStart);
   platform.keyguard.setStatus(status);
 
@@ -17,13 +17,16 @@ test.each([
   expect(platform.keyguard.getStatus()).toBe(expectedStatus);
 });
 
-test.each([true, false])('set to %s decides whether dock mode covers the lock screen', async (unlockOnStart) => {
-  const { platform, setPower } = await startWithUnlockOnStart(unlockOnStart);
+test.each([true, false])(
+  'unlockOnStart = %s decides whether dock mode covers the lock screen',
+  async (unlockOnStart) => {
+    const { platform, setPower } = await startWithUnlockOnStart(unlockOnStart);
 
-  await setPower(true);
+    await setPower(true);
 
-  expect(platform.keyguard.store.getState().isShownWhenLocked).toBe(unlockOnStart);
-});
+    expect(platform.keyguard.store.getState().isShownWhenLocked).toBe(unlockOnStart);
+  },
+);
 
 test('covers the lock screen before a trigger starts the activity', async () => {
   const { platform, setPower } = await startWithUnlockOnStart(true);

@@ -1,12 +1,11 @@
 import { ALL_TRIGGERS, restartInBackground, startInBackground } from '../../support/dockMode';
 
-const settings = ALL_TRIGGERS;
+import { dockOnPower } from './dockOnPower';
 
 async function exitWhileOnPower() {
-  const phone = await startInBackground({ settings });
-  await phone.setPower(true);
-  await phone.services.buttonActions.exitApp();
-  return phone;
+  const app = await dockOnPower();
+  await app.services.buttonActions.exitApp();
+  return app;
 }
 
 test('ends on Exit although power is present', async () => {
@@ -18,8 +17,7 @@ test('ends on Exit although power is present', async () => {
 });
 
 test("ends on the notification's Stop button", async () => {
-  const { platform, isActive, setPower } = await startInBackground({ settings });
-  await setPower(true);
+  const { platform, isActive } = await dockOnPower();
 
   platform.dockWatcher.pressStop();
 
@@ -74,7 +72,7 @@ test('keeps ignoring power across a process restart', async () => {
 });
 
 test('keeps ignoring a magnet that is first sampled long after a process restart', async () => {
-  const { platform, setField } = await startInBackground({ settings });
+  const { platform, setField } = await startInBackground({ settings: ALL_TRIGGERS });
   await setField(900, 2_000);
   platform.dockWatcher.pressStop();
   const { isActive, setScreenOn } = await restartInBackground(platform, { isScreenOn: false });

@@ -1,16 +1,16 @@
 import { CAR_DEVICE } from '../../../dev/fakes/createFakeBluetoothDevices';
 import { createBackgroundPlatform, startInBackground } from '../../support/dockMode';
 
-async function startByHand(settings = {}) {
-  const phone = await startInBackground({ settings });
-  phone.services.dockMode.startDockMode();
+async function startManualRun(settings = {}) {
+  const app = await startInBackground({ settings });
+  app.services.dockMode.startDockMode();
   await jest.advanceTimersByTimeAsync(0);
-  return phone;
+  return app;
 }
 
 describe('a manual run', () => {
   test('is held without any trigger while the screen is on', async () => {
-    const { services } = await startByHand();
+    const { services } = await startManualRun();
 
     await jest.advanceTimersByTimeAsync(3_600_000);
 
@@ -18,7 +18,7 @@ describe('a manual run', () => {
   });
 
   test('logs no trigger_fired', async () => {
-    const { platform } = await startByHand();
+    const { platform } = await startManualRun();
 
     expect(platform.monitor.loggedEvents).toEqual([]);
   });
@@ -27,7 +27,7 @@ describe('a manual run', () => {
     [14_999, { isActive: true, isHeld: false }],
     [15_000, { isActive: false, isHeld: false }],
   ])('%i ms after losing power, with the power trigger off, is %j', async (durationMs, expectedState) => {
-    const { services, setPower } = await startByHand();
+    const { services, setPower } = await startManualRun();
     await setPower(true);
 
     await setPower(false, durationMs);
@@ -36,7 +36,7 @@ describe('a manual run', () => {
   });
 
   test('survives 3 s without power', async () => {
-    const { isActive, setPower } = await startByHand();
+    const { isActive, setPower } = await startManualRun();
     await setPower(true);
 
     await setPower(false, 3_000);
@@ -46,7 +46,7 @@ describe('a manual run', () => {
   });
 
   test("ends 15 s after losing the car's Bluetooth", async () => {
-    const { isActive, setCarBluetooth } = await startByHand({ triggerBluetoothIds: [CAR_DEVICE.id] });
+    const { isActive, setCarBluetooth } = await startManualRun({ triggerBluetoothIds: [CAR_DEVICE.id] });
     await setCarBluetooth(true);
 
     await setCarBluetooth(false, 15_000);
@@ -58,15 +58,15 @@ describe('a manual run', () => {
     [599_999, true],
     [600_000, false],
   ])('after %i ms with the screen off has isActive %s', async (durationMs, expectedIsActive) => {
-    const { isActive, setScreenOn } = await startByHand();
+    const { isActive, setScreenOn } = await startManualRun();
 
     await setScreenOn(false, durationMs);
 
     expect(isActive()).toBe(expectedIsActive);
   });
 
-  test('restarts the 10 minutes when the screen comes on', async () => {
-    const { isActive, setScreenOn } = await startByHand();
+  test('restarts the screen timeout when the screen comes on', async () => {
+    const { isActive, setScreenOn } = await startManualRun();
 
     await setScreenOn(false, 540_000);
     await setScreenOn(true);
@@ -81,7 +81,7 @@ describe('a manual run', () => {
   ])(
     'on power with triggerOnPower %s has isActive %s after 10 minutes with the screen off',
     async (triggerOnPower, expectedIsActive) => {
-      const { isActive, setPower, setScreenOn } = await startByHand({ triggerOnPower });
+      const { isActive, setPower, setScreenOn } = await startManualRun({ triggerOnPower });
       await setPower(true);
 
       await setScreenOn(false, 600_000);

@@ -5,7 +5,7 @@ const settings = ALL_TRIGGERS;
 test.each([
   [17_999, true],
   [18_000, false],
-])('%i ms after the last trigger goes, isWakeLockHeld is %s', async (durationMs, expectedIsHeld) => {
+])('%i ms after the last trigger is lost, isWakeLockHeld is %s', async (durationMs, expectedIsHeld) => {
   const { platform, setPower } = await startInBackground({ settings });
   await setPower(true, 60_000);
 

@@ -53,7 +53,7 @@ export const FAILURE_CASES: [string, keyof typeof scenarios, NoticeCode | null][
   ['imageStore.readImageBase64', 'BACKUP_EXPORT', 'backupExportFailed'],
   ['imageStore.getImageUri', 'BACKUP_EXPORT', null],
   ['imageStore.listImageIds', 'START', null],
-  ['imageStore.deleteImage', 'LEFTOVER_RESOURCES', null],
+  ['imageStore.deleteImage', 'UNREFERENCED_RESOURCES', null],
   ['intentLauncher.describeIntent', 'INTENT_SHORTCUT_PRESS', 'actionFailed'],
   ['intentLauncher.startIntent', 'INTENT_SHORTCUT_PRESS', 'actionFailed'],
   ['intentLauncher.startVoiceCommand', 'VOICE_COMMAND_PRESS', 'actionFailed'],
@@ -102,7 +102,7 @@ export const FAILURE_CASES: [string, keyof typeof scenarios, NoticeCode | null][
   ['widgetHost.listWidgetIds', 'START', null],
   ['widgetHost.getBoundComponentName', 'BOUND_WIDGET', null],
   ['widgetHost.allocateWidgetId', 'WIDGET_ASSIGNMENT', 'widgetSetupFailed'],
-  ['widgetHost.deleteWidgetId', 'LEFTOVER_RESOURCES', null],
+  ['widgetHost.deleteWidgetId', 'UNREFERENCED_RESOURCES', null],
   ['widgetHost.bindIfAllowed', 'WIDGET_ASSIGNMENT', 'widgetSetupFailed'],
   ['widgetHost.requestBinding', 'WIDGET_ASSIGNMENT', 'widgetSetupFailed'],
   ['widgetHost.configureWidget', 'WIDGET_ASSIGNMENT', 'widgetSetupFailed'],
@@ -110,7 +110,7 @@ export const FAILURE_CASES: [string, keyof typeof scenarios, NoticeCode | null][
 ];
 
 /** Without these there is no setup to show. `startup.test.tsx` covers them. */
-export const START_UP_METHODS = ['sqlDriver.executeQuery', 'sqlDriver.quarantineDatabase'];
+export const STARTUP_METHODS = ['sqlDriver.executeQuery', 'sqlDriver.quarantineDatabase'];
 
 /** Synchronous methods whose Android adapter cannot throw. */
 export const INFALLIBLE_METHODS = [

@@ -6,6 +6,8 @@ import { advanceTime, renderApp } from '../../support/renderApp';
 import { startTestServices } from '../../support/startTestServices';
 import { pressRow, selectMenuItem } from '../../support/userActions';
 
+import { suppressErrorLog } from './suppressErrorLog';
+
 function mockFailedImport() {
   throw new Error('module failed to load');
 }
@@ -47,8 +49,7 @@ test('without the phone-number data, an incoming SMS shows a notice', async () =
 
 test('without the colour picker, the colour editor keeps its hex field', async () => {
   await renderApp();
-  // React logs each error that a boundary catches.
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  suppressErrorLog();
   await selectMenuItem('Settings');
   await pressRow('Colours');
 

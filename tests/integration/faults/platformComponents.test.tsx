@@ -5,6 +5,7 @@ import { CHECK_DELAY_MS } from '../../support/pro';
 import { advanceTime, renderApp } from '../../support/renderApp';
 
 import { BOUND_WIDGET, START } from './scenarios';
+import { suppressErrorLog } from './suppressErrorLog';
 
 const RENDER_ERROR = new Error('render failed');
 
@@ -14,8 +15,7 @@ async function renderWithFailingComponent(componentName, { preparePlatform, butt
   platform[componentName] = () => {
     throw RENDER_ERROR;
   };
-  // React logs each error that a boundary catches.
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  suppressErrorLog();
   await renderApp({ platform, buttons, permissions: { location: 'granted' } });
   await advanceTime(CHECK_DELAY_MS);
   return platform;

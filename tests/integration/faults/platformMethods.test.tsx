@@ -9,7 +9,7 @@ import { CHECK_DELAY_MS } from '../../support/pro';
 import { advanceTime, renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
-import { FAILURE_CASES, INFALLIBLE_METHODS, START_UP_METHODS } from './failureCases';
+import { FAILURE_CASES, INFALLIBLE_METHODS, STARTUP_METHODS } from './failureCases';
 import { readPlatformMethods } from './readPlatformMethods';
 import * as scenarios from './scenarios';
 
@@ -63,7 +63,7 @@ async function openMenuFromDock(platform) {
 test('every method of DevicePlatform has a failure case or a reason to have none', () => {
   const testedMethods = uniq(FAILURE_CASES.map(([methodName]) => methodName));
 
-  const listedMethods = [...testedMethods, ...START_UP_METHODS, ...INFALLIBLE_METHODS];
+  const listedMethods = [...testedMethods, ...STARTUP_METHODS, ...INFALLIBLE_METHODS];
 
   expect(listedMethods.sort()).toEqual(Object.keys(PLATFORM_METHODS).sort());
 });

@@ -4,6 +4,8 @@ import { createTestPlatform } from '../../support/createTestPlatform';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
+import { suppressErrorLog } from './suppressErrorLog';
+
 async function renderWithStartupError() {
   const platform = await createTestPlatform();
   jest.spyOn(platform.sqlDriver, 'executeQuery').mockRejectedValueOnce(new Error('database is locked'));
@@ -17,7 +19,7 @@ test('a start-up error shows the recovery screen', async () => {
   expect(screen.getByRole('heading', { name: 'Car Dock ran into a problem' })).toBeOnTheScreen();
 });
 
-test('"Try again" starts the app once the cause is gone', async () => {
+test('"Try again" starts the app after a transient error', async () => {
   await renderWithStartupError();
 
   await pressButton('Try again');
@@ -35,8 +37,7 @@ test('the recovery screen leads to the choice of another home app', async () => 
 
 test('a render error shows the recovery screen', async () => {
   const { services } = await renderApp();
-  // React logs each error that a boundary catches.
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  suppressErrorLog();
 
   await act(() => services.notices.showNotice({ code: 'unknownCode' }));
 

@@ -93,7 +93,7 @@ export const INTENT_SHORTCUT_PRESS = createPressScenario({
 export const SHORTCUT_PRESS = createPressScenario(SHORTCUT_ACTION, HOME_ROLE);
 export const WITHDRAWN_SHORTCUT_PRESS = createPressScenario({ ...SHORTCUT_ACTION, shortcutId: 'gym' }, HOME_ROLE);
 
-export const LEFTOVER_RESOURCES: Scenario = {
+export const UNREFERENCED_RESOURCES: Scenario = {
   preparePlatform({ imageStore, widgetHost }) {
     imageStore.store.setState({ base64ByImageId: { photo: SAMPLE_PHOTO_BASE64 } });
     widgetHost.store.setState({ bindings: { 7: PLAYER_PROVIDER.componentName } });

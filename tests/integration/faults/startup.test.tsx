@@ -93,7 +93,7 @@ describe('a method that does not settle during the start', () => {
     expect(getStatus()).toBe(expectedStatus);
   });
 
-  test('a late answer completes the start', async () => {
+  test('a late result completes the start', async () => {
     const { settleCall, getStatus } = await startWithPendingCall('sqlDriver', 'executeQuery');
     await jest.advanceTimersByTimeAsync(10_000);
 
@@ -102,7 +102,7 @@ describe('a method that does not settle during the start', () => {
     expect(getStatus()).toBe('ready');
   });
 
-  test('a second attempt before the late answer starts no service twice', async () => {
+  test('a second attempt before the late result starts no service twice', async () => {
     const { services, settleCall } = await startWithPendingCall('sqlDriver', 'executeQuery');
     const startService = jest.spyOn(services.dockMode, 'startService');
     await jest.advanceTimersByTimeAsync(10_000);

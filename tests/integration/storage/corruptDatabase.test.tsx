@@ -38,7 +38,7 @@ describe.each([
     expect(quarantineDatabase.mock.invocationCallOrder[0]).toBeLessThan(executeBatch.mock.invocationCallOrder[0]);
   });
 
-  test('passes its readable tables on to the new database', async () => {
+  test('has its readable tables copied to the new database', async () => {
     const { services } = await startWithDatabase(databaseBytes);
 
     expect(services.buttons.store.getState().buttons).toHaveLength(expectedSetup.buttonCount);

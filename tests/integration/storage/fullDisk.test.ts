@@ -54,7 +54,7 @@ describe.each([
   });
 });
 
-test('an image file that is only partly written is deleted, and the stored one kept', async () => {
+test('a partly written image file is deleted without affecting the stored one', async () => {
   const app = await startOnFullDisk();
   const originalState = await readDeviceState(app);
   const { pickImage } = app.platform.imageStore;

@@ -73,7 +73,7 @@ describe('an unreadable button row', () => {
   });
 });
 
-test('an invalid format override gives way to the setting', async () => {
+test('an invalid format override falls back to the setting', async () => {
   const platform = await createDamagedPlatform(`UPDATE buttons SET format_overrides_json = '{"speedUnit":"knots"}'`);
 
   await renderApp({ platform });
@@ -89,7 +89,7 @@ test.each([
   ['triggerBluetoothIds', 'null', []],
   ['dayStart', '7', '07:00'],
   ['dockingApp', '{}', null],
-])('the stored setting %s = %s is reset on its own', async (key, valueJson, expectedValue) => {
+])('the stored setting %s = %s is reset without affecting the others', async (key, valueJson, expectedValue) => {
   const { services } = await startWithDamage(
     'UPDATE settings SET values_json = json_set(values_json, ?, json(?))',
     `$.${key}`,

@@ -2,8 +2,7 @@ import { sortBy } from 'es-toolkit/array';
 
 import { createVersion1Platform, listResources, VERSION_1_RESOURCES } from '../../support/databases';
 import { startTestServices } from '../../support/startTestServices';
-
-import { EXPECTED_BUTTONS, EXPECTED_COLORS, EXPECTED_SETTINGS } from './version1Setup';
+import { EXPECTED_BUTTONS, EXPECTED_COLORS, EXPECTED_SETTINGS } from '../../support/version1Setup';
 
 /** Starts seconds after the fixture's last write, on the same docked phone. */
 async function startWithFixture() {

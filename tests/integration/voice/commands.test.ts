@@ -103,7 +103,7 @@ describe('after a spoken press has launched an app', () => {
     expect(getPressedNumbers()).toEqual([1]);
   });
 
-  test('"right" does not turn the page', async () => {
+  test('"right" does not change the page', async () => {
     const { services, recognizer } = await launchCalculator();
 
     recognizer.emitFinal('right');

@@ -84,7 +84,7 @@ test('does not report its own announcement as not understood', async () => {
   expect(services.voice.store.getState().lastPhrase).toEqual({ text: 'one', isUnderstood: true });
 });
 
-test('accepts the next command after an error has cut the announcement short', async () => {
+test('accepts the next command after an error has truncated the announcement', async () => {
   const { services, recognizer, getPressedNumbers } = await startDial();
   recognizer.emitInterim('calling');
   services.dialCountdown.cancelCountdown();

@@ -4,7 +4,7 @@ import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 import { swipeDown } from '../../support/voiceActions';
 
-test('says that no recognizer is installed', async () => {
+test('shows that no recognizer is installed', async () => {
   const { platform } = await renderApp();
   platform.speechRecognizer.store.setState({ isInstalled: false });
 
@@ -13,7 +13,7 @@ test('says that no recognizer is installed', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Speech recognition not installed');
 });
 
-test('says that the microphone was denied', async () => {
+test('shows that the microphone was denied', async () => {
   const { platform } = await renderApp();
   platform.permissions.setDialogAnswer('microphone', 'denied');
 
@@ -30,14 +30,19 @@ describe('offline without a pack', () => {
     return platform;
   }
 
-  test('says so and stops', async () => {
+  test('shows that a pack is needed', async () => {
     await swipeDownOffline();
 
     expect(screen.getByRole('alert')).toHaveTextContent('Offline: install offline speech pack');
+  });
+
+  test('stops listening', async () => {
+    await swipeDownOffline();
+
     expect(screen.queryByRole('button', { name: 'Stop listening' })).not.toBeOnTheScreen();
   });
 
-  test('gets the pack from the notice once online', async () => {
+  test('downloads the pack from the notice once online', async () => {
     const platform = await swipeDownOffline();
     platform.connectivity.store.setState({ isOnline: true });
 
@@ -46,7 +51,7 @@ describe('offline without a pack', () => {
     expect(platform.speechRecognizer.store.getState().offlineLocales).toEqual([expect.stringMatching(/^en-/)]);
   });
 
-  test('says that the download failed', async () => {
+  test('shows that the download failed', async () => {
     await swipeDownOffline();
 
     await pressButton('Get pack');

@@ -22,24 +22,33 @@ test('restarts after silence without reporting a phrase', async () => {
   expect(services.voice.store.getState().lastPhrase).toBeNull();
 });
 
-test.each([
+describe.each([
   ['audio', 'microphoneUnavailable'],
   ['busy', 'speechBusy'],
   ['network', 'speechNetworkFailed'],
   ['unknown', 'speechFailed'],
-])('stops at the fifth immediate %s error in a row with the notice %s', async (errorCode, noticeCode) => {
-  const { recognizer, getStatus, getNoticeCode } = await startVoiceSession();
-  await emitFourImmediateErrors(recognizer, errorCode);
-  expect(getStatus()).toBe('listening');
+])('with consecutive immediate %s errors', (errorCode, noticeCode) => {
+  test('keeps listening after the fourth', async () => {
+    const { recognizer, getStatus } = await startVoiceSession();
 
-  recognizer.emitEnd(errorCode);
-  await jest.advanceTimersByTimeAsync(0);
+    await emitFourImmediateErrors(recognizer, errorCode);
 
-  expect(getStatus()).toBe('idle');
-  expect(getNoticeCode()).toBe(noticeCode);
+    expect(getStatus()).toBe('listening');
+  });
+
+  test(`stops at the fifth with the notice ${noticeCode}`, async () => {
+    const { recognizer, getStatus, getNoticeCode } = await startVoiceSession();
+    await emitFourImmediateErrors(recognizer, errorCode);
+
+    recognizer.emitEnd(errorCode);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getStatus()).toBe('idle');
+    expect(getNoticeCode()).toBe(noticeCode);
+  });
 });
 
-test('resets the error count when it hears speech', async () => {
+test('resets the error count on a transcript', async () => {
   const { recognizer } = await startVoiceSession();
   await emitFourImmediateErrors(recognizer);
 

@@ -3,14 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { createButton } from '../../support/createButton';
 import { recordRenders } from '../../support/recordRenders';
 import { advanceTime, renderApp } from '../../support/renderApp';
+import { renderListeningApp } from '../../support/renderListeningApp';
 import { pressButton, pressRow, selectMenuItem } from '../../support/userActions';
-import { sayPhrase, swipeDown, swipeUp } from '../../support/voiceActions';
-
-async function renderListeningApp(setup = {}) {
-  const app = await renderApp(setup);
-  await swipeDown();
-  return app;
-}
+import { sayPhrase, swipeUp } from '../../support/voiceActions';
 
 describe('Dock', () => {
   test('numbers every button after a swipe down', async () => {
@@ -66,7 +61,15 @@ describe('Dock', () => {
     expect(services.navigation.store.getState().screenKind).toBe('dock');
   });
 
-  test('says that listening is paused during a call', async () => {
+  test('does not cover the stop button with a notice', async () => {
+    const { platform } = await renderListeningApp();
+
+    await sayPhrase(platform, 'three');
+
+    expect(screen.getByTestId('notice-banner')).toHaveStyle({ paddingRight: '25%' });
+  });
+
+  test('shows that listening is paused during a call', async () => {
     const { platform } = await renderListeningApp();
 
     await act(() => platform.audioModeSource.setAudioMode('inCall'));
@@ -74,7 +77,7 @@ describe('Dock', () => {
     expect(screen.getByText('Paused for a call')).toBeOnTheScreen();
   });
 
-  test('counts down before a direct dial, which a tap cancels', async () => {
+  test('cancels a direct dial on a tap on its countdown', async () => {
     const dialButton = createButton({ type: 'dial', name: 'Office', phoneNumber: '+493023125000' });
     const { platform, services } = await renderListeningApp({ buttons: [dialButton] });
     await sayPhrase(platform, 'one');

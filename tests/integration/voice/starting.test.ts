@@ -41,9 +41,14 @@ test('listens although notifications are denied', async () => {
   expect(getStatus()).toBe('listening');
 });
 
-test('opens the system settings for a blocked microphone only from the notice', async () => {
-  const { platform, services } = await startVoiceSession({ permissions: { microphone: 'blocked' } });
+test('does not open the system settings for a blocked microphone on start', async () => {
+  const { platform } = await startVoiceSession({ permissions: { microphone: 'blocked' } });
+
   expect(platform.appLifecycle.getOtherAppName()).toBeNull();
+});
+
+test('opens the system settings for a blocked microphone from the notice', async () => {
+  const { platform, services } = await startVoiceSession({ permissions: { microphone: 'blocked' } });
 
   services.notices.runNoticeAction();
 

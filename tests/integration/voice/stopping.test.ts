@@ -15,10 +15,17 @@ test.each([
   expect(session.platform.microphoneService.getNotification()).toBeNull();
 });
 
+test('keeps listening at the start of dock mode', async () => {
+  const { services, getStatus } = await startVoiceSession();
+
+  services.dockMode.startDockMode();
+
+  expect(getStatus()).toBe('listening');
+});
+
 test('stops at the end of dock mode', async () => {
   const { services, getStatus } = await startVoiceSession();
   services.dockMode.startDockMode();
-  expect(getStatus()).toBe('listening');
 
   services.dockMode.endDockMode('manualStop');
 

@@ -40,7 +40,7 @@ test('does not press 6 for interim "six" followed by final "sixteen"', async () 
   expect(getPressedNumbers()).toEqual([16]);
 });
 
-test('discards an interim result that an error cut short', async () => {
+test('discards an interim result that an error truncated', async () => {
   const { recognizer, getPressedNumbers } = await startVoiceSession(SETUP);
 
   recognizer.emitInterim('six');
@@ -49,7 +49,7 @@ test('discards an interim result that an error cut short', async () => {
   expect(getPressedNumbers()).toEqual([]);
 });
 
-test('presses twice for a command that is said twice', async () => {
+test('presses twice for a repeated command', async () => {
   const { recognizer, getPressedNumbers } = await startVoiceSession(SETUP);
 
   recognizer.emitFinal('two');
