@@ -70,7 +70,7 @@ function parseTrustedProxies(text: string): string[] {
   if (/^(off|false|0)$/i.test(text)) {
     return [];
   }
-  // Trusting every hop would let a client choose its own address, and so escape the rate limit.
+  // Trusting every hop would let a client choose its own address, and so bypass the rate limit.
   if (/^(on|true|1)$/i.test(text)) {
     return PRIVATE_NETWORKS;
   }

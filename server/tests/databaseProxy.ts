@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import net from 'node:net';
 import { after } from 'node:test';
 
-/** Starts a TCP proxy to a test database, through which a test can cut the database off. */
+/** Starts a TCP proxy to a test database, through which a test can simulate an outage. */
 export async function startDatabaseProxy({ url, client }) {
   const target = client.host.startsWith('/')
     ? { path: `${client.host}/.s.PGSQL.${client.port}` }

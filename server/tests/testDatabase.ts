@@ -44,7 +44,7 @@ export async function createMigratedDatabase() {
   return database;
 }
 
-/** Creates a database that holds the small world of `seedFixtures.ts`. */
+/** Creates a database that holds the data of `seedFixtures.ts`. */
 export async function createSeededDatabase() {
   const database = await createMigratedDatabase();
   await seedDatabase(database.client, writeSeedFiles(), () => {});

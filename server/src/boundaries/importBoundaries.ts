@@ -5,7 +5,7 @@ import type pg from 'pg';
 import { updatePlaceData } from '../database/updatePlaceData.ts';
 import { OperatorError } from '../errors.ts';
 import { type Area, PRECEDENCE, publishStagedAreas, stageAreas } from '../places/areas.ts';
-import { requirePlaceData } from '../places/findPlace.ts';
+import { verifyPlaceData } from '../places/placeData.ts';
 
 import { cleanStagedAreas } from './cleanStagedAreas.ts';
 import { type BoundaryInput, readBoundaries } from './readBoundaries.ts';
@@ -30,7 +30,7 @@ export async function importBoundaries(client: pg.Client, options: ImportOptions
   const source = options.source ?? path.basename(options.inputPath);
 
   return updatePlaceData(client, async () => {
-    await requirePlaceData(client);
+    await verifyPlaceData(client);
     const skipReport = await stageBoundaries(client, options);
     const { rows: countries } = await client.query<{ country_code: string; repaired_count: number }>(`
       SELECT country_code, count(*) FILTER (WHERE NOT is_valid)::integer AS repaired_count
@@ -39,7 +39,7 @@ export async function importBoundaries(client: pg.Client, options: ImportOptions
       throw createEmptyImportError(options.inputPath, skipReport);
     }
     if (options.source === undefined) {
-      await rejectUnrelatedSource(client, source);
+      await verifySourceRegion(client, source);
     }
 
     const replacedCount = await deleteSource(client, source);
@@ -84,8 +84,8 @@ async function stageBoundaries(client: pg.Client, input: BoundaryInput): Promise
   return skipReport;
 }
 
-/** Keeps `fr/boundaries.geojson` from replacing `de/boundaries.geojson` only because their file names are equal. */
-async function rejectUnrelatedSource(client: pg.Client, source: string): Promise<void> {
+/** Throws if `source` covers another region, so that `fr/boundaries.geojson` does not replace `de/boundaries.geojson`. */
+async function verifySourceRegion(client: pg.Client, source: string): Promise<void> {
   const { rows } = await client.query<{ is_unrelated: boolean }>(
     `SELECT EXISTS (SELECT FROM areas WHERE source = $1) AND NOT EXISTS (
       SELECT FROM staged_areas, ST_PointOnSurface(staged_areas.geom) AS inner_point, areas

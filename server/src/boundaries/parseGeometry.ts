@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import type { MultiPolygon } from 'geojson';
 
-import type { Skipped } from './skipReport.ts';
+import type { SkippedFeature } from './skipReport.ts';
 
 const positionSchema = type(['number', 'number', '...', 'unknown[]']);
 const polygonSchema = positionSchema.array().array();
@@ -13,7 +13,7 @@ const geometrySchema = type({ type: "'Polygon'", coordinates: polygonSchema }).o
 type Ring = (typeof positionSchema.infer)[];
 
 /** Closes open rings and drops altitudes and rings without area. PostGIS repairs self-intersections afterwards. */
-export function parseGeometry(geometry: unknown): MultiPolygon | Skipped {
+export function parseGeometry(geometry: unknown): MultiPolygon | SkippedFeature {
   if (!geometrySchema.allows(geometry)) {
     return { skipReason: 'not a polygon with numeric coordinates' };
   }
@@ -27,7 +27,7 @@ export function parseGeometry(geometry: unknown): MultiPolygon | Skipped {
   if (!rings.every(isInDegrees)) {
     return { skipReason: 'coordinates are not WGS 84 longitude and latitude' };
   }
-  // PostGIS would read such a ring as going the long way around the globe.
+  // PostGIS would read such a ring as spanning every longitude in between.
   if (rings.some(crossesAntimeridian)) {
     return { skipReason: 'not split at the antimeridian' };
   }

@@ -1,20 +1,20 @@
 import { collectTranslations, type Language, type Translations } from '../places/languages.ts';
 
-import type { Skipped } from './skipReport.ts';
+import type { SkippedFeature } from './skipReport.ts';
 
 const WOF_PLACE_TYPES = ['locality', 'localadmin'];
 const WOF_LANGUAGE_CODES = { en: 'eng', de: 'deu', fr: 'fra', es: 'spa', it: 'ita', nl: 'nld', pt: 'por' };
 const MAX_LISTED_PROPERTY_COUNT = 20;
 
 export type Properties = Record<string, unknown>;
-export type ParsedNames = { name: string; translations: Translations } | Skipped;
+export type ParsedNames = { name: string; translations: Translations } | SkippedFeature;
 
 export function parseWhosOnFirstNames(properties: Properties): ParsedNames {
   if ('src:alt_label' in properties) {
     return { skipReason: 'alternate geometry' };
   }
 
-  const placeType = cleanText(properties['wof:placetype']);
+  const placeType = normalizeText(properties['wof:placetype']);
   if (placeType === null) {
     return { skipReason: "not a Who's On First place record" };
   }
@@ -24,8 +24,8 @@ export function parseWhosOnFirstNames(properties: Properties): ParsedNames {
 
   const isSuperseded = getFirstElement(properties['wof:superseded_by']) !== undefined;
   // An unknown date is written as "uuuu" or left empty.
-  const isDeprecated = /^\d/.test(cleanText(properties['edtf:deprecated']) ?? '');
-  // -1 means that nobody has checked, which is true of cities as large as Cologne.
+  const isDeprecated = /^\d/.test(normalizeText(properties['edtf:deprecated']) ?? '');
+  // An `mz:is_current` of -1 means unverified, which applies to cities as large as Cologne.
   if (properties['mz:is_current'] === 0 || isSuperseded || isDeprecated) {
     return { skipReason: 'no longer current' };
   }
@@ -56,15 +56,15 @@ export function parsePlainNames(properties: Properties, nameProperty: string): P
 }
 
 function buildNames(rawName: unknown, getRawTranslation: (language: Language) => unknown): ParsedNames {
-  const name = cleanText(rawName);
+  const name = normalizeText(rawName);
   if (name === null) {
     return { skipReason: 'no name' };
   }
-  return { name, translations: collectTranslations((language) => cleanText(getRawTranslation(language))) };
+  return { name, translations: collectTranslations((language) => normalizeText(getRawTranslation(language))) };
 }
 
 /** Returns one line of text that PostgreSQL can store, or null if `value` is blank or not a string. */
-function cleanText(value: unknown): string | null {
+function normalizeText(value: unknown): string | null {
   if (typeof value !== 'string') {
     return null;
   }

@@ -15,7 +15,7 @@ import {
   type Properties,
 } from './parseNames.ts';
 import { readFeatureCollection, readFeatureDirectory, readFeatureSequence } from './readFeatures.ts';
-import type { Skipped } from './skipReport.ts';
+import type { SkippedFeature } from './skipReport.ts';
 
 /** The level of municipalities in most countries. */
 const DEFAULT_ADMIN_LEVELS = [8];
@@ -36,7 +36,7 @@ interface BoundaryFormat {
 }
 
 /** Yields, for each feature of the input, its municipality or the reason why it is not one. */
-export async function* readBoundaries(input: BoundaryInput): AsyncGenerator<Area | Skipped> {
+export async function* readBoundaries(input: BoundaryInput): AsyncGenerator<Area | SkippedFeature> {
   const format = selectFormat(input);
   for await (const feature of format.readFeatures(input.inputPath)) {
     yield parseFeature(feature, format);
@@ -69,7 +69,7 @@ function selectFormat({ inputPath, nameProperty, adminLevels = DEFAULT_ADMIN_LEV
   };
 }
 
-function parseFeature(feature: unknown, format: BoundaryFormat): Area | Skipped {
+function parseFeature(feature: unknown, format: BoundaryFormat): Area | SkippedFeature {
   if (!featureSchema.allows(feature)) {
     return { skipReason: 'not a GeoJSON feature' };
   }

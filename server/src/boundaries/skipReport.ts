@@ -1,6 +1,6 @@
 const MAX_LISTED_NAME_COUNT = 5;
 
-export interface Skipped {
+export interface SkippedFeature {
   skipReason: string;
   /** Present if the feature is a municipality whose geometry was the problem. */
   name?: string;
@@ -9,7 +9,7 @@ export interface Skipped {
 /** The number of skipped features for each reason, and the first of their names. */
 export type SkipReport = Record<string, { count: number; names: string[] }>;
 
-export function recordSkip(report: SkipReport, { skipReason, name }: Skipped): void {
+export function recordSkip(report: SkipReport, { skipReason, name }: SkippedFeature): void {
   const entry = (report[skipReason] ??= { count: 0, names: [] });
   entry.count += 1;
   if (name !== undefined && entry.names.length < MAX_LISTED_NAME_COUNT) {

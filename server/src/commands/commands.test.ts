@@ -13,7 +13,7 @@ test('migrate applies nothing to an up-to-date database', async () => {
   assert.equal(output, 'The database schema is up to date (migrations applied: 0).\n');
 });
 
-test('seed --if-empty leaves a seeded database alone', async () => {
+test('seed --if-empty skips a seeded database', async () => {
   const { output } = await executeCommand('seed', environment, ['--if-empty']);
 
   assert.equal(output, 'The database already holds place data.\n');
@@ -67,7 +67,7 @@ test('a command prints an error from PostgreSQL as one line', async () => {
   assert.match(output, /^PostgreSQL reported an error: .*areas.*\n$/);
 });
 
-test('migrate says to create a database that does not exist', async () => {
+test('migrate suggests createdb for a database that does not exist', async () => {
   const url = Object.assign(new URL(environment.DATABASE_URL), { pathname: '/cardock_test_missing' });
 
   const { output } = await executeCommand('migrate', { DATABASE_URL: url.href });

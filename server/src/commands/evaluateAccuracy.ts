@@ -5,7 +5,8 @@ import { type Comparison, evaluateCases } from '../accuracy/evaluateCases.ts';
 import { readCases } from '../accuracy/readCases.ts';
 import { configureLookupSession } from '../database/connection.ts';
 import { OperatorError } from '../errors.ts';
-import { createPlaceFinder, requirePlaceData } from '../places/findPlace.ts';
+import { createPlaceFinder } from '../places/findPlace.ts';
+import { verifyPlaceData } from '../places/placeData.ts';
 
 import { resolvePathArgument, runCommand, runWithMigratedDatabase } from './runCommand.ts';
 
@@ -31,7 +32,7 @@ await runCommand(async () => {
   }
 
   await runWithMigratedDatabase(async (client) => {
-    await requirePlaceData(client);
+    await verifyPlaceData(client);
     await configureLookupSession(client);
     for (const file of positionals.map(resolvePathArgument)) {
       const comparisons = await Array.fromAsync(evaluateCases(await readCases(file), createPlaceFinder(client)));

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { hasPlaceData } from '../places/findPlace.ts';
+import { hasPlaceData } from '../places/placeData.ts';
 import { DEFAULT_SEED_FILES, seedDatabase } from '../seed/seedDatabase.ts';
 
 import { runCommand, runWithMigratedDatabase } from './runCommand.ts';

@@ -39,7 +39,7 @@ for (const [outage, startOutage] of [
   ['resets its connections', (proxy) => proxy.resetConnections()],
   ['does not respond', (proxy) => proxy.dropPackets()],
 ]) {
-  test(`answers 503 for only as long as the database ${outage}`, async () => {
+  test(`responds with 503 for only as long as the database ${outage}`, async () => {
     const proxy = await startDatabaseProxy(database);
     const server = await startServerProcess(proxy.url);
 
@@ -61,14 +61,14 @@ test('starts while the database is unreachable', async () => {
   assert.equal((await server.fetchPlace()).status, 503);
 });
 
-test('says in one line what to do without DATABASE_URL', async () => {
+test('prints a one-line error without DATABASE_URL', async () => {
   const { exitCode, output } = await executeCommand('start', { DATABASE_URL: '' });
 
   assert.equal(exitCode, 1);
   assert.match(output, /^DATABASE_URL is not set\. Set it.*\n$/);
 });
 
-test('says in one line what to do without the PostGIS extension', async () => {
+test('prints a one-line error without the PostGIS extension', async () => {
   const { url } = await createEmptyDatabase();
 
   assert.deepEqual(await executeCommand('start', { DATABASE_URL: url }), {

@@ -21,13 +21,13 @@ async function failLookup() {
   throw Object.assign(new Error('"52.52" is out of range'), { code: '22003' });
 }
 
-test('answers with the name and the country code', async () => {
+test('responds with the name and the country code', async () => {
   const { sendRequest } = await createTestServer();
 
   assert.equal((await sendRequest(PLACE_URL)).body, '{"name":"Berlin","countryCode":"DE"}');
 });
 
-test('answers 400 naming a repeated parameter', async () => {
+test('responds with 400 naming a repeated parameter', async () => {
   const { sendRequest } = await createTestServer();
 
   const response = await sendRequest(`${PLACE_URL}&lon=1`);
@@ -44,7 +44,7 @@ for (const url of [PLACE_URL, '/place', '/health', '/unknown', '/%zz']) {
   });
 }
 
-test('answers 429 with Retry-After over the limit', async (context) => {
+test('responds with 429 and Retry-After over the limit', async (context) => {
   context.mock.timers.enable({ apis: ['Date'] });
   const { sendRequest } = await createTestServer({ rateLimitPerMinute: 1 });
   await sendRequest(PLACE_URL);
@@ -88,7 +88,7 @@ test('does not limit health checks', async () => {
 });
 
 for (const url of [PLACE_URL, '/health']) {
-  test(`answers ${url} with 503 while there is no place data`, async () => {
+  test(`responds to ${url} with 503 while there is no place data`, async () => {
     const { sendRequest } = await createTestServer({ findPlace: async () => null });
 
     assert.equal((await sendRequest(url)).statusCode, 503);

@@ -73,7 +73,7 @@ for (const longitude of [180, -180, -179.9]) {
   });
 }
 
-test('gives each of several simultaneous lookups its own answer', async () => {
+test('gives each of several simultaneous lookups its own result', async () => {
   const names = await Promise.all([
     findName(52.52, 13.4),
     findName(30, -40),
@@ -84,7 +84,7 @@ test('gives each of several simultaneous lookups its own answer', async () => {
   assert.deepEqual(names, ['Berlin', null, 'Munich', 'Kehl']);
 });
 
-test('answers for any coordinates that pass validation, so that no request can fail its batch', async () => {
+test('resolves for any coordinates that pass validation, so that no request can fail its batch', async () => {
   const property = fc.asyncProperty(
     fc.double({ min: -90, max: 90, noNaN: true }).map(String),
     fc.double({ min: -180, max: 180, noNaN: true }).map(String),

@@ -1,6 +1,5 @@
 import type { Database } from '../database/connection.ts';
 import { createBatchedQuery } from '../database/createBatchedQuery.ts';
-import { OperatorError } from '../errors.ts';
 
 import { EARTH_RADIUS_KM, getCellId, getUnitVector, MAX_TOWN_DISTANCE_KM, type Position } from './grid.ts';
 import type { RequestedLanguage } from './languages.ts';
@@ -62,15 +61,4 @@ function buildLookupSql(polygonTable: PolygonTable): string {
     ) AS area ON true
     WHERE EXISTS (SELECT FROM areas)
     ORDER BY query.ordinality`;
-}
-
-export async function hasPlaceData(database: Database): Promise<boolean> {
-  const { rowCount } = await database.query('SELECT FROM areas LIMIT 1');
-  return rowCount === 1;
-}
-
-export async function requirePlaceData(database: Database): Promise<void> {
-  if (!(await hasPlaceData(database))) {
-    throw new OperatorError('The database holds no place data. Run: npm run seed -w server');
-  }
 }

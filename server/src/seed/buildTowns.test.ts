@@ -76,6 +76,6 @@ test('uses a district as a further point of its municipality', () => {
   assert.deepEqual(buildNames(ROME, district), ['Rome', 'Rome']);
 });
 
-test('leaves out an abandoned place', () => {
+test('omits an abandoned place', () => {
   assert.deepEqual(buildNames({ ...ROME, name: 'Galeria Antica', featureCode: 'PPLQ' }), []);
 });

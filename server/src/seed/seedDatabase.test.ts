@@ -36,7 +36,7 @@ test('replaces the towns of an earlier seed', async () => {
   assert.equal(await database.findName(52.52, 13.4), 'Cölln');
 });
 
-test('gives no answer before the first seed', async () => {
+test('returns null before the first seed', async () => {
   const database = await createMigratedDatabase();
 
   assert.equal(await database.findPlace(52.52, 13.4), null);
