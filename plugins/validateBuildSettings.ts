@@ -28,8 +28,11 @@ function validateAdMobIds(settings: BuildSettings): void {
 
 /** Throws if a setting does not suit the build profile, so that the build fails instead of the released app. */
 export function validateBuildSettings(settings: BuildSettings): void {
-  if (settings.EAS_BUILD_PROFILE === 'development' && settings.EXPO_PUBLIC_ADMOB_BANNER_UNIT_ID) {
-    throw new Error('EXPO_PUBLIC_ADMOB_BANNER_UNIT_ID must be empty in a development build, which shows test ads');
+  const bannerUnitId = settings.EXPO_PUBLIC_ADMOB_BANNER_UNIT_ID;
+  if (settings.EAS_BUILD_PROFILE === 'development' && bannerUnitId) {
+    throw new Error(
+      `EXPO_PUBLIC_ADMOB_BANNER_UNIT_ID must be empty in a development build, received "${bannerUnitId}"`,
+    );
   }
   if (settings.EAS_BUILD_PROFILE !== 'production') {
     return;

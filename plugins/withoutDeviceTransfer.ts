@@ -2,8 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 /**
- * Keeps the app's data out of a transfer to a new phone, which `allowBackup` does not cover from Android 12 on.
- * Widget ids, the entitlement and the memory cap hold for one device only. The rules are in `modules/car-dock`.
+ * Excludes the app's data from a transfer to a new phone, which `allowBackup` does not cover from Android 12 on.
+ * Widget ids, the entitlement and the memory cap are valid on one device only. The rules are in `modules/car-dock`.
  */
 export default function withoutDeviceTransfer(config: ExpoConfig): ExpoConfig {
   return withAndroidManifest(config, (modConfig) => {

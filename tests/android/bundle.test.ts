@@ -6,21 +6,21 @@ import { PROJECT_DIRECTORY } from './support/runExpoCommand';
 const EXPORT_TIMEOUT_MS = 900_000;
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
 
-let bundle: Buffer;
+let bytecode: Buffer;
 let sourcePaths: string[];
 
 beforeAll(async () => {
-  const { bytecode, sourceMap } = await exportBundle();
-  bundle = bytecode;
-  sourcePaths = sourceMap.sources;
+  const bundle = await exportBundle();
+  bytecode = bundle.bytecode;
+  sourcePaths = bundle.sourceMap.sources;
 }, EXPORT_TIMEOUT_MS);
 
 test('compiles to Hermes bytecode', () => {
-  expect(bundle.toString('hex', 0, 8)).toBe(HERMES_MAGIC_NUMBER);
+  expect(bytecode.toString('hex', 0, 8)).toBe(HERMES_MAGIC_NUMBER);
 });
 
 test('is at most 8 MB', () => {
-  expect(bundle.byteLength).toBeLessThanOrEqual(8_000_000);
+  expect(bytecode.byteLength).toBeLessThanOrEqual(8_000_000);
 });
 
 test('contains the binding of every native module', () => {

@@ -37,7 +37,7 @@ describe('"Invalid backup"', () => {
     ['“Page of a button” is missing or not valid', createBackupText({ buttons: [{ pageIndex: 8 }] })],
     ['The file assigns button 1 on page 1 twice', createBackupText({ buttons: [{}, { slotIndex: 0 }] })],
     ['Page 3 has more than 2 widgets', createBackupText({ buttons: Array(3).fill(WIDGET_BUTTON) })],
-  ])('says: %s', async (expectedText, fileText) => {
+  ])('gives the reason: %s', async (expectedText, fileText) => {
     await renderAndPickFile(fileText);
 
     expect(screen.getByText(expectedText, { exact: false })).toBeOnTheScreen();
@@ -75,7 +75,7 @@ describe('after an import', () => {
     expect(screen.getByText('Sicherung importiert')).toBeOnTheScreen();
   });
 
-  test('leads to Diagnostics if a permission is missing', async () => {
+  test('opens Diagnostics if a permission is missing', async () => {
     await renderAndPickFile(createBackupText({ settings: { autoAnswer: true } }));
     await confirmImport();
 

@@ -36,7 +36,7 @@ test('writes the provider of a widget without its id', async () => {
   expect(JSON.parse(await exportText(app)).buttons[0].action).toEqual(action);
 });
 
-test('keeps a button whose image file is lost, with the default image', async () => {
+test('keeps a button whose image file is missing, with the default image', async () => {
   const app = await startWithPhotoButton();
   await app.platform.imageStore.deleteImage('photo');
 

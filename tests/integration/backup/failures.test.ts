@@ -65,13 +65,21 @@ describe.each([
     expect(await readDeviceState(app)).toEqual(originalState);
   });
 
-  test('is shown and logged', async () => {
+  test('shows a notice', async () => {
     const app = await startWithPhotoButton();
     injectFailure(app.platform, 0);
 
     await importText(app, BACKUP_TEXT);
 
     expect(app.services.notices.store.getState().notice).toEqual({ code: 'saveFailed' });
+  });
+
+  test('logs import_failed', async () => {
+    const app = await startWithPhotoButton();
+    injectFailure(app.platform, 0);
+
+    await importText(app, BACKUP_TEXT);
+
     expect(app.platform.monitor.loggedEvents).toEqual([{ name: 'import_failed', reasonCode: 'saveFailed' }]);
   });
 
@@ -93,7 +101,7 @@ test('a damaged image after a valid one changes nothing', async () => {
   expect(await readDeviceState(app)).toEqual(originalState);
 });
 
-test('a subscriber that throws does not keep the imported settings from their store', async () => {
+test('a subscriber that throws does not prevent the update of the settings store', async () => {
   const app = await startWithPhotoButton();
   app.services.colors.store.subscribe(() => {
     throw new Error('subscriber failed');
@@ -126,17 +134,28 @@ test('refuses a file above 32 MB without reading it', async () => {
   expect(readText).not.toHaveBeenCalled();
 });
 
-test('a file that cannot be read is shown and logged', async () => {
-  const { platform, services } = await startWithPhotoButton();
-  jest.spyOn(platform.documentExchange, 'pickTextFile').mockRejectedValue(new Error('provider is offline'));
+describe('a file that cannot be read', () => {
+  async function pickUnreadableFile() {
+    const app = await startWithPhotoButton();
+    jest.spyOn(app.platform.documentExchange, 'pickTextFile').mockRejectedValue(new Error('provider is offline'));
+    await app.services.backups.pickBackup();
+    return app;
+  }
 
-  await services.backups.pickBackup();
+  test('shows a notice', async () => {
+    const { services } = await pickUnreadableFile();
 
-  expect(services.notices.store.getState().notice).toEqual({ code: 'backupUnreadable' });
-  expect(platform.monitor.loggedEvents).toEqual([{ name: 'import_failed', reasonCode: 'readFailed' }]);
+    expect(services.notices.store.getState().notice).toEqual({ code: 'backupUnreadable' });
+  });
+
+  test('logs import_failed', async () => {
+    const { platform } = await pickUnreadableFile();
+
+    expect(platform.monitor.loggedEvents).toEqual([{ name: 'import_failed', reasonCode: 'readFailed' }]);
+  });
 });
 
-test('canceling the picker is no failure', async () => {
+test('canceling the picker is not logged as a failure', async () => {
   const { platform, services } = await startWithPhotoButton();
 
   expect(await services.backups.pickBackup()).toEqual({ kind: 'canceled' });

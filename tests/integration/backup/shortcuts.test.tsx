@@ -8,7 +8,7 @@ import { pressButton } from '../../support/userActions';
 
 const WORK_KEY = { packageName: 'com.example.maps', shortcutId: 'work' };
 const WORK_ACTION = { type: 'appShortcut', name: 'Work', ...WORK_KEY };
-const AS_HOME_APP = { permissions: { homeRole: 'granted' } };
+const HOME_ROLE_SETUP = { permissions: { homeRole: 'granted' } };
 
 async function renderWithImportedShortcut(setup) {
   const app = await renderApp(setup);
@@ -22,7 +22,7 @@ async function listPinnedKeys(platform) {
 }
 
 test('with the home role, an imported shortcut is pinned without a tap', async () => {
-  const { platform } = await renderWithImportedShortcut(AS_HOME_APP);
+  const { platform } = await renderWithImportedShortcut(HOME_ROLE_SETUP);
 
   expect(await listPinnedKeys(platform)).toEqual([WORK_KEY]);
   expect(screen.getByRole('button', { name: 'Work' })).toBeOnTheScreen();
@@ -38,7 +38,7 @@ test('without the home role, one tap on its tile obtains the role and pins it', 
 });
 
 test('a shortcut that was pinned before the home role was lost needs no set-up', async () => {
-  const app = await startTestServices({ ...AS_HOME_APP, buttons: [createButton(WORK_ACTION)] });
+  const app = await startTestServices({ ...HOME_ROLE_SETUP, buttons: [createButton(WORK_ACTION)] });
   await advanceTime(0);
 
   await renderApp({ platform: createRestartedPlatform(app.platform), permissions: { homeRole: 'denied' } });
@@ -47,7 +47,7 @@ test('a shortcut that was pinned before the home role was lost needs no set-up',
 });
 
 test('a replaced shortcut stays pinned across a restart, for the undo', async () => {
-  const app = await startTestServices({ ...AS_HOME_APP, buttons: [createButton(WORK_ACTION)] });
+  const app = await startTestServices({ ...HOME_ROLE_SETUP, buttons: [createButton(WORK_ACTION)] });
   await importText(app, createBackupText());
   const platform = createRestartedPlatform(app.platform);
   platform.shortcutHost.store.setState({ pinnedKeys: await listPinnedKeys(app.platform) });

@@ -38,7 +38,7 @@ function getResources() {
 test.each([
   ['the speed alert', ALERT_SETUP],
   ['a trip button', { buttons: [createButton({ type: 'trip' })] }],
-])('watches behind another app in dock mode for %s', async (_title, setup) => {
+])('watches behind another app in dock mode for %s', async (_description, setup) => {
   await runScenario(setup, ['startDockMode', 'openOtherApp']);
 
   expect(getResources()).toEqual({ hasSession: true, watchCount: 1 });
@@ -49,7 +49,7 @@ test.each([
   ['without the speed alert or a trip button', {}, ['startDockMode', 'openOtherApp']],
   ['without location access', { ...ALERT_SETUP, permissions: { location: 'denied' } }, ['startDockMode']],
   ['if dock mode starts behind another app', ALERT_SETUP, ['openOtherApp', 'startDockMode']],
-])('does not watch in the background %s', async (_title, setup, actionNames) => {
+])('does not watch in the background %s', async (_description, setup, actionNames) => {
   await runScenario(setup, actionNames);
 
   expect(getResources()).toEqual({ hasSession: false, watchCount: 0 });
@@ -75,7 +75,7 @@ test('translates the notification when the language changes', async () => {
   expect(platform.locationSession.store.getState().notification.title).toBe('Tempo wird gemessen');
 });
 
-test('stops a leftover session at start-up', async () => {
+test('stops an orphaned session at start-up', async () => {
   const platformWithSession = await createTestPlatform();
   await platformWithSession.locationSession.startSession({ title: 'Title', body: 'Body' });
 
@@ -84,7 +84,7 @@ test('stops a leftover session at start-up', async () => {
   expect(getResources().hasSession).toBe(false);
 });
 
-test('releases the session and the watch when dock mode ends, whatever came before', async () => {
+test('releases the session and the watch when dock mode ends, after any sequence of actions', async () => {
   const property = fc.asyncProperty(fc.array(fc.constantFrom(...Object.keys(ACTIONS))), async (actionNames) => {
     await runScenario(ALERT_SETUP, ['startDockMode', ...actionNames, 'openOtherApp', 'endDockMode']);
 

@@ -27,13 +27,13 @@ test('is off by default', async () => {
 test.each([
   [10, false],
   [11, true],
-])('at %i km/h the lock is %s', async (speedKmh, expected) => {
+])('at %i km/h isSetupLocked is %s', async (speedKmh, expected) => {
   await holdSpeed(platform, speedKmh);
 
   expect(isLocked()).toBe(expected);
 });
 
-test('locks when the car pulls away with a set-up screen open', async () => {
+test('locks when the car starts moving with a set-up screen open', async () => {
   services.navigation.setScreenKind('setup');
 
   await holdSpeed(platform, 30);
@@ -56,7 +56,7 @@ describe('on a set-up screen opened at 80 km/h', () => {
   test.each([
     [299_999, true],
     [300_000, false],
-  ])('after %i ms without a fix the lock is %s', async (durationMs, expected) => {
+  ])('after %i ms without a fix isSetupLocked is %s', async (durationMs, expected) => {
     await jest.advanceTimersByTimeAsync(durationMs);
 
     expect(isLocked()).toBe(expected);

@@ -77,22 +77,30 @@ describe('the trip details, while driving 3 km with the driving lock on', () => 
   });
 });
 
-test.each([
-  [10, true],
-  [11, false],
-])('with the driving lock at %i km/h, a long press starts a drag: %s', async (speedKmh, expected) => {
-  const buttons = createButtons(CALCULATOR_ACTION);
-  const { platform } = await renderApp({ settings: { drivingLock: true }, buttons });
-  await act(() => holdSpeed(platform, speedKmh));
-  const gesture = createGestureController(`drag-${buttons[0].id}`);
+describe('a long press with the driving lock on', () => {
+  async function activateDragAtSpeed(speedKmh) {
+    const buttons = createButtons(CALCULATOR_ACTION);
+    const { platform } = await renderApp({ settings: { drivingLock: true }, buttons });
+    await act(() => holdSpeed(platform, speedKmh));
+    const gesture = createGestureController(`drag-${buttons[0].id}`);
+    await act(() => {
+      gesture.begin();
+      gesture.activate({ x: 84, y: 130 });
+    });
+    await advanceTime(50);
+  }
 
-  await act(() => {
-    gesture.begin();
-    gesture.activate({ x: 84, y: 130 });
+  test('starts a drag at 10 km/h', async () => {
+    await activateDragAtSpeed(10);
+
+    expect(screen.getByTestId('drop-target', { includeHiddenElements: true })).toBeOnTheScreen();
   });
-  await advanceTime(50);
 
-  expect(screen.queryByTestId('drop-target', { includeHiddenElements: true }) !== null).toBe(expected);
+  test('starts no drag at 11 km/h', async () => {
+    await activateDragAtSpeed(11);
+
+    expect(screen.queryByTestId('drop-target', { includeHiddenElements: true })).not.toBeOnTheScreen();
+  });
 });
 
 describe('with the driving lock at 50 km/h', () => {
@@ -107,7 +115,7 @@ describe('with the driving lock at 50 km/h', () => {
     ['the Assign sheet', () => pressButton('Empty button 2')],
     ['the Button editor', () => longPressButton('Calculator')],
     ['Settings', () => selectMenuItem('Settings')],
-  ])('opening %s asks for a passenger', async (_title, openScreen) => {
+  ])('opening %s asks for a passenger', async (_description, openScreen) => {
     await openScreen();
 
     expect(screen.getByText('Are you a passenger?')).toBeOnTheScreen();
@@ -121,7 +129,7 @@ describe('with the driving lock at 50 km/h', () => {
     expect(screen.getByText('Driving lock')).toBeOnTheScreen();
   });
 
-  test('cancelling the question returns to the Dock', async () => {
+  test('canceling the passenger prompt returns to the Dock', async () => {
     await selectMenuItem('Settings');
 
     await pressButton('Cancel');

@@ -20,7 +20,7 @@ async function restartApp() {
 test.each([
   ['without a trip button', []],
   ['with a trip button on a hidden page', [createButton({ type: 'trip' }, { pageIndex: 3 })]],
-])('records nothing %s', async (_title, buttons) => {
+])('records nothing %s', async (_description, buttons) => {
   ({ platform, services } = await startOnDock({ buttons }));
 
   await driveTo(0);

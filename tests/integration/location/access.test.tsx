@@ -6,7 +6,7 @@ import { renderApp } from '../../support/renderApp';
 import { createRestartedPlatform } from '../../support/startTestServices';
 import { pressButton } from '../../support/userActions';
 
-async function renderSpeedButtonWith(statuses) {
+async function renderWithPermissions(statuses) {
   const { platform } = await renderApp({ buttons: [createButton({ type: 'speed' })] });
   await act(() => platform.permissions.store.setState(statuses));
   return platform;
@@ -39,21 +39,21 @@ describe('the first Dock', () => {
 });
 
 test.each([
-  { statuses: { location: 'denied' }, prompt: 'Allow location', expected: ['location'] },
-  { statuses: { locationServices: 'denied' }, prompt: 'Switch on location', expected: ['locationServices'] },
-])('with $statuses, "$prompt" shows the system dialog', async ({ statuses, prompt, expected }) => {
-  const platform = await renderSpeedButtonWith(statuses);
+  { statuses: { location: 'denied' }, prompt: 'Allow location', expectedNames: ['location'] },
+  { statuses: { locationServices: 'denied' }, prompt: 'Switch on location', expectedNames: ['locationServices'] },
+])('with $statuses, "$prompt" shows the system dialog', async ({ statuses, prompt, expectedNames }) => {
+  const platform = await renderWithPermissions(statuses);
 
   await pressButton(prompt);
 
-  expect(platform.permissions.getRequestedNames()).toEqual(expected);
+  expect(platform.permissions.getRequestedNames()).toEqual(expectedNames);
 });
 
 test.each([
   { status: 'blocked', prompt: 'Allow location in settings' },
   { status: 'approximate', prompt: 'Allow precise location' },
 ])('with $status location, "$prompt" opens the system settings', async ({ status, prompt }) => {
-  const platform = await renderSpeedButtonWith({ location: status });
+  const platform = await renderWithPermissions({ location: status });
 
   await pressButton(prompt);
 
@@ -63,7 +63,7 @@ test.each([
 test.each([{ location: 'blocked' }, { location: 'approximate' }, { locationServices: 'denied' }])(
   'shows "—" with %p',
   async (statuses) => {
-    const platform = await renderSpeedButtonWith(statuses);
+    const platform = await renderWithPermissions(statuses);
 
     await act(() => platform.locationSource.emitFix({ speedMps: 10 }));
 
@@ -72,7 +72,7 @@ test.each([{ location: 'blocked' }, { location: 'approximate' }, { locationServi
 );
 
 test('a permission granted in the system settings takes effect on return', async () => {
-  const platform = await renderSpeedButtonWith({ location: 'blocked' });
+  const platform = await renderWithPermissions({ location: 'blocked' });
   await act(() => platform.appLifecycle.showOtherApp('Settings'));
   platform.permissions.setStatus('location', 'granted');
 

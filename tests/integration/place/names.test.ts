@@ -15,7 +15,7 @@ beforeEach(async () => {
   placeStore = app.services.place.store;
 });
 
-describe('after an answer for Berlin', () => {
+describe('after a response for Berlin', () => {
   beforeEach(() => emitFixAfter(platform, 0, BERLIN));
 
   test.each(['rateLimited', 'unavailable'])('keeps the name as stale if the server is %s', async (status) => {
@@ -29,7 +29,7 @@ describe('after an answer for Berlin', () => {
   test.each([
     { latencyMs: 7_999, expectedState: { townName: 'Paris', isStale: false } },
     { latencyMs: 8_001, expectedState: { townName: 'Berlin', isStale: true } },
-  ])('has $expectedState after a reply that takes $latencyMs ms', async ({ latencyMs, expectedState }) => {
+  ])('has $expectedState after a response that takes $latencyMs ms', async ({ latencyMs, expectedState }) => {
     platform.placeLookup.store.setState({ latencyMs });
 
     await emitFixAfter(platform, 1_000, PARIS);
@@ -38,7 +38,7 @@ describe('after an answer for Berlin', () => {
     expect(placeStore.getState()).toMatchObject(expectedState);
   });
 
-  test('clears the stale flag with the next answer', async () => {
+  test('clears the stale flag with the next response', async () => {
     platform.connectivity.store.setState({ isOnline: false });
     await emitFixAfter(platform, 1_000, PARIS);
     platform.connectivity.store.setState({ isOnline: true });
@@ -48,7 +48,7 @@ describe('after an answer for Berlin', () => {
     expect(placeStore.getState()).toMatchObject({ townName: 'Paris', isStale: false });
   });
 
-  test('ignores the timeout of a request once a newer one was answered', async () => {
+  test('ignores the timeout of a request once a newer one has succeeded', async () => {
     platform.placeLookup.store.setState({ latencyMs: 20_000 });
     await emitFixAfter(platform, 1_000, AACHEN);
     platform.placeLookup.store.setState({ latencyMs: 0 });

@@ -25,15 +25,18 @@ test.each([
   { delayMs: 59_000, distanceM: 490, expectedCount: 1 },
   { delayMs: 60_000, distanceM: 200, expectedCount: 2 },
   { delayMs: 15_000, distanceM: 510, expectedCount: 2 },
-])('has sent $expectedCount after $delayMs ms and $distanceM m', async ({ delayMs, distanceM, expectedCount }) => {
-  const { platform } = await startWithFirstFix();
+])(
+  'the request count is $expectedCount after $delayMs ms and $distanceM m',
+  async ({ delayMs, distanceM, expectedCount }) => {
+    const { platform } = await startWithFirstFix();
 
-  await emitFixAfter(platform, delayMs, getPositionAt(distanceM));
+    await emitFixAfter(platform, delayMs, getPositionAt(distanceM));
 
-  expect(getQueries(platform)).toHaveLength(expectedCount);
-});
+    expect(getQueries(platform)).toHaveLength(expectedCount);
+  },
+);
 
-test('sends no further request while parked with a good answer', async () => {
+test('sends no further request while parked after a successful lookup', async () => {
   const { platform } = await startWithFirstFix();
 
   await emitFixAfter(platform, 3_600_000, getPositionAt(20));
@@ -41,7 +44,7 @@ test('sends no further request while parked with a good answer', async () => {
   expect(getQueries(platform)).toHaveLength(1);
 });
 
-test('retries after 60 s while parked without a good answer', async () => {
+test('retries after 60 s while parked after a failed lookup', async () => {
   const { platform } = await startWithFirstFix({ status: 'unavailable' });
 
   await emitFixAfter(platform, 59_000, getPositionAt(0));
@@ -62,13 +65,16 @@ test('requests the place at once when its language changes', async () => {
 test.each([
   { delayMs: 119_000, expectedCount: 1 },
   { delayMs: 120_000, expectedCount: 2 },
-])('has sent $expectedCount at $delayMs ms after a Retry-After of 120 s', async ({ delayMs, expectedCount }) => {
-  const { platform } = await startWithFirstFix({ status: 'rateLimited' });
+])(
+  'the request count is $expectedCount at $delayMs ms after a Retry-After of 120 s',
+  async ({ delayMs, expectedCount }) => {
+    const { platform } = await startWithFirstFix({ status: 'rateLimited' });
 
-  await emitFixAfter(platform, delayMs, getPositionAt(3_000));
+    await emitFixAfter(platform, delayMs, getPositionAt(3_000));
 
-  expect(getQueries(platform)).toHaveLength(expectedCount);
-});
+    expect(getQueries(platform)).toHaveLength(expectedCount);
+  },
+);
 
 test('sends no position while another app is in front', async () => {
   const { platform, services } = await startOnDock();
@@ -81,7 +87,7 @@ test('sends no position while another app is in front', async () => {
   expect(getQueries(platform)).toEqual([]);
 });
 
-test('ends with the name of the last position, in whatever order the replies arrive', async () => {
+test('ends with the name of the last position, in whatever order the responses arrive', async () => {
   const towns = [
     { name: 'Berlin', latitude: 52.52, longitude: 13.4 },
     { name: 'Bremen', latitude: 53.08, longitude: 8.8 },

@@ -36,13 +36,13 @@ test.each([
   ['the phone is locked', ({ platform }) => platform.keyguard.setStatus('dismissible')],
   ['another app is in front', ({ platform }) => platform.appLifecycle.showOtherApp('Maps')],
   ['the Cockpit is open', ({ services }) => services.navigation.setScreenKind('cockpit')],
-])('the consent form waits while %s', async (_, enterSituation) => {
-  const session = await startInConsentRegion();
+])('the consent form waits while %s', async (_description, applyCondition) => {
+  const app = await startInConsentRegion();
 
-  enterSituation(session);
+  applyCondition(app);
   await jest.advanceTimersByTimeAsync(FORM_DELAY_MS);
 
-  expect(session.getAnsweredForms()).toEqual([]);
+  expect(app.getAnsweredForms()).toEqual([]);
 });
 
 test.each([
@@ -71,7 +71,7 @@ test('the consent form waits when the GPS fix is lost while driving', async () =
   expect(getAnsweredForms()).toEqual([]);
 });
 
-test('the consent form does not cover the location question of the first start', async () => {
+test('the consent form does not cover the location intro of the first start', async () => {
   const { getAnsweredForms } = await startInConsentRegion({});
 
   await jest.advanceTimersByTimeAsync(FORM_DELAY_MS);
@@ -90,7 +90,7 @@ test('returning to an open consent form does not open a second one', async () =>
   expect(showConsentForm).toHaveBeenCalledTimes(1);
 });
 
-test('after an offline start, the SDK starts when the app next comes to the front', async () => {
+test('after an offline start, the SDK starts when the app next enters the foreground', async () => {
   const platform = await createTestPlatform();
   platform.connectivity.store.setState({ isOnline: false });
   await startCheckedServices({ platform });

@@ -17,8 +17,8 @@ async function startOffline(dayCount) {
   return startCheckedServices({ platform });
 }
 
-/** Returns the function that delivers the answer to the next `listPurchases` call. */
-function delayNextAnswer({ billing }) {
+/** Returns the function that resolves the next `listPurchases` call. */
+function deferNextResponse({ billing }) {
   const { promise, resolve } = Promise.withResolvers();
   jest.spyOn(billing, 'listPurchases').mockReturnValueOnce(promise);
   return async (purchases) => {
@@ -27,7 +27,7 @@ function delayNextAnswer({ billing }) {
   };
 }
 
-test('the store is not asked before a screen is shown', async () => {
+test('the store is not queried before a screen is shown', async () => {
   const platform = await createProPlatform();
   const listPurchases = jest.spyOn(platform.billing, 'listPurchases');
 
@@ -43,7 +43,7 @@ test('a reinstalled app finds its purchase without Restore', async () => {
   expect(getProStatus()).toBe('active');
 });
 
-test('a month-old cache counts until the store has been asked', async () => {
+test('a month-old cache counts until the store has been queried', async () => {
   const { services } = await startTestServices({ platform: await createPlatformWithCache(30) });
 
   expect(services.pro.store.getState().status).toBe('active');
@@ -55,13 +55,19 @@ test('an unreachable store keeps a 6-day-old entitlement', async () => {
   expect(getProStatus()).toBe('active');
 });
 
-test('an unreachable store asks to connect once after 8 days', async () => {
-  const { getProStatus, getNoticeCode } = await startOffline(8);
+test('an unreachable store leaves an 8-day-old entitlement unverified', async () => {
+  const { getProStatus } = await startOffline(8);
 
-  expect([getProStatus(), getNoticeCode()]).toEqual(['unverified', 'proUnverified']);
+  expect(getProStatus()).toBe('unverified');
 });
 
-test('connecting brings Pro back without a tap', async () => {
+test('an unverified entitlement shows a notice', async () => {
+  const { getNoticeCode } = await startOffline(8);
+
+  expect(getNoticeCode()).toBe('proUnverified');
+});
+
+test('reconnecting reactivates Pro without a tap', async () => {
   const { platform, getProStatus } = await startOffline(8);
 
   platform.connectivity.store.setState({ isOnline: true });
@@ -75,7 +81,7 @@ test.each([
   { dayCount: 8, expectedStatus: 'unverified' },
 ])('a slow store leaves a cache of $dayCount days $expectedStatus', async ({ dayCount, expectedStatus }) => {
   const platform = await createPlatformWithCache(dayCount);
-  delayNextAnswer(platform);
+  deferNextResponse(platform);
   const { getProStatus } = await startCheckedServices({ platform });
 
   await jest.advanceTimersByTimeAsync(STORE_TIMEOUT_MS);
@@ -83,18 +89,18 @@ test.each([
   expect(getProStatus()).toBe(expectedStatus);
 });
 
-test('an answer after the timeout still counts', async () => {
+test('a response after the timeout is still applied', async () => {
   const platform = await createPlatformWithCache(8);
-  const deliverAnswer = delayNextAnswer(platform);
+  const resolveResponse = deferNextResponse(platform);
   const { getProStatus } = await startCheckedServices({ platform });
   await jest.advanceTimersByTimeAsync(STORE_TIMEOUT_MS);
 
-  await deliverAnswer([PRO_PURCHASE]);
+  await resolveResponse([PRO_PURCHASE]);
 
   expect(getProStatus()).toBe('active');
 });
 
-test('a refund is noticed when the app returns to the front', async () => {
+test('a refund is detected when the app returns to the foreground', async () => {
   const { platform, getProStatus } = await startProServices();
   platform.billing.refundPurchases();
 
@@ -143,11 +149,11 @@ test('a list with the purchase renews the entitlement while the phone is offline
 
 test('an empty list that was requested before the purchase is no refund', async () => {
   const { platform, services, getProStatus } = await startCheckedServices();
-  const deliverAnswer = delayNextAnswer(platform);
+  const resolveResponse = deferNextResponse(platform);
   await reopenApp(platform);
   await services.pro.buyPro();
 
-  await deliverAnswer([]);
+  await resolveResponse([]);
 
   expect(getProStatus()).toBe('active');
 });

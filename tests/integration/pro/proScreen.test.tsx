@@ -37,7 +37,7 @@ test('a refusal shows "Purchase not completed" and keeps the offer', async () =>
   expect(screen.getByRole('button', { name: BUY_LABEL })).toBeEnabled();
 });
 
-test('a pending payment says so, in place of the offer', async () => {
+test('"Payment pending" replaces the offer', async () => {
   await renderProScreen({ paymentOutcome: 'pending' });
 
   await pressButton(BUY_LABEL);

@@ -15,7 +15,7 @@ async function getIdsAfterStart(platform, button) {
   };
 }
 
-test.each([null, 55])('a widget with the unbound id %s is bound again by itself', async (widgetId) => {
+test.each([null, 55])('a widget with the unbound id %s is rebound without a dialog', async (widgetId) => {
   const ids = await getIdsAfterStart(await createAlwaysAllowingPlatform(), createWidget(widgetId));
 
   expect(ids).toEqual({ storedId: 100, allocatedIds: [100] });

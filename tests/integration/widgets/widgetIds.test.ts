@@ -36,7 +36,7 @@ test('the bind dialog is skipped once binding is always allowed', async () => {
 test.each([
   ['the bind dialog', { acceptsBinding: false }],
   ['the configuration', { completesConfiguration: false }],
-])('cancelling %s frees the id and assigns nothing', async (_, userChoices) => {
+])('canceling %s frees the id and assigns nothing', async (_description, userChoices) => {
   const { platform, services } = await startProServices();
   platform.widgetHost.store.setState(userChoices);
 
@@ -86,7 +86,7 @@ test('replacing a widget frees its id', async () => {
   expect(await listAllocatedIds(platform)).toEqual([]);
 });
 
-test('an id that an earlier process left behind is freed at the start', async () => {
+test('an id that an earlier process orphaned is freed at the start', async () => {
   const platform = await createProPlatform([createWidget(1), createWidget(2)]);
 
   await startCheckedServices({ platform, buttons: [createWidget(2)] });
@@ -100,5 +100,6 @@ test('a refund keeps the widget and its id', async () => {
   platform.billing.refundPurchases();
   await reopenApp(platform);
 
-  expect([listStoredIds(services), await listAllocatedIds(platform)]).toEqual([[1], [1]]);
+  expect(listStoredIds(services)).toEqual([1]);
+  expect(await listAllocatedIds(platform)).toEqual([1]);
 });

@@ -38,7 +38,7 @@ test.each([
   ['dragging a third widget onto the page', (services) => dragButton(services, 'third', 0, 6)],
   ['swapping a button of the page with a third widget', (services) => dragButton(services, 'exit', 1, 0)],
   ['moving a third widget onto the page in the ordered list', moveThirdWidgetUp],
-])('%s is refused with a notice', async (_, addThirdWidget) => {
+])('%s is refused with a notice', async (_description, addThirdWidget) => {
   const { services, getNoticeCode } = await startWithFullPage();
 
   await addThirdWidget(services);
@@ -47,7 +47,7 @@ test.each([
   expect(services.buttons.store.getState().buttons).toEqual(BUTTONS);
 });
 
-test('Undo is refused if the page has filled up since', async () => {
+test('Undo is refused if the page has reached the limit since', async () => {
   const { services, getNoticeCode } = await startWithFullPage();
   await services.buttonEditor.clearButton('first');
   await assignWidget(services);

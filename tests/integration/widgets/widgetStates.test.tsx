@@ -24,9 +24,9 @@ function uninstallProvider({ appLauncher }) {
   appLauncher.uninstallApp('com.example.music');
 }
 
-async function renderWidgetAfter(changePhone) {
+async function renderWidgetAfter(changeDeviceState) {
   const { platform } = await renderProApp({ buttons: [createWidget(1)] });
-  await act(() => changePhone(platform));
+  await act(() => changeDeviceState(platform));
   await advanceTime(0);
   return platform;
 }
@@ -36,14 +36,14 @@ test.each([
   ['Player Connect once', stayOfflineForEightDays],
   ['Player Unlock to show', lockPhone],
   ['Player Not installed', uninstallProvider],
-])('the tile "%s" replaces the widget', async (expectedName, changePhone) => {
-  await renderWidgetAfter(changePhone);
+])('the tile "%s" replaces the widget', async (expectedName, changeDeviceState) => {
+  await renderWidgetAfter(changeDeviceState);
 
   expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
   expect(screen.queryByText('Player widget')).not.toBeOnTheScreen();
 });
 
-test('the lock tile leads to the Pro screen, and buying brings the widget back', async () => {
+test('buying Pro from the "Needs Pro" tile restores the widget', async () => {
   await renderWidgetAfter(refundPro);
 
   await pressButton('Player Needs Pro');
@@ -61,7 +61,7 @@ test('a tap on the tile of a locked phone unlocks it and shows the widget', asyn
   expect(screen.getByText('Player widget')).toBeOnTheScreen();
 });
 
-test('a tap on the tile of a removed provider says what to do', async () => {
+test('a tap on the tile of a removed provider shows a notice with the remedy', async () => {
   await renderWidgetAfter(uninstallProvider);
 
   await pressButton('Player Not installed');
@@ -81,8 +81,8 @@ test.each([
   ['listens while the app shows a widget', () => undefined, true],
   ['stops listening behind another app', ({ appLifecycle }) => appLifecycle.showOtherApp('Maps'), false],
   ['stops listening without Pro', refundPro, false],
-])('the host %s', async (_, changePhone, expectedIsListening) => {
-  const platform = await renderWidgetAfter(changePhone);
+])('the host %s', async (_description, changeDeviceState, expectedIsListening) => {
+  const platform = await renderWidgetAfter(changeDeviceState);
 
   expect(platform.widgetHost.isListening()).toBe(expectedIsListening);
 });
