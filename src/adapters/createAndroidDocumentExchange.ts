@@ -2,11 +2,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { DocumentExchange, PickedDocument } from '../platform/DocumentExchange';
 
+import { deleteIfPresent } from './deleteIfPresent';
+
 function createEmptyCacheDirectory(name: string): Directory {
   const directory = new Directory(Paths.cache, name);
-  if (directory.exists) {
-    directory.delete();
-  }
+  deleteIfPresent(directory);
   directory.create();
   return directory;
 }

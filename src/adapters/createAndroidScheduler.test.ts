@@ -37,7 +37,7 @@ test('cancels the native timeout', () => {
   expect(nativeModule.cancelTimeout).toHaveBeenCalledWith(1);
 });
 
-test('ignores an event that was already queued when its timeout was cancelled', () => {
+test('ignores an event that was already queued when its timeout was canceled', () => {
   const { nativeModule, scheduler } = setUpScheduler();
   const callback = jest.fn();
   const cancelTimeout = scheduler.scheduleTimeout(callback, 1000);

@@ -1,7 +1,7 @@
 import { widgetHostModule, type ProviderInfo } from '../../modules/car-dock/src/WidgetHostModule';
 import type { WidgetHost, WidgetProvider } from '../platform/WidgetHost';
 
-function toWidgetProvider(info: ProviderInfo): WidgetProvider {
+function convertProviderInfo(info: ProviderInfo): WidgetProvider {
   const { componentName, packageName, name, appName, minWidthDp, minHeightDp, hasConfiguration } = info;
   return {
     componentName,
@@ -17,12 +17,12 @@ export function createAndroidWidgetHost(): WidgetHost {
   return {
     async listProviders() {
       const infos = await widgetHostModule.listProviders();
-      return infos.filter((info) => !info.isHiddenFromPicker).map(toWidgetProvider);
+      return infos.filter((info) => !info.isHiddenFromPicker).map(convertProviderInfo);
     },
 
     async findProvider(componentName) {
       const info = await widgetHostModule.findProvider(componentName);
-      return info && toWidgetProvider(info);
+      return info && convertProviderInfo(info);
     },
 
     listWidgetIds: () => widgetHostModule.listWidgetIds(),

@@ -5,7 +5,7 @@ import type { Place, PlaceLookup, PlaceResult } from '../platform/PlaceLookup';
 
 const TOO_MANY_REQUESTS = 429;
 const DEFAULT_RETRY_AFTER_MS = 60_000;
-/** A home app runs for weeks, so one wrong header must not silence it for good. */
+/** A home app runs for weeks, so one wrong header must not suspend its lookups indefinitely. */
 const MAX_RETRY_AFTER_MS = 60 * 60_000;
 const COUNTRY_CODE_PATTERN = /^[A-Z]{2}$/;
 
@@ -31,7 +31,7 @@ async function parseResponse(response: Response): Promise<PlaceResult> {
   return isPlace(body) ? { status: 'success', place: body } : { status: 'unavailable' };
 }
 
-/** Asks the place server at `baseUrl`. Without a `baseUrl`, every lookup is `unavailable`. */
+/** Queries the place server at `baseUrl`. Without a `baseUrl`, every lookup is `unavailable`. */
 export function createHttpPlaceLookup(baseUrl: string | undefined): PlaceLookup {
   return {
     async findPlace({ latitude, longitude, language }, signal) {

@@ -9,7 +9,7 @@ interface ConsentInfo {
   privacyOptionsRequirementStatus: `${AdsConsentInfo['privacyOptionsRequirementStatus']}`;
 }
 
-function toAdConsent({ canRequestAds, status, privacyOptionsRequirementStatus }: ConsentInfo): AdConsent {
+function convertConsentInfo({ canRequestAds, status, privacyOptionsRequirementStatus }: ConsentInfo): AdConsent {
   return {
     canRequestAds,
     isFormRequired: status === 'REQUIRED',
@@ -22,17 +22,17 @@ export function createAndroidAdNetwork(): AdNetwork {
   return {
     async updateConsent() {
       const { AdsConsent } = await import('react-native-google-mobile-ads');
-      return toAdConsent(await AdsConsent.requestInfoUpdate().catch(() => AdsConsent.getConsentInfo()));
+      return convertConsentInfo(await AdsConsent.requestInfoUpdate().catch(() => AdsConsent.getConsentInfo()));
     },
 
     async showConsentForm() {
       const { AdsConsent } = await import('react-native-google-mobile-ads');
-      return toAdConsent(await AdsConsent.loadAndShowConsentFormIfRequired());
+      return convertConsentInfo(await AdsConsent.loadAndShowConsentFormIfRequired());
     },
 
     async showPrivacyOptions() {
       const { AdsConsent } = await import('react-native-google-mobile-ads');
-      return toAdConsent(await AdsConsent.showPrivacyOptionsForm());
+      return convertConsentInfo(await AdsConsent.showPrivacyOptionsForm());
     },
 
     async startSdk() {

@@ -12,7 +12,7 @@ import type { Billing, StorePurchase } from '../../platform/Billing';
 import { getErrorCode } from '../getErrorCode';
 
 /** The state `unknown` becomes `pending`, which grants nothing. */
-function toStorePurchase(purchase: Purchase): StorePurchase {
+function convertPurchase(purchase: Purchase): StorePurchase {
   return {
     productId: purchase.productId,
     // Optional in the cross-platform type. Google Play always sets it.
@@ -49,15 +49,15 @@ async function fetchPrice(productId: string): Promise<string | null> {
   return products?.[0]?.displayPrice ?? null;
 }
 
-/** Rejects if Google Play's query fails. Earlier versions of expo-iap resolved to an empty list instead. */
+/** Rejects if Google Play's query fails, so that a failure cannot be misread as an empty list. */
 async function fetchPurchases(): Promise<StorePurchase[] | null> {
-  return (await getAvailablePurchases()).map(toStorePurchase);
+  return (await getAvailablePurchases()).map(convertPurchase);
 }
 
 async function showPaymentSheet(productId: string): ReturnType<Billing['requestPurchase']> {
   const result = await requestPurchase({ request: { google: { skus: [productId] } }, type: 'in-app' });
   const [purchase] = [result].flat();
-  return purchase ? toStorePurchase(purchase) : 'refused';
+  return purchase ? convertPurchase(purchase) : 'refused';
 }
 
 export const playBilling: Billing = {
@@ -81,6 +81,6 @@ export const playBilling: Billing = {
   },
 
   async addPurchaseListener(listener) {
-    purchaseUpdatedListener((purchase) => listener(toStorePurchase(purchase)));
+    purchaseUpdatedListener((purchase) => listener(convertPurchase(purchase)));
   },
 };

@@ -3,9 +3,10 @@ import { nanoid } from 'nanoid/non-secure';
 
 import { decodeImageBase64 } from '../../platform/decodeImageBase64';
 import { MAX_IMAGE_BASE64_LENGTH, type ImageStore, type ImageWriteResult } from '../../platform/ImageStore';
+import { deleteIfPresent } from '../deleteIfPresent';
 import { getErrorCode } from '../getErrorCode';
 
-import { deleteIfPresent, getImageDirectory, getImageFile, getImageRootDirectory, IMAGE_SIZES_PX } from './imageFiles';
+import { getImageDirectory, getImageFile, getImageRootDirectory, IMAGE_SIZES_PX } from './imageFiles';
 import { saveImageSizes } from './saveImageSizes';
 
 const MAX_EXPORTED_FILE_BYTES = (MAX_IMAGE_BASE64_LENGTH / 4) * 3;

@@ -14,17 +14,11 @@ export function getImageRootDirectory(): Directory {
 
 export function getImageDirectory(imageId: string): Directory {
   if (!IMAGE_ID_PATTERN.test(imageId)) {
-    throw new RangeError('imageId must consist of letters, digits, "_" and "-"');
+    throw new RangeError(`imageId must consist of letters, digits, "_" and "-", received "${imageId}"`);
   }
   return new Directory(getImageRootDirectory(), imageId);
 }
 
 export function getImageFile(imageId: string, imageScale: number): File {
   return new File(getImageDirectory(imageId), `${imageScale}.webp`);
-}
-
-export function deleteIfPresent(entry: File | Directory): void {
-  if (entry.exists) {
-    entry.delete();
-  }
 }

@@ -14,7 +14,7 @@ const REASON_CODE_PATTERN = /^[a-z][a-zA-Z_-]*$/;
 const ERROR_CODE_PATTERN = /^[A-Z]+(_[A-Z]+)+$/;
 const ERROR_TYPE_PATTERN = /^[A-Za-z]*(Error|Exception)$/;
 
-function keepIfMatching(value: unknown, pattern: RegExp): string | undefined {
+function filterText(value: unknown, pattern: RegExp): string | undefined {
   return typeof value === 'string' && pattern.test(value) ? value : undefined;
 }
 
@@ -34,7 +34,7 @@ function filterFrames(frames: StackFrame[]): StackFrame[] {
 /** Omits the message, because libraries and Android quote their input in it. */
 function filterException({ type, mechanism, stacktrace }: Exception): Exception {
   return {
-    type: keepIfMatching(type, ERROR_TYPE_PATTERN) ?? 'Error',
+    type: filterText(type, ERROR_TYPE_PATTERN) ?? 'Error',
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
     stacktrace: stacktrace?.frames && { frames: filterFrames(stacktrace.frames) },
   };
@@ -55,7 +55,7 @@ export function filterErrorEvent(event: ErrorEvent, originalError: unknown): Err
     sdk: event.sdk,
     debug_meta: event.debug_meta,
     exception: { values: event.exception?.values?.map(filterException) },
-    tags: { errorCode: keepIfMatching(getErrorCode(originalError), ERROR_CODE_PATTERN) },
+    tags: { errorCode: filterText(getErrorCode(originalError), ERROR_CODE_PATTERN) },
     contexts: {
       device: { manufacturer: device?.manufacturer, model: device?.model },
       os: { name: os?.name, version: os?.version },
@@ -72,7 +72,7 @@ export function filterLog({ level, message, attributes }: Log): Log | null {
     level,
     message,
     attributes: {
-      reasonCode: keepIfMatching(attributes?.reasonCode, REASON_CODE_PATTERN),
+      reasonCode: filterText(attributes?.reasonCode, REASON_CODE_PATTERN),
       'sentry.release': attributes?.['sentry.release'],
       'sentry.environment': attributes?.['sentry.environment'],
     },

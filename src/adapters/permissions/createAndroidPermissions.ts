@@ -1,7 +1,6 @@
-import { platformApiLevel } from 'expo-device';
-
 import { permissionsModule } from '../../../modules/car-dock/src/PermissionsModule';
 import type { PermissionName, Permissions } from '../../platform/Permissions';
+import { getApiLevel } from '../getApiLevel';
 
 import { createRuntimePermissionHandler } from './createRuntimePermissionHandler';
 import type { PermissionHandler } from './PermissionHandler';
@@ -55,8 +54,7 @@ function createHandlers(apiLevel: number): Record<PermissionName, PermissionHand
 }
 
 export function createAndroidPermissions(): Permissions {
-  // `platformApiLevel` is null only on other operating systems.
-  const handlers = createHandlers(platformApiLevel ?? 0);
+  const handlers = createHandlers(getApiLevel());
 
   return {
     getStatus: (name) => handlers[name].getStatus(),

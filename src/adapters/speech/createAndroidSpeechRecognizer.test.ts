@@ -1,9 +1,10 @@
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
 import { mockNativeModule } from '../../../tests/support/mockNativeModule';
 
 import { createAndroidSpeechRecognizer } from './createAndroidSpeechRecognizer';
 
+jest.mock('expo-device', () => ({ platformApiLevel: null }));
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: jest
     .requireActual('../../../tests/support/mockNativeModule')
@@ -13,7 +14,7 @@ jest.mock('expo-speech-recognition', () => ({
 const OPTIONS = { locale: 'de-DE', isOnDevice: true, switchLocales: ['en-US', 'de-DE'], biasingPhrases: ['fertig'] };
 
 function mockRecognizer(apiLevel: number, functions: object) {
-  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+  jest.requireMock('expo-device').platformApiLevel = apiLevel;
   return mockNativeModule('ExpoSpeechRecognition', functions);
 }
 

@@ -1,15 +1,16 @@
 import { withTimeout } from 'es-toolkit/promise';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
 import type { SpeechRecognizer } from '../../platform/SpeechRecognizer';
+import { getApiLevel } from '../getApiLevel';
 
 import { buildStartOptions } from './buildStartOptions';
 import { startNativeRecognition } from './startNativeRecognition';
 
 const PACK_DOWNLOAD_API_LEVEL = 33;
 
-/** The package settles the query only when the recognition service answers, and listening waits for it. */
+/** The package settles the query only when the recognition service responds, and listening waits for it. */
 const LOCALE_QUERY_TIMEOUT_MS = 3_000;
 
 async function listOfflineLocales(): Promise<string[]> {
@@ -27,10 +28,7 @@ async function listOfflineLocales(): Promise<string[]> {
 
 async function downloadOfflinePack(locale: string): Promise<void> {
   // Without an on-device recognizer, the package's download throws on the main thread and crashes the app.
-  if (
-    Number(Platform.Version) < PACK_DOWNLOAD_API_LEVEL ||
-    !ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()
-  ) {
+  if (getApiLevel() < PACK_DOWNLOAD_API_LEVEL || !ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()) {
     await Linking.sendIntent('android.settings.VOICE_INPUT_SETTINGS');
     return;
   }
@@ -44,7 +42,7 @@ export function createAndroidSpeechRecognizer(): SpeechRecognizer {
       offlineLocales: await listOfflineLocales(),
     }),
     startRecognition: (options, listener) =>
-      startNativeRecognition(buildStartOptions(options, Number(Platform.Version)), listener),
+      startNativeRecognition(buildStartOptions(options, getApiLevel()), listener),
     downloadOfflinePack,
   };
 }

@@ -24,7 +24,7 @@ export interface SetupRepository {
   undoStore: ReadonlyStore<UndoRecord | null>;
   loadState: () => Promise<void>;
   getSetup: () => Setup;
-  /** Stores the current setup as the undo record, in place of an earlier one. */
+  /** Stores the current setup as the undo record, replacing an earlier one. */
   replaceSetup: (setup: Setup) => Promise<boolean>;
   restorePreviousSetup: () => Promise<boolean>;
 }

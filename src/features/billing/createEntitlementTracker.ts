@@ -20,15 +20,15 @@ import {
 import { waitForStore } from './waitForStore';
 
 export interface ProState extends EntitlementState {
-  /** False until the store has answered, failed or timed out once in this process. */
+  /** False until the store has responded, failed or timed out once in this process. */
   isChecked: boolean;
 }
 
-/** Keeps the cached entitlement in step with the store. Only `loadState` can reject. */
+/** Synchronizes the cached entitlement with the store. Only `loadState` can reject. */
 interface EntitlementTracker {
   store: ReadonlyStore<ProState>;
   loadState: () => Promise<void>;
-  /** Resolves to whether the store answered in time. A late answer is still applied. */
+  /** Resolves to whether the store responded in time. A late response is still applied. */
   checkPurchases: () => Promise<boolean>;
   /** Applies a purchase that the store has just reported. */
   recordPurchase: (purchase: StorePurchase) => Promise<void>;
@@ -78,7 +78,7 @@ export function createEntitlementTracker(dependencies: TrackerDependencies): Ent
     await errors.runGuarded(() => updateState(applyPurchases(store.getState(), purchases, Date.now())));
   }
 
-  /** Offline, the store can answer only from its cache, which may have been cleared. That proves no refund. */
+  /** Offline, the store responds from its cache, which may have been cleared, so a list without Pro gives null. */
   async function listReliablePurchases(): Promise<StorePurchase[] | null> {
     const purchases = await billing.listPurchases();
     return purchases?.some(isProPurchase) || (await connectivity.isOnline()) ? purchases : null;
@@ -87,7 +87,7 @@ export function createEntitlementTracker(dependencies: TrackerDependencies): Ent
   async function queryPurchases(): Promise<boolean> {
     const purchaseCountAtStart = recordedPurchaseCount;
     const purchases = await errors.runGuarded(listReliablePurchases);
-    // A list that was requested before a purchase completed would read as its refund.
+    // A list that was requested before a purchase completed would be misread as its refund.
     if (purchases && recordedPurchaseCount === purchaseCountAtStart) {
       await handlePurchases(purchases);
     }
@@ -95,11 +95,11 @@ export function createEntitlementTracker(dependencies: TrackerDependencies): Ent
   }
 
   async function checkPurchases(): Promise<boolean> {
-    const isAnswered = (await waitForStore(queryPurchases(), scheduler)) ?? false;
-    if (!isAnswered) {
+    const hasResponded = (await waitForStore(queryPurchases(), scheduler)) ?? false;
+    if (!hasResponded) {
       await errors.runGuarded(() => updateState(applyStoreFailure(store.getState(), Date.now())));
     }
-    return isAnswered;
+    return hasResponded;
   }
 
   async function recordPurchase(purchase: StorePurchase): Promise<void> {

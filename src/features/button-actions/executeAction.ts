@@ -34,7 +34,7 @@ async function startVoiceCommand({ intentLauncher, notices }: ActionDependencies
   }
 }
 
-/** The access is missing if the button was imported, or if the user has withdrawn it. */
+/** The access is missing if the button was imported, or if the user has revoked it. */
 function offerMediaAccess({ notices, permissions }: ActionDependencies): void {
   if (!permissions.isGranted('notificationAccess')) {
     notices.showNotice({
@@ -44,7 +44,7 @@ function offerMediaAccess({ notices, permissions }: ActionDependencies): void {
   }
 }
 
-/** Hands the button's action to the service that performs it. */
+/** Dispatches the button's action to the service that performs it. */
 export async function executeAction(button: Button, dependencies: ActionDependencies): Promise<void> {
   const { action, formatOverrides } = button;
   const { apps, audio, dial, media, navigation, shortcuts, theme, widgets, exitApp } = dependencies;

@@ -1,3 +1,5 @@
+import { isPlainObject } from 'es-toolkit/predicate';
+
 import { DISPLAY_TYPES } from '../displays/DisplayType';
 
 /** The action types that carry no further data. */
@@ -45,7 +47,10 @@ const TARGET_FIELDS: Record<Exclude<ActionType, SimpleActionType>, readonly stri
 };
 
 /** Checks a stored action's type and required fields. Backup files get a stricter validation of their own. */
-export function isButtonAction(value: Record<string, unknown>): value is ButtonAction {
+export function isButtonAction(value: unknown): value is ButtonAction {
+  if (!isPlainObject(value)) {
+    return false;
+  }
   const targetFields = Object.entries(TARGET_FIELDS).find(([type]) => type === value.type)?.[1];
   return targetFields
     ? targetFields.every((field) => typeof value[field] === 'string')

@@ -26,8 +26,8 @@ function getTileLength(gridLength: number, tileCount: number): number {
   return (gridLength - GRID_GAP * (tileCount + 1)) / tileCount;
 }
 
-/** Rates the smallest tile that `rowCount` yields. A tile below `MIN_TILE_SIZE` loses to every tile that meets it. */
-function rateRowCount(rowCount: number, slotCount: number, gridSize: Size): number {
+/** Scores the smallest tile that `rowCount` yields. The score is negative for a tile below `MIN_TILE_SIZE`. */
+function scoreRowCount(rowCount: number, slotCount: number, gridSize: Size): number {
   const width = getTileLength(gridSize.width, Math.ceil(slotCount / rowCount));
   const height = getTileLength(gridSize.height, rowCount);
   const shortSide = Math.min(width, height);
@@ -39,7 +39,7 @@ function rateRowCount(rowCount: number, slotCount: number, gridSize: Size): numb
  * evenly, the lower rows hold one tile fewer, and wider ones.
  */
 export function calculateSlotFrames(slotCount: number, gridSize: Size): Frame[] {
-  const rowCount = maxBy(range(1, slotCount + 1), (count) => rateRowCount(count, slotCount, gridSize)) ?? 1;
+  const rowCount = maxBy(range(1, slotCount + 1), (count) => scoreRowCount(count, slotCount, gridSize)) ?? 1;
   const height = getTileLength(gridSize.height, rowCount);
 
   return range(rowCount).flatMap((rowIndex) => {

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import type { Button } from '../../../features/buttons/Button';
 import type { Frame } from '../../../features/buttons/gridLayout';
-import { getPinId } from '../../../features/shortcuts/createPinRecord';
+import { formatShortcutKey } from '../../../features/shortcuts/createShortcutIcons';
 import type { ShortcutKey } from '../../../platform/ShortcutHost';
 import { useServices } from '../../../services/ServicesContext';
 
@@ -23,7 +23,7 @@ export function AppShortcutTile({ button, shortcut, frame }: Props): ReactNode {
   const { t } = useLingui();
   const { permissions, pinRecord } = useServices();
   const hasHomeRole = useStore(permissions.store, (statuses) => statuses.homeRole === 'granted');
-  const isPinned = useStore(pinRecord.store, (pinIds) => pinIds.includes(getPinId(shortcut)));
+  const isPinned = useStore(pinRecord.store, (pinIds) => pinIds.includes(formatShortcutKey(shortcut)));
   if (hasHomeRole || isPinned) {
     return <AssignedTile button={button} frame={frame} />;
   }
