@@ -42,6 +42,7 @@ test.each([
   { name: 'Sentry', moduleName: '@sentry/react-native' },
   { name: 'the set-up screens', moduleName: 'SettingsScreen.tsx' },
   { name: 'the reorderable list', moduleName: 'react-native-reorderable-list' },
+  { name: 'the built-in icons', moduleName: 'builtInIcons.ts' },
   { name: 'the image picker', moduleName: 'expo-image-picker' },
   { name: 'image resizing', moduleName: 'expo-image-manipulator' },
   { name: 'the document picker', moduleName: 'expo-document-picker' },
