@@ -6,7 +6,7 @@ interface Dependencies {
   permissions: PermissionService;
 }
 
-/** Nothing lies behind the home app, so it leaves by opening another launcher, or the settings page to choose one. */
+/** The home app has no task behind it, so it opens another launcher, or else the settings page to choose one. */
 export async function leaveApp({ homeScreen, permissions }: Dependencies): Promise<void> {
   if (!permissions.isGranted('homeRole')) {
     await homeScreen.moveTaskToBack();

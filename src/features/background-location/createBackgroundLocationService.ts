@@ -14,7 +14,7 @@ import type { TripService } from '../trip/createTripService';
 
 /** In dock mode, keeps the location watch running behind other apps while the trip or the speed alert needs it. */
 export interface BackgroundLocationService {
-  /** Also stops a session that an earlier process has left behind. */
+  /** Also stops a session that an earlier process has orphaned. */
   startService: () => void;
 }
 

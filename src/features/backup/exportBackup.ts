@@ -4,6 +4,7 @@ import type { DeviceInfo } from '../../platform/DeviceInfo';
 import type { DocumentExchange } from '../../platform/DocumentExchange';
 import type { ImageStore } from '../../platform/ImageStore';
 import type { Button, ButtonImage } from '../buttons/Button';
+import { padToTwoDigits } from '../displays/clockFormats';
 
 import {
   BACKUP_FORMAT,
@@ -24,7 +25,7 @@ async function embedImage(image: ButtonImage, imageStore: ImageStore): Promise<B
   if (image.kind !== 'gallery') {
     return image;
   }
-  // An image that is already lost must not prevent a backup of everything else.
+  // A missing image file must not fail the export.
   const base64 = await imageStore.readImageBase64(image.imageId);
   return base64 === null ? { kind: 'default' } : { kind: 'gallery', base64 };
 }
@@ -40,7 +41,7 @@ async function createBackupButton(button: Button, imageStore: ImageStore): Promi
 /** Uses the local date, in an order that sorts by age. */
 function buildFileName(date: Date): string {
   const dateParts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
-  return `car-dock-backup-${dateParts.map((part) => String(part).padStart(2, '0')).join('-')}.json`;
+  return `car-dock-backup-${dateParts.map(padToTwoDigits).join('-')}.json`;
 }
 
 export async function exportBackup(setup: Setup, dependencies: ExportDependencies): Promise<void> {

@@ -1,7 +1,7 @@
 import { isEqual, isNumber, isPlainObject, isString } from 'es-toolkit/predicate';
 
-import { isButtonImage, type Button, type ButtonImage } from '../buttons/Button';
-import { isButtonAction, type ButtonAction } from '../buttons/ButtonAction';
+import { isButtonImage, type Button } from '../buttons/Button';
+import { isButtonAction } from '../buttons/ButtonAction';
 import { pickValidSettings } from '../settings/pickValidSettings';
 import type { Settings } from '../settings/Settings';
 import { hasFields, isArrayOf, isNullOr } from '../storage/typeGuards';
@@ -9,7 +9,7 @@ import { COLOR_ELEMENTS, type ThemeColors } from '../theme/ThemeColors';
 
 import type { Setup } from './format/Backup';
 
-/** Allows missing settings, because the app may have gained some since `value` was stored. */
+/** Allows missing settings, because the app may have added some since `value` was stored. */
 function hasValidSettings(value: unknown): value is Settings {
   return isPlainObject(value) && isEqual(pickValidSettings(value), value);
 }
@@ -22,9 +22,9 @@ const isButton = hasFields<Button>({
   id: isString,
   pageIndex: isNumber,
   slotIndex: isNumber,
-  action: (value): value is ButtonAction => isPlainObject(value) && isButtonAction(value),
+  action: isButtonAction,
   label: isNullOr(isString),
-  image: (value): value is ButtonImage => isPlainObject(value) && isButtonImage(value),
+  image: isButtonImage,
   formatOverrides: hasValidSettings,
   updatedAtMs: isNumber,
 });

@@ -50,8 +50,8 @@ async function writeImages(
 }
 
 /**
- * Writes the images under new ids, then commits all rows in one transaction, so the old setup stays whole until the
- * new one is. After a failure, the image cleanup deletes what was written. Rejects if an image cannot be stored.
+ * Writes the images under new ids, then commits all rows in one transaction, so that a failure leaves the current
+ * setup intact. The resource cleanup then deletes the written images. Rejects if an image cannot be stored.
  */
 export async function restoreBackup(
   backup: Backup,
@@ -59,15 +59,12 @@ export async function restoreBackup(
 ): Promise<ImportResult> {
   const { settings, colors } = backup;
   const importedButtons = backup.buttons.map(createImportedButton);
-  const releaseButtons = buttons.retainButtons(importedButtons);
-  try {
+  return buttons.runWithRetainedButtons(importedButtons, async () => {
     const damagedPosition = await writeImages(backup, importedButtons, imageStore);
     if (damagedPosition) {
       return { kind: 'invalid', problem: { code: 'damagedImage', position: damagedPosition } };
     }
     const isCommitted = await repository.replaceSetup({ settings, colors, buttons: importedButtons });
     return { kind: isCommitted ? 'imported' : 'saveFailed' };
-  } finally {
-    releaseButtons();
-  }
+  });
 }

@@ -6,7 +6,7 @@ import type { ShortcutHost } from '../../platform/ShortcutHost';
 import { isVisiblePosition } from '../buttons/buttonLayout';
 import type { SettingsService } from '../settings/createSettingsService';
 import { applyDeviceCap, type DeviceCap } from '../settings/deviceCap';
-import { vetIntent } from '../shortcuts/vetIntent';
+import { classifyIntent } from '../shortcuts/classifyIntent';
 
 import type { Backup, BackupAction, BackupButton } from './format/Backup';
 
@@ -57,9 +57,9 @@ async function listMissingAppNames({ buttons, settings }: Backup, shortcutHost: 
 }
 
 function findIntentTarget(intent: IntentDescription): Target | null {
-  const verdict = vetIntent(intent);
-  if (verdict.kind === 'dial') {
-    return { kind: 'phoneNumber', address: verdict.phoneNumber };
+  const classification = classifyIntent(intent);
+  if (classification.kind === 'dial') {
+    return { kind: 'phoneNumber', address: classification.phoneNumber };
   }
   const host = WEBSITE_HOST_PATTERN.exec([intent.dataScheme, intent.dataSchemeSpecificPart].join(':'))?.[1];
   return host ? { kind: 'website', address: host } : null;

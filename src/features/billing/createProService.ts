@@ -1,3 +1,4 @@
+import { scheduleInterval } from '../../platform/scheduleInterval';
 import type { CancelTimeout } from '../../platform/Scheduler';
 import type { LifecycleService } from '../lifecycle/createLifecycleService';
 import type { NavigationService } from '../navigation/createNavigationService';
@@ -18,7 +19,7 @@ const UNVERIFIED_RETRY_INTERVAL_MS = 30_000;
 export interface ProService {
   store: ReadonlyStore<ProState>;
   loadState: () => Promise<void>;
-  /** Checks the purchase each time the app comes to the front. */
+  /** Checks the purchase each time the app enters the foreground. */
   startService: () => void;
   /** Returns the store's localized price, or null if it is unavailable. */
   getPrice: () => Promise<string | null>;
@@ -61,12 +62,7 @@ export function createProService(dependencies: Dependencies): ProService {
   }
 
   function scheduleRetries(): CancelTimeout {
-    let cancelRetry = scheduler.scheduleTimeout(retryCheck, UNVERIFIED_RETRY_INTERVAL_MS);
-    function retryCheck(): void {
-      cancelRetry = scheduler.scheduleTimeout(retryCheck, UNVERIFIED_RETRY_INTERVAL_MS);
-      void checkPurchases();
-    }
-    return () => cancelRetry();
+    return scheduleInterval(() => void checkPurchases(), UNVERIFIED_RETRY_INTERVAL_MS, scheduler);
   }
 
   function startService(): void {

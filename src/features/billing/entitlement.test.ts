@@ -45,11 +45,11 @@ test('a pending purchase grants nothing', () => {
   expect(state).toEqual({ entitlement: null, status: 'pending' });
 });
 
-test('an answer without the purchase is a refund', () => {
+test('a response without the purchase is a refund', () => {
   expect(applyPurchases(ACTIVE_STATE, [], 0)).toEqual(FREE_STATE);
 });
 
-test('an answer that lists the paid purchase in another state is no refund', () => {
+test('a response that lists the paid purchase in another state is no refund', () => {
   expect(applyPurchases(ACTIVE_STATE, [{ ...PURCHASE, state: 'pending' }], 0)).toEqual(ACTIVE_STATE);
 });
 
@@ -86,7 +86,7 @@ test('no series of checks grants Pro without a paid purchase of it', () => {
   );
 });
 
-test('one answer with the paid purchase activates Pro after any series of checks', () => {
+test('one response with the paid purchase activates Pro after any series of checks', () => {
   fc.assert(
     fc.property(checksArbitrary, (checks) => {
       expect(applyPurchases(applyChecks(FREE_STATE, checks), [PURCHASE], 0)).toEqual(ACTIVE_STATE);

@@ -1,3 +1,4 @@
+import { isPlainObject } from 'es-toolkit/predicate';
 import { nanoid } from 'nanoid/non-secure';
 
 import type { DisplayFormats } from '../settings/Settings';
@@ -11,8 +12,8 @@ export interface SlotPosition {
   slotIndex: number;
 }
 
+/** `default` stands for the app's icon, or for the built-in icon of the action type. */
 export type ButtonImage =
-  // The app's icon, or the built-in icon of the action type.
   { kind: 'default' } | { kind: 'icon'; iconName: IconName } | { kind: 'gallery'; imageId: string };
 
 export interface Button extends SlotPosition {
@@ -44,7 +45,10 @@ export function getImageId({ image }: Button): string | null {
   return image.kind === 'gallery' ? image.imageId : null;
 }
 
-export function isButtonImage(value: Record<string, unknown>): value is ButtonImage {
+export function isButtonImage(value: unknown): value is ButtonImage {
+  if (!isPlainObject(value)) {
+    return false;
+  }
   return (
     value.kind === 'default' ||
     (value.kind === 'icon' && ICON_NAMES.some((iconName) => iconName === value.iconName)) ||

@@ -6,8 +6,8 @@ import type { Button, SlotPosition } from './Button';
 
 export type SlotCounts = Pick<Settings, 'pageCount' | 'buttonsPerPage'>;
 
-export function isSamePosition(left: SlotPosition, right: SlotPosition): boolean {
-  return left.pageIndex === right.pageIndex && left.slotIndex === right.slotIndex;
+export function isSamePosition(first: SlotPosition, second: SlotPosition): boolean {
+  return first.pageIndex === second.pageIndex && first.slotIndex === second.slotIndex;
 }
 
 /** A button beyond the current counts is hidden but stays stored. */
@@ -17,6 +17,10 @@ export function isVisiblePosition(position: SlotPosition, { pageCount, buttonsPe
 
 export function findButton(buttons: readonly Button[], position: SlotPosition): Button | undefined {
   return buttons.find((button) => isSamePosition(button, position));
+}
+
+export function findButtonById(buttons: readonly Button[], buttonId: string): Button | undefined {
+  return buttons.find((button) => button.id === buttonId);
 }
 
 /** Returns `buttons` with `button` added, replacing the button at its position. */

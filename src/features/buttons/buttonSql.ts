@@ -9,7 +9,9 @@ export const SELECT_BUTTONS: SqlStatement = { sql: 'SELECT * FROM buttons' };
 function parseJsonObject(row: SqlRow, columnName: string): Record<string, unknown> {
   const value: unknown = JSON.parse(String(row[columnName]));
   if (typeof value !== 'object' || value === null) {
-    throw new TypeError(`${columnName} of button ${String(row.id)} must be a JSON object`);
+    throw new TypeError(
+      `${columnName} of button ${String(row.id)} must be a JSON object, received ${JSON.stringify(value)}`,
+    );
   }
   return value as Record<string, unknown>;
 }
@@ -18,7 +20,9 @@ function parseJsonObject(row: SqlRow, columnName: string): Record<string, unknow
 export function parseButtonRow(row: SqlRow): Button {
   const action = parseJsonObject(row, 'action_json');
   if (!isButtonAction(action)) {
-    throw new TypeError(`action_json of button ${String(row.id)} has an unknown type or lacks a required field`);
+    throw new TypeError(
+      `action_json of button ${String(row.id)} has an unknown type or lacks a required field, received type ${JSON.stringify(action.type)}`,
+    );
   }
   const image = parseJsonObject(row, 'image_json');
   return {

@@ -55,31 +55,30 @@ export function createButtonDraft(originalButton: Button, dependencies: DraftDep
 
   async function pickGalleryImage(): Promise<void> {
     const image = { kind: 'gallery', imageId: nanoid() } as const;
-    const releaseButtons = buttons.retainButtons([{ ...originalButton, image }]);
-    store.setState({ isPickingImage: true });
-    const result = await errors.runGuarded(() => imageStore.pickImage(image.imageId), 'actionFailed');
-    store.setState({ isPickingImage: false });
-    if (result === 'saved') {
-      updateDraft({ image });
-    } else if (result === 'unreadable') {
-      notices.showNotice({ code: 'imageUnreadable' });
-    }
-    releaseButtons();
+    await buttons.runWithRetainedButtons([{ ...originalButton, image }], async () => {
+      store.setState({ isPickingImage: true });
+      const result = await errors.runGuarded(() => imageStore.pickImage(image.imageId), 'actionFailed');
+      store.setState({ isPickingImage: false });
+      if (result === 'saved') {
+        updateDraft({ image });
+      } else if (result === 'unreadable') {
+        notices.showNotice({ code: 'imageUnreadable' });
+      }
+    });
   }
 
-  async function saveDraft(): Promise<boolean> {
+  function saveDraft(): Promise<boolean> {
     // Only the edits are written, because the button may have moved since the draft was created.
     const { id, action, label, image, formatOverrides } = getDraftButton();
     // An unedited action is left out, because a widget may have been bound to a new id in the meantime.
     const actionEdit = action === originalButton.action ? {} : { action };
     const edits = { ...actionEdit, label: label?.trim() ?? null, image, formatOverrides, updatedAtMs: Date.now() };
     // The editor may close, and release the draft, before the write is committed.
-    const releaseButtons = buttons.retainButtons([getDraftButton()]);
-    const isCommitted = await buttons.updateButtons((storedButtons) =>
-      storedButtons.map((button) => (button.id === id ? { ...button, ...edits } : button)),
+    return buttons.runWithRetainedButtons([getDraftButton()], () =>
+      buttons.updateButtons((storedButtons) =>
+        storedButtons.map((button) => (button.id === id ? { ...button, ...edits } : button)),
+      ),
     );
-    releaseButtons();
-    return isCommitted;
   }
 
   return { store, retainDraft, updateDraft, pickGalleryImage, saveDraft };

@@ -1,7 +1,7 @@
 import type { SettingsService } from '../settings/createSettingsService';
 
 import { getImageId, type Button } from './Button';
-import { findFreePosition } from './buttonLayout';
+import { findButtonById, findFreePosition } from './buttonLayout';
 import { createButtonDraft, type ButtonDraft, type DraftDependencies } from './createButtonDraft';
 import { startResourceCleanup } from './startResourceCleanup';
 
@@ -40,7 +40,7 @@ export function createButtonEditorService(dependencies: Dependencies): ButtonEdi
   }
 
   async function clearButton(buttonId: string): Promise<boolean> {
-    const button = buttons.store.getState().buttons.find(({ id }) => id === buttonId);
+    const button = findButtonById(buttons.store.getState().buttons, buttonId);
     if (!button) {
       return false;
     }

@@ -44,6 +44,10 @@ export interface ButtonService {
    * creating its resource. An undo that survives a restart retains its buttons again in its `loadState`.
    */
   retainButtons: (buttons: readonly Button[]) => ReleaseButtons;
+  /** Retains `buttons` until `task` has settled. */
+  runWithRetainedButtons: <Result>(buttons: readonly Button[], task: () => Promise<Result>) => Promise<Result>;
+  /** Lists the stored and the retained buttons. The result changes with `store` and with `retentionStore`. */
+  listReferencedButtons: () => Button[];
 }
 
 interface Dependencies {
@@ -92,6 +96,22 @@ export function createButtonService({ notices, storage }: Dependencies): ButtonS
     return () => retentionStore.setState(({ buttonLists }) => ({ buttonLists: without(buttonLists, buttonList) }));
   }
 
+  async function runWithRetainedButtons<Result>(
+    buttons: readonly Button[],
+    task: () => Promise<Result>,
+  ): Promise<Result> {
+    const releaseButtons = retainButtons(buttons);
+    try {
+      return await task();
+    } finally {
+      releaseButtons();
+    }
+  }
+
+  function listReferencedButtons(): Button[] {
+    return [...store.getState().buttons, ...retentionStore.getState().buttonLists.flat()];
+  }
+
   return {
     store,
     retentionStore,
@@ -101,5 +121,7 @@ export function createButtonService({ notices, storage }: Dependencies): ButtonS
     assignButton,
     prepareWrite,
     retainButtons,
+    runWithRetainedButtons,
+    listReferencedButtons,
   };
 }

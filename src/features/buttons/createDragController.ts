@@ -1,16 +1,17 @@
 import { createStore } from 'zustand/vanilla';
 
+import { scheduleInterval } from '../../platform/scheduleInterval';
 import type { CancelTimeout, Scheduler } from '../../platform/Scheduler';
 import type { NavigationService } from '../navigation/createNavigationService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 
 import type { Button } from './Button';
 import { swapSlots } from './buttonArrangement';
-import { isSamePosition } from './buttonLayout';
+import { findButtonById, isSamePosition } from './buttonLayout';
 import type { ButtonService } from './createButtonService';
 
 /** Long enough to drop on a tile at the edge without turning the page. */
-const PAGE_TURN_DELAY_MS = 700;
+const PAGE_TURN_INTERVAL_MS = 700;
 
 /** -1 at the left edge, 1 at the right edge and 0 elsewhere. */
 export type EdgeDirection = -1 | 0 | 1;
@@ -23,7 +24,7 @@ interface DragState {
 export interface DragController {
   store: ReadonlyStore<DragState>;
   startDrag: (buttonId: string) => void;
-  /** Turns one page in `direction` every `PAGE_TURN_DELAY_MS`, until the direction is 0 or the drag ends. */
+  /** Turns one page in `direction` every `PAGE_TURN_INTERVAL_MS`, until the direction is 0 or the drag ends. */
   setEdgeDirection: (direction: EdgeDirection) => void;
   /** Swaps the dragged button with `slotIndex` of the current page. Null cancels and returns to its page. */
   endDrag: (slotIndex: number | null) => Promise<void>;
@@ -40,16 +41,17 @@ export function createDragController({ scheduler, buttons, navigation }: Depende
   let cancelPageTurn: CancelTimeout | undefined;
 
   function startDrag(buttonId: string): void {
-    store.setState({ draggedButton: buttons.store.getState().buttons.find(({ id }) => id === buttonId) ?? null });
+    store.setState({ draggedButton: findButtonById(buttons.store.getState().buttons, buttonId) ?? null });
+  }
+
+  function turnPage(direction: EdgeDirection): void {
+    navigation.showPage(navigation.store.getState().pageIndex + direction);
   }
 
   function setEdgeDirection(direction: EdgeDirection): void {
     cancelPageTurn?.();
     if (direction !== 0) {
-      cancelPageTurn = scheduler.scheduleTimeout(() => {
-        navigation.showPage(navigation.store.getState().pageIndex + direction);
-        setEdgeDirection(direction);
-      }, PAGE_TURN_DELAY_MS);
+      cancelPageTurn = scheduleInterval(() => turnPage(direction), PAGE_TURN_INTERVAL_MS, scheduler);
     }
   }
 

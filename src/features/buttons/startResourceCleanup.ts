@@ -19,7 +19,7 @@ interface Dependencies {
 }
 
 /**
- * Deletes each resource once no stored or retained button refers to it, and those that an earlier process left behind.
+ * Deletes each resource once no stored or retained button refers to it, and those that an earlier process orphaned.
  * Call it after every `loadState`, so that a stored undo has retained its buttons.
  */
 export async function startResourceCleanup<Id>(
@@ -28,13 +28,15 @@ export async function startResourceCleanup<Id>(
 ): Promise<void> {
   const trackedIds = new Set<Id>();
 
-  function getReferencedIds(): Id[] {
-    const allButtons = [...buttons.store.getState().buttons, ...buttons.retentionStore.getState().buttonLists.flat()];
-    return allButtons.map(getResourceId).filter((id) => id !== null);
+  function listReferencedIds(): Id[] {
+    return buttons
+      .listReferencedButtons()
+      .map(getResourceId)
+      .filter((id) => id !== null);
   }
 
   function deleteUnreferencedResources(): void {
-    for (const id of difference([...trackedIds], getReferencedIds())) {
+    for (const id of difference([...trackedIds], listReferencedIds())) {
       trackedIds.delete(id);
       void errors.runGuarded(() => deleteResource(id));
     }
@@ -46,7 +48,7 @@ export async function startResourceCleanup<Id>(
     queueMicrotask(deleteUnreferencedResources);
   }
 
-  buttons.store.subscribe(() => trackIds(getReferencedIds()));
-  buttons.retentionStore.subscribe(() => trackIds(getReferencedIds()));
-  trackIds(buttons.mayHaveUnreadableButtons() ? getReferencedIds() : await listResourceIds());
+  buttons.store.subscribe(() => trackIds(listReferencedIds()));
+  buttons.retentionStore.subscribe(() => trackIds(listReferencedIds()));
+  trackIds(buttons.mayHaveUnreadableButtons() ? listReferencedIds() : await listResourceIds());
 }

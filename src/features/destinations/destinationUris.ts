@@ -1,6 +1,6 @@
 import type { Destination } from './parseDestination';
 
-/** About 10 cm. A fixed count also keeps tiny values out of exponent notation. */
+/** About 10 cm. A fixed count also prevents exponent notation for values near 0. */
 const COORDINATE_DECIMAL_COUNT = 6;
 
 function encodeDestination(destination: Destination): string {

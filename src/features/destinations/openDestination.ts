@@ -9,7 +9,7 @@ interface Dependencies {
   notices: NoticeService;
 }
 
-/** Hands `text`, an address or coordinates, to the phone's default navigation app. */
+/** Opens `text`, an address or coordinates, in the phone's default navigation app. */
 export async function openDestination(text: string, { intentLauncher, notices }: Dependencies): Promise<void> {
   const destination = parseDestination(text);
   if (!destination) {

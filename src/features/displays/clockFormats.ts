@@ -1,6 +1,6 @@
 import type { ClockFormat, DateStyle } from '../settings/Settings';
 
-function padToTwoDigits(value: number): string {
+export function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 

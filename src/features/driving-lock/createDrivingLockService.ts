@@ -24,7 +24,7 @@ interface DrivingLockState {
 export interface DrivingLockService {
   store: ReadonlyStore<DrivingLockState>;
   startService: () => void;
-  /** Lifts the lock until the user leaves the set-up screens. */
+  /** Suspends the lock until the user leaves the set-up screens. */
   confirmPassenger: () => void;
 }
 
@@ -79,7 +79,7 @@ export function createDrivingLockService(dependencies: Dependencies): DrivingLoc
 
   function startService(): void {
     runStoreEffect([settings.store], isEnabled, (isOn) => (isOn ? watchSpeed() : undefined));
-    // Set-up screens need the speed too, to lock when the car pulls away and to unlock when it stops.
+    // Set-up screens need the speed too, to lock when the car starts moving and to unlock when it stops.
     runStoreEffect(
       [lifecycle.store, settings.store],
       () => isEnabled() && lifecycle.store.getState().isForeground,

@@ -1,15 +1,14 @@
 import type { LocationFix } from '../../platform/LocationSource';
 import type { GpsValues } from '../displays/formatDisplayValue';
 
+import type { Coordinates } from './Coordinates';
 import { getGeoidHeightM } from './getGeoidHeightM';
 
 /** 540 km/h. A higher speed is a receiver error. */
 export const MAX_PLAUSIBLE_SPEED_MPS = 150;
 
 /** A validated fix. */
-export interface Reading extends GpsValues {
-  latitude: number;
-  longitude: number;
+export interface Reading extends Coordinates, GpsValues {
   accuracyM: number | null;
   /** When the fix was taken, in milliseconds since the Unix epoch. */
   timestampMs: number;

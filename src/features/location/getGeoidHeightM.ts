@@ -7,6 +7,7 @@ function interpolateAt(index: number, getValue: (integerIndex: number) => number
   return lowerValue + (getValue(Math.ceil(index)) - lowerValue) * (index % 1);
 }
 
+/** Each row is the Base64 of one signed byte for each column. */
 function getGridHeightM(rowIndex: number, columnIndex: number): number {
   const byte = atob(geoidGrid[rowIndex] ?? '').charCodeAt(columnIndex);
   return byte > 127 ? byte - 256 : byte;

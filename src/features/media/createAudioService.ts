@@ -7,7 +7,7 @@ import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { NoticeService } from '../notices/createNoticeService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 
-/** The time that Android gets to change the audio route before the request counts as refused. */
+/** If Android has not changed the audio route within this time, the request counts as refused. */
 const SPEAKER_TIMEOUT_MS = 1_000;
 
 interface AudioState {

@@ -21,8 +21,7 @@ export function selectActiveSession(
     return null;
   }
   // A session with a higher priority and a later update has played while no listener was running.
-  return (
-    sessions.find((session) => session.updatedAtMs > lastPlayedSession.updatedAtMs || session === lastPlayedSession) ??
-    null
-  );
+  const higherPrioritySessions = sessions.slice(0, sessions.indexOf(lastPlayedSession));
+  const newerSession = higherPrioritySessions.find((session) => session.updatedAtMs > lastPlayedSession.updatedAtMs);
+  return newerSession ?? lastPlayedSession;
 }

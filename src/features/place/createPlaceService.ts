@@ -1,11 +1,11 @@
-import { round } from 'es-toolkit/math';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import type { PlaceLookup, PlaceResult } from '../../platform/PlaceLookup';
 import type { Scheduler } from '../../platform/Scheduler';
+import type { Coordinates } from '../location/Coordinates';
 import type { LocationService } from '../location/createLocationService';
-import type { Coordinates } from '../location/getDistanceM';
+import { roundCoordinates } from '../location/roundCoordinates';
 import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { SettingsService } from '../settings/createSettingsService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
@@ -35,17 +35,16 @@ export function createPlaceService({ placeLookup, scheduler, errors, location, s
   const runInOrder = pLimit(1);
   let lastPosition: Coordinates | null = null;
   let lastRequest: PlaceRequest | null = null;
-  let answeredRequest: PlaceRequest | null = null;
+  let resolvedRequest: PlaceRequest | null = null;
   let requestCount = 0;
   let appliedRequestNumber = 0;
   let rateLimitEndMs = 0;
 
   async function fetchResult({ position, language }: PlaceRequest): Promise<PlaceResult> {
-    const latitude = round(position.latitude, COORDINATE_DECIMAL_COUNT);
-    const longitude = round(position.longitude, COORDINATE_DECIMAL_COUNT);
+    const query = { ...roundCoordinates(position, COORDINATE_DECIMAL_COUNT), language };
     const controller = new AbortController();
     const cancelTimeout = scheduler.scheduleTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-    const result = await placeLookup.findPlace({ latitude, longitude, language }, controller.signal);
+    const result = await placeLookup.findPlace(query, controller.signal);
     cancelTimeout();
     return result;
   }
@@ -60,14 +59,18 @@ export function createPlaceService({ placeLookup, scheduler, errors, location, s
     }
     appliedRequestNumber = requestNumber;
     if (result.status === 'success' && result.place.countryCode !== null) {
-      answeredRequest = request;
+      resolvedRequest = request;
     }
     await runInOrder(async () => store.setState(await getNextPlaceState(store.getState(), request, result)));
   }
 
   function requestIfDue(position: Coordinates): void {
-    const request = { position, language: settings.store.getState().placeLanguage, timeMs: scheduler.getElapsedMs() };
-    if (request.timeMs >= rateLimitEndMs && isRequestDue(request, lastRequest, answeredRequest === lastRequest)) {
+    const request = {
+      position,
+      language: settings.store.getState().placeLanguage,
+      createdAtMs: scheduler.getElapsedMs(),
+    };
+    if (request.createdAtMs >= rateLimitEndMs && isRequestDue(request, lastRequest, resolvedRequest === lastRequest)) {
       lastRequest = request;
       requestCount += 1;
       void errors.runGuarded(() => sendRequest(request, requestCount));

@@ -7,7 +7,7 @@ test.each([
   ['Chukotka, east of the antimeridian', 66.5, -176, 'RU'],
   ['Suva', -18.14, 178.44, 'FJ'],
   ['central Kosovo, whose polygon has no id', 42.6, 20.9, 'XK'],
-])('finds the country of %s', (_title, latitude, longitude, expectedCode) => {
+])('finds the country of %s', (_description, latitude, longitude, expectedCode) => {
   expect(findCountryCode(latitude, longitude)).toBe(expectedCode);
 });
 
@@ -15,6 +15,6 @@ test.each([
   ['Aachen', 50.776, 6.084],
   ['Geneva', 46.204, 6.143],
   ['the Atlantic', 40, -40],
-])('finds no single country for %s', (_title, latitude, longitude) => {
+])('finds no single country for %s', (_description, latitude, longitude) => {
   expect(findCountryCode(latitude, longitude)).toBeNull();
 });

@@ -7,7 +7,7 @@ export interface PlaceState {
   countryCode: string | null;
   /** Set only while there is no `townName`. */
   countryName: string | null;
-  /** Whether the name is left over from an earlier position. */
+  /** Whether the name belongs to an earlier position. */
   isStale: boolean;
 }
 

@@ -1,4 +1,5 @@
-import { getDistanceM, type Coordinates } from '../location/getDistanceM';
+import type { Coordinates } from '../location/Coordinates';
+import { getDistanceM } from '../location/getDistanceM';
 import type { PlaceLanguage } from '../settings/Settings';
 
 const REQUEST_INTERVAL_MS = 60_000;
@@ -10,17 +11,21 @@ export interface PlaceRequest {
   position: Coordinates;
   language: PlaceLanguage;
   /** On the `Scheduler.getElapsedMs` clock. */
-  timeMs: number;
+  createdAtMs: number;
 }
 
-/** `isAnswered` tells whether the server has named a place for `lastRequest`. */
-export function isRequestDue(request: PlaceRequest, lastRequest: PlaceRequest | null, isAnswered: boolean): boolean {
+/** `isLastResolved` is true if the server has returned a place for `lastRequest`. */
+export function isRequestDue(
+  request: PlaceRequest,
+  lastRequest: PlaceRequest | null,
+  isLastResolved: boolean,
+): boolean {
   if (!lastRequest || request.language !== lastRequest.language) {
     return true;
   }
   const distanceM = getDistanceM(lastRequest.position, request.position);
-  if (isAnswered && distanceM < PARKED_RADIUS_M) {
+  if (isLastResolved && distanceM < PARKED_RADIUS_M) {
     return false;
   }
-  return distanceM >= REQUEST_DISTANCE_M || request.timeMs - lastRequest.timeMs >= REQUEST_INTERVAL_MS;
+  return distanceM >= REQUEST_DISTANCE_M || request.createdAtMs - lastRequest.createdAtMs >= REQUEST_INTERVAL_MS;
 }

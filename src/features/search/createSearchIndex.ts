@@ -1,3 +1,4 @@
+import { partition, sortBy } from 'es-toolkit/array';
 import { deburr } from 'es-toolkit/string';
 
 export interface SearchItem {
@@ -16,16 +17,16 @@ function normalizeText(text: string): string {
 
 /** Normalizes and sorts the names once, so that a keystroke costs one pass. Ignores case and accents. */
 export function createSearchIndex<Item extends SearchItem>(items: readonly Item[]): SearchIndex<Item> {
-  const entries = items
-    .map((item) => ({ item, key: normalizeText(`${item.name} ${item.description ?? ''}`) }))
-    .sort((left, right) => (left.key < right.key ? -1 : Number(left.key > right.key)));
+  const entries = sortBy(
+    items.map((item) => ({ item, key: normalizeText(`${item.name} ${item.description ?? ''}`) })),
+    ['key'],
+  );
 
   function findItems(query: string): Item[] {
     const normalizedQuery = normalizeText(query);
     const words = normalizedQuery.split(/\s+/);
     const matches = entries.filter(({ key }) => words.every((word) => key.includes(word)));
-    const prefixMatches = matches.filter(({ key }) => key.startsWith(normalizedQuery));
-    const otherMatches = matches.filter(({ key }) => !key.startsWith(normalizedQuery));
+    const [prefixMatches, otherMatches] = partition(matches, ({ key }) => key.startsWith(normalizedQuery));
     return [...prefixMatches, ...otherMatches].map(({ item }) => item);
   }
 

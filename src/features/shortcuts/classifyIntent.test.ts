@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { PLAYLIST_INTENT } from '../../../dev/fakes/createFakeIntentLauncher';
 
-import { vetIntent } from './vetIntent';
+import { classifyIntent } from './classifyIntent';
 
 const [ACTIVITY] = PLAYLIST_INTENT.activities;
 
@@ -10,11 +10,11 @@ const [ACTIVITY] = PLAYLIST_INTENT.activities;
 const URI_GRANT_FLAGS = 0x01 | 0x02 | 0x40 | 0x80;
 
 test('starts an exported activity of another package', () => {
-  expect(vetIntent(PLAYLIST_INTENT)).toEqual({ kind: 'start', flags: 0 });
+  expect(classifyIntent(PLAYLIST_INTENT)).toEqual({ kind: 'start', flags: 0 });
 });
 
 test('refuses a malformed intent', () => {
-  expect(vetIntent(null)).toEqual({ kind: 'unsafe' });
+  expect(classifyIntent(null)).toEqual({ kind: 'unsafe' });
 });
 
 test.each([
@@ -28,34 +28,34 @@ test.each([
   ],
   ['a forwarding activity of the system', { activities: [{ ...ACTIVITY, packageName: 'android' }] }],
   ['a call to something other than a number', { action: 'android.intent.action.CALL', dataScheme: 'content' }],
-])('refuses an intent with %s', (_, overrides) => {
-  expect(vetIntent({ ...PLAYLIST_INTENT, ...overrides })).toEqual({ kind: 'unsafe' });
+])('refuses an intent with %s', (_description, overrides) => {
+  expect(classifyIntent({ ...PLAYLIST_INTENT, ...overrides })).toEqual({ kind: 'unsafe' });
 });
 
 test('does not start an activity that is not exported', () => {
-  const verdict = vetIntent({ ...PLAYLIST_INTENT, activities: [{ ...ACTIVITY, isExported: false }] });
+  const classification = classifyIntent({ ...PLAYLIST_INTENT, activities: [{ ...ACTIVITY, isExported: false }] });
 
-  expect(verdict).toEqual({ kind: 'unresolved' });
+  expect(classification).toEqual({ kind: 'unresolved' });
 });
 
 test.each(['CALL', 'CALL_EMERGENCY', 'CALL_PRIVILEGED'])('turns the action %s into a direct dial', (actionName) => {
-  const verdict = vetIntent({
+  const classification = classifyIntent({
     ...PLAYLIST_INTENT,
     action: `android.intent.action.${actionName}`,
     dataScheme: 'tel',
     dataSchemeSpecificPart: '+49 30 23125000',
   });
 
-  expect(verdict).toEqual({ kind: 'dial', phoneNumber: '+49 30 23125000' });
+  expect(classification).toEqual({ kind: 'dial', phoneNumber: '+49 30 23125000' });
 });
 
 test('passes on no URI grant, whatever the stored flags are', () => {
   fc.assert(
     fc.property(fc.integer(), (flags) => {
-      const verdict = vetIntent({ ...PLAYLIST_INTENT, flags });
+      const classification = classifyIntent({ ...PLAYLIST_INTENT, flags });
 
-      expect(verdict.kind).toBe('start');
-      expect(verdict.flags & URI_GRANT_FLAGS).toBe(0);
+      expect(classification.kind).toBe('start');
+      expect(classification.flags & URI_GRANT_FLAGS).toBe(0);
     }),
     { seed: 1 },
   );

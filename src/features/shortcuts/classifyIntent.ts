@@ -16,19 +16,19 @@ const ALLOWED_FLAGS = FLAG_ACTIVITY_CLEAR_TASK | FLAG_ACTIVITY_CLEAR_TOP | FLAG_
 /** Its activities, such as the app chooser, forward an intent with the identity of the calling app. */
 const SYSTEM_PACKAGE_NAME = 'android';
 
-export type IntentVerdict =
+export type IntentClassification =
   | { kind: 'start'; flags: number }
   | { kind: 'dial'; phoneNumber: string }
   | { kind: 'unresolved' }
   | { kind: 'unsafe' };
 
-/** Whether starting `activity` would use a right that this app has and an arbitrary app lacks. */
+/** Whether starting `activity` would use a privilege that this app has and an arbitrary app lacks. */
 function isPrivileged({ isOwnPackage, packageName, permission }: IntentActivity): boolean {
   return isOwnPackage || packageName === SYSTEM_PACKAGE_NAME || permission !== null;
 }
 
-/** Decides what to do with a stored intent, which is untrusted because a backup can carry it. Null means malformed. */
-export function vetIntent(intent: IntentDescription | null): IntentVerdict {
+/** `intent` is untrusted, because a backup can contain it. Null stands for a malformed one. */
+export function classifyIntent(intent: IntentDescription | null): IntentClassification {
   if (!intent) {
     return { kind: 'unsafe' };
   }

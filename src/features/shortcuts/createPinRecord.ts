@@ -1,7 +1,6 @@
 import { xor } from 'es-toolkit/array';
 import { isString } from 'es-toolkit/predicate';
 
-import type { ShortcutKey } from '../../platform/ShortcutHost';
 import type { ButtonService } from '../buttons/createButtonService';
 import type { PermissionService } from '../permissions/createPermissionService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
@@ -10,12 +9,15 @@ import { createDeviceValue } from '../storage/createDeviceValue';
 import type { StorageService } from '../storage/createStorageService';
 import { isArrayOf } from '../storage/typeGuards';
 
+import { formatShortcutKey } from './createShortcutIcons';
+import { listShortcutKeys } from './listShortcutKeys';
+
 /**
- * Remembers which shortcuts were in use, and therefore pinned, while this app had the home role. Android lists no pins
- * without the role, so only this record tells a shortcut that still works from an imported one that needs the role.
+ * Records which shortcuts were in use, and therefore pinned, while this app had the home role. Android lists no pins
+ * without the role, so only this record distinguishes a working shortcut from an imported one that needs the role.
  */
 export interface PinRecord {
-  /** Results of `getPinId`. */
+  /** Results of `formatShortcutKey`. */
   store: ReadonlyStore<string[]>;
   loadState: () => Promise<void>;
   startService: () => void;
@@ -27,10 +29,6 @@ interface Dependencies {
   storage: StorageService;
 }
 
-export function getPinId({ packageName, shortcutId }: ShortcutKey): string {
-  return `${packageName}/${shortcutId}`;
-}
-
 export function createPinRecord({ buttons, permissions, storage }: Dependencies): PinRecord {
   const record = createDeviceValue(storage, 'shortcutPinIds', [], isArrayOf(isString));
 
@@ -39,8 +37,7 @@ export function createPinRecord({ buttons, permissions, storage }: Dependencies)
     if (!permissions.isGranted('homeRole')) {
       return null;
     }
-    const allButtons = [...buttons.store.getState().buttons, ...buttons.retentionStore.getState().buttonLists.flat()];
-    return allButtons.flatMap(({ action }) => (action.type === 'appShortcut' ? [getPinId(action)] : []));
+    return listShortcutKeys(buttons.listReferencedButtons()).map(formatShortcutKey);
   }
 
   function savePinIds(pinIds: string[] | null): undefined {

@@ -7,7 +7,7 @@ const LIMIT = { speedAlertLimitKmh: 100, speedUnit: 'kmh' };
 /** One letter a second: above the limit, near it, below the margin, or `U` for no reading. */
 const SPEEDS_MPS = { A: 101 / 3.6, N: 96 / 3.6, B: 95 / 3.6 };
 
-const drives = fc
+const driveArbitrary = fc
   .array(fc.tuple(fc.constantFrom('A', 'N', 'B', 'U'), fc.nat(12)))
   .map((runs) => runs.map(([letter, count]) => letter.repeat(count)).join(''));
 
@@ -23,7 +23,7 @@ function reduceDrive(drive: string) {
 }
 
 test('warns exactly when the readings of the last 3 s are above the limit', () => {
-  const property = fc.property(drives, (drive) => {
+  const property = fc.property(driveArbitrary, (drive) => {
     expect(reduceDrive(drive).isWarning).toBe(drive.endsWith('AAAA'));
   });
 
@@ -31,7 +31,7 @@ test('warns exactly when the readings of the last 3 s are above the limit', () =
 });
 
 test('is armed exactly when 8 s below the margin have followed the last warning', () => {
-  const property = fc.property(drives, (drive) => {
+  const property = fc.property(driveArbitrary, (drive) => {
     expect(reduceDrive(drive).isArmed).toBe(drive.lastIndexOf('BBBBBBBBB') >= drive.lastIndexOf('AAAA'));
   });
 

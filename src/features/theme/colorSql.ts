@@ -15,7 +15,9 @@ export function parseColorRow(row: SqlRow): ColorEntry {
   const element = COLOR_ELEMENTS.find((name) => name === row.element);
   const hexColor = String(row.hex_color);
   if (!themeName || !element || !/^#[0-9A-F]{6}$/i.test(hexColor)) {
-    throw new TypeError(`theme_colors row is invalid: ${JSON.stringify(row)}`);
+    throw new TypeError(
+      `A theme_colors row needs a known theme_name and element and a #RRGGBB hex_color, received  ${JSON.stringify(row)}`,
+    );
   }
   return { themeName, element, hexColor };
 }

@@ -6,6 +6,7 @@ import type { Scheduler } from '../../platform/Scheduler';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { ClockService } from '../clock/createClockService';
 import type { LifecycleService } from '../lifecycle/createLifecycleService';
+import type { Coordinates } from '../location/Coordinates';
 import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { SettingsService } from '../settings/createSettingsService';
 import type { ThemeMode } from '../settings/Settings';
@@ -14,11 +15,11 @@ import { runStoreEffect } from '../state/runStoreEffect';
 
 import type { CoarsePositionService } from './createCoarsePositionService';
 import { createLightHysteresis } from './createLightHysteresis';
-import { getThemeBySun, type Coordinates } from './daylight';
+import { getThemeBySun } from './daylight';
 import { getThemeByHours, type SwitchHours } from './switchHours';
 import type { ThemeName } from './ThemeColors';
 
-/** If the sensor has reported nothing by then, the switch hours apply until it does. */
+/** Without a reading within this time, the switch hours apply until the first one arrives. */
 const FIRST_READING_TIMEOUT_MS = 2_000;
 
 interface AutomaticThemeState {
@@ -29,7 +30,7 @@ interface AutomaticThemeState {
   illuminanceLux: number | null;
 }
 
-/** The theme that the light, the time or the sun calls for. Its sensor and timers run only in the foreground. */
+/** Derives the theme from the light, the time or the sun. Its sensor and timers run only in the foreground. */
 export interface AutomaticThemeService {
   store: ReadonlyStore<AutomaticThemeState>;
   loadState: () => Promise<void>;
@@ -122,20 +123,24 @@ export function createAutomaticThemeService(dependencies: Dependencies): Automat
   }
 
   function startWatch(options: WatchOptions | null): Unsubscribe | undefined {
-    if (!options || options.mode === 'off') {
-      setThemeName(options ? 'day' : null);
+    if (!options) {
+      setThemeName(null);
+      return undefined;
+    }
+    if (options.mode === 'off') {
+      setThemeName('day');
       return undefined;
     }
     return options.mode === 'sensor' ? watchLight(options) : watchClock(options);
   }
 
-  return {
-    store,
-    async loadState() {
-      store.setState({ hasLightSensor: (await errors.runGuarded(lightSensor.isAvailable)) ?? false });
-    },
-    startService() {
-      runStoreEffect([coarsePosition.store, lifecycle.store, settings.store], selectWatchOptions, startWatch);
-    },
-  };
+  async function loadState(): Promise<void> {
+    store.setState({ hasLightSensor: (await errors.runGuarded(lightSensor.isAvailable)) ?? false });
+  }
+
+  function startService(): void {
+    runStoreEffect([coarsePosition.store, lifecycle.store, settings.store], selectWatchOptions, startWatch);
+  }
+
+  return { store, loadState, startService };
 }

@@ -1,7 +1,8 @@
-import { round } from 'es-toolkit/math';
 import { isNumber } from 'es-toolkit/predicate';
 
+import type { Coordinates } from '../location/Coordinates';
 import type { LocationService } from '../location/createLocationService';
+import { roundCoordinates } from '../location/roundCoordinates';
 import type { SettingsService } from '../settings/createSettingsService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { runStoreEffect } from '../state/runStoreEffect';
@@ -9,11 +10,9 @@ import { createDeviceValue } from '../storage/createDeviceValue';
 import type { StorageService } from '../storage/createStorageService';
 import { hasFields, isNullOr } from '../storage/typeGuards';
 
-import type { Coordinates } from './daylight';
-
 /** Rounding to 0.1° (at most 11 km) shifts a sunset in mid-latitudes by less than a minute. */
-const DECIMAL_COUNT = 1;
-const GRID_STEP_DEG = 10 ** -DECIMAL_COUNT;
+const COORDINATE_DECIMAL_COUNT = 1;
+const GRID_STEP_DEG = 10 ** -COORDINATE_DECIMAL_COUNT;
 
 const isCoordinates = hasFields<Coordinates>({ latitude: isNumber, longitude: isNumber });
 
@@ -28,10 +27,6 @@ interface Dependencies {
   location: LocationService;
   settings: SettingsService;
   storage: StorageService;
-}
-
-function roundCoordinates({ latitude, longitude }: Coordinates): Coordinates {
-  return { latitude: round(latitude, DECIMAL_COUNT), longitude: round(longitude, DECIMAL_COUNT) };
 }
 
 /** A whole step, so that GPS noise at a rounding boundary causes no writes. */
@@ -50,7 +45,7 @@ export function createCoarsePositionService({ location, settings, storage }: Dep
 
     location.store.subscribe(({ reading }) => {
       if (reading && !(lastPosition && isWithinGridStep(lastPosition, reading))) {
-        lastPosition = roundCoordinates(reading);
+        lastPosition = roundCoordinates(reading, COORDINATE_DECIMAL_COUNT);
       }
     });
 

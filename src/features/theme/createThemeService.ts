@@ -66,7 +66,7 @@ export function createThemeService(dependencies: Dependencies): ThemeService {
     }
   }
 
-  function followAutomaticTheme(): void {
+  function handleAutomaticThemeChange(): void {
     if (automaticTheme.store.getState().themeName === override) {
       setOverride(null);
     }
@@ -91,7 +91,7 @@ export function createThemeService(dependencies: Dependencies): ThemeService {
     }
     updateTheme();
 
-    automaticTheme.store.subscribe(followAutomaticTheme);
+    automaticTheme.store.subscribe(handleAutomaticThemeChange);
     lifecycle.addResumeListener(handleResume);
     lifecycle.store.subscribe((state, previousState) => {
       if (previousState.isForeground && !state.isForeground) {

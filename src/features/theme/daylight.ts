@@ -1,13 +1,10 @@
 import { getTimes } from 'suncalc';
 
+import type { Coordinates } from '../location/Coordinates';
+
 import type { ThemeName } from './ThemeColors';
 
 const MINUTE_MS = 60_000;
-
-export interface Coordinates {
-  latitude: number;
-  longitude: number;
-}
 
 /** Polar days and nights have neither time. The days on which the polar day begins and ends have only one. */
 export interface Daylight {

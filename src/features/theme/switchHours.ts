@@ -1,4 +1,4 @@
-import { formatTime } from '../displays/clockFormats';
+import { formatTime, padToTwoDigits } from '../displays/clockFormats';
 import type { ClockFormat, Settings } from '../settings/Settings';
 
 import type { ThemeName } from './ThemeColors';
@@ -19,7 +19,7 @@ function wrapMinutes(minuteCount: number): number {
 /** Adds `offsetMinutes` to an `HH:mm` time, wrapping at midnight. */
 export function shiftTimeOfDay(timeOfDay: string, offsetMinutes: number): string {
   const minuteOfDay = wrapMinutes(parseTimeOfDay(timeOfDay) + offsetMinutes);
-  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60].map((part) => String(part).padStart(2, '0')).join(':');
+  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60].map(padToTwoDigits).join(':');
 }
 
 /** Formats an `HH:mm` time on a fixed date, so that a daylight saving change cannot shift it. */

@@ -14,7 +14,7 @@ test.each([
   ['a gap of 30 minutes', [1_800, 40_000, 25], { distanceM: 40_000, drivingTimeMs: 1_800_000 }],
   ['20 minutes in a garage', [1_200, 25, 3], { distanceM: 25, drivingTimeMs: 22_500 }],
   ['the distance driven during a position jump of 120 m', [1, 120, 14], { distanceM: 14, drivingTimeMs: 1_000 }],
-])('adds %s', (_title, [timeSec, distanceM, speedMps], expected) => {
+])('adds %s', (_description, [timeSec, distanceM, speedMps], expected) => {
   const totals = addSegment(EMPTY_TOTALS, createReading(0, 0, speedMps), createReading(timeSec, distanceM, speedMps));
 
   expect(totals.distanceM).toBeCloseTo(expected.distanceM, 0);
@@ -27,7 +27,7 @@ test.each([
   ['a position jump at a standstill', [1, 120, 0]],
   ['a position jump during a gap', [20, 5_000, 25]],
   ['a clock that went backwards', [-5, 20, 20]],
-])('adds nothing for %s', (_title, [timeSec, distanceM, speedMps]) => {
+])('adds nothing for %s', (_description, [timeSec, distanceM, speedMps]) => {
   const totals = addSegment(EMPTY_TOTALS, createReading(0, 0, speedMps), createReading(timeSec, distanceM, speedMps));
 
   expect(totals).toEqual({ distanceM: 0, drivingTimeMs: 0, topSpeedMps: 0 });

@@ -4,7 +4,7 @@ import { MAX_PLAUSIBLE_SPEED_MPS, type Reading } from '../location/Reading';
 /** 4 km/h. Between buildings, GPS reports lower speeds at a standstill too. */
 const MIN_MOVING_SPEED_MPS = 4 / 3.6;
 const MAX_ACCURACY_M = 50;
-/** The furthest that two accepted fixes of a standing car can be apart. */
+/** The maximum distance between two accepted fixes of a stationary car. */
 const MAX_DRIFT_M = 2 * MAX_ACCURACY_M;
 const MIN_GAP_MS = 10_000;
 const MAX_GAP_MS = 30 * 60_000;
@@ -42,7 +42,7 @@ function measureSegment(start: TripReading, end: TripReading): Segment {
   };
 }
 
-/** GPS measures speed more reliably than position, so the speed exposes a position that drifts or jumps. */
+/** GPS measures speed more reliably than position, so `meanSpeedMps` detects a position that drifts or jumps. */
 function getContinuousDistanceM({ durationMs, lineLengthM, meanSpeedMps }: Segment): number {
   if (meanSpeedMps < MIN_MOVING_SPEED_MPS) {
     return 0;
@@ -51,7 +51,7 @@ function getContinuousDistanceM({ durationMs, lineLengthM, meanSpeedMps }: Segme
   return lineLengthM > POSITION_JUMP_FACTOR * expectedDistanceM ? expectedDistanceM : lineLengthM;
 }
 
-/** The speeds at the ends of a gap say little about it: a tunnel can begin and end in a traffic jam. */
+/** `meanSpeedMps` is unreliable across a gap, because a tunnel can begin and end in a traffic jam. */
 function getGapDistanceM({ durationMs, lineLengthM, meanSpeedMps }: Segment): number {
   const isMoving = meanSpeedMps >= MIN_MOVING_SPEED_MPS || lineLengthM > MAX_DRIFT_M;
   const isPlausible = lineLengthM <= (MAX_PLAUSIBLE_SPEED_MPS * durationMs) / 1000;

@@ -1,5 +1,6 @@
 import { round } from 'es-toolkit/math';
 
+import { padToTwoDigits } from '../displays/clockFormats';
 import type { Language, SpeedUnit } from '../settings/Settings';
 
 const DISTANCE_UNITS: Record<SpeedUnit, { symbol: string; lengthM: number }> = {
@@ -22,5 +23,5 @@ export function formatDuration(durationMs: number): string {
   if (minuteCount < 60) {
     return `${minuteCount} min`;
   }
-  return `${Math.floor(minuteCount / 60)}:${String(minuteCount % 60).padStart(2, '0')} h`;
+  return `${Math.floor(minuteCount / 60)}:${padToTwoDigits(minuteCount % 60)} h`;
 }

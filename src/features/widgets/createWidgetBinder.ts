@@ -37,7 +37,7 @@ async function loadMap<Key, Value>(keys: Key[], loadValue: (key: Key) => Promise
 
 export function createWidgetBinder({ widgetHost, buttons, errors, pro }: BinderDependencies): WidgetBinder {
   const store = createStore<WidgetState>(() => ({ providers: new Map(), bindings: new Map() }));
-  const enqueueRefresh = pLimit(1);
+  const runInOrder = pLimit(1);
   /** Never replaced silently, so that a binding that Android accepts but does not report cannot cause a loop. */
   const newWidgetIds = new Set<number | null>();
 
@@ -68,15 +68,13 @@ export function createWidgetBinder({ widgetHost, buttons, errors, pro }: BinderD
     const widgetId = await widgetHost.allocateWidgetId();
     newWidgetIds.add(widgetId);
     const boundButton = { ...button, action: { ...button.action, widgetId } };
-    const releaseButtons = buttons.retainButtons([boundButton]);
-    try {
-      return (await bindId(widgetId, button.action.provider)) && (await saveButton(boundButton));
-    } finally {
-      releaseButtons();
-    }
+    return buttons.runWithRetainedButtons([boundButton], async () => {
+      const isBound = await bindId(widgetId, button.action.provider);
+      return isBound && saveButton(boundButton);
+    });
   }
 
-  async function loadState(widgets: WidgetButton[]): Promise<void> {
+  async function refreshState(widgets: WidgetButton[]): Promise<void> {
     const componentNames = widgets.map(({ action }) => action.provider);
     const widgetIds = widgets.map(getWidgetId).filter((widgetId) => widgetId !== null);
     const [providers, bindings] = await Promise.all([
@@ -100,7 +98,7 @@ export function createWidgetBinder({ widgetHost, buttons, errors, pro }: BinderD
 
   async function refreshWidgets(): Promise<void> {
     const widgets = buttons.store.getState().buttons.filter(isWidgetButton);
-    await loadState(widgets);
+    await refreshState(widgets);
     for (const button of widgets.filter(canBindSilently)) {
       await errors.runGuarded(() => bindNewId(button, widgetHost.bindIfAllowed, updateAction));
     }
@@ -108,7 +106,7 @@ export function createWidgetBinder({ widgetHost, buttons, errors, pro }: BinderD
 
   return {
     store,
-    refreshWidgets: () => enqueueRefresh(refreshWidgets),
+    refreshWidgets: () => runInOrder(refreshWidgets),
     addWidget: (button) => bindNewId(button, bindWithDialogs, insertButton),
     rebindWidget: (button) => bindNewId(button, bindWithDialogs, updateAction),
   };

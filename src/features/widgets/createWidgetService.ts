@@ -58,7 +58,7 @@ export function createWidgetService(dependencies: Dependencies): WidgetService {
   async function startService(): Promise<void> {
     const { listWidgetIds, deleteWidgetId } = widgetHost;
     const resources = { getResourceId: getWidgetId, listResourceIds: listWidgetIds, deleteResource: deleteWidgetId };
-    // Awaited, so that the cleanup does not take a newly allocated id for a leftover.
+    // Awaited, so that the cleanup does not delete a newly allocated id as orphaned.
     await errors.runGuarded(() => startResourceCleanup(resources, dependencies));
     runStoreEffect(
       [buttons.store, pro.store],

@@ -55,11 +55,11 @@ test.each([
   ['spreads downwards rather than upwards', { slotIndex: 2, minSize: TALL }, [], [4]],
   ['spreads upwards if a button is below', { slotIndex: 2, minSize: TALL }, [4], [0]],
   ['spreads in both directions', { slotIndex: 0, minSize: LARGE }, [], [1, 2, 3]],
-  ['takes part of the room that it needs', { slotIndex: 0, minSize: LARGE }, [2], [1]],
-  ['takes no room that does not help', { slotIndex: 0, minSize: WIDE }, [1], []],
+  ['spreads in one direction if the other is occupied', { slotIndex: 0, minSize: LARGE }, [2], [1]],
+  ['does not spread in a direction in which it fits', { slotIndex: 0, minSize: WIDE }, [1], []],
   ['leaves the last empty slot', { slotIndex: 0, minSize: WIDE }, [2, 3, 4, 5, 6, 7], []],
   ['covers nothing while it is hidden', { slotIndex: 8, minSize: LARGE }, [], []],
-])('a widget %s', (_, widget, buttonIndexes, expectedCoveredIndexes) => {
+])('a widget %s', (_description, widget, buttonIndexes, expectedCoveredIndexes) => {
   const tileFrames = calculateTileFrames(SLOT_FRAMES, [widget.slotIndex, ...buttonIndexes], [widget]);
 
   expect(listCoveredIndexes(tileFrames)).toEqual(expectedCoveredIndexes);

@@ -25,7 +25,7 @@ const TARGET_ACTION_SCHEMAS = {
     packageName: packageNameSchema,
     shortcutId: textSchema,
   }),
-  // `vetIntent` checks `intentUri` at each press, because the verdict depends on the apps that are installed then.
+  // `classifyIntent` checks `intentUri` at each press, because its result depends on the installed apps.
   intentShortcut: type({
     type: '"intentShortcut"',
     name: textSchema,

@@ -1,0 +1,5 @@
+/** In WGS 84 degrees. */
+export interface Coordinates {
+  latitude: number;
+  longitude: number;
+}
