@@ -1,8 +1,9 @@
 import { SETTING_GUARDS } from './settingGuards';
 import type { Settings } from './Settings';
 
+const GUARDS_BY_KEY = new Map(Object.entries(SETTING_GUARDS));
+
 /** Omits each field that has no entry in `SETTING_GUARDS` or fails its guard. */
 export function pickValidSettings(storedFields: Record<string, unknown>): Partial<Settings> {
-  const validEntries = Object.entries(SETTING_GUARDS).filter(([key, isValid]) => isValid(storedFields[key]));
-  return Object.fromEntries(validEntries.map(([key]) => [key, storedFields[key]]));
+  return Object.fromEntries(Object.entries(storedFields).filter(([key, value]) => GUARDS_BY_KEY.get(key)?.(value)));
 }
