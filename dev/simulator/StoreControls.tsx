@@ -5,6 +5,9 @@ import { PAYMENT_OUTCOMES } from '../fakes/createFakeBilling';
 import type { FakePlatform } from '../fakes/createFakePlatform';
 
 import { Checkbox } from './Checkbox';
+import { SelectField } from './SelectField';
+
+const PAYMENT_OPTIONS = PAYMENT_OUTCOMES.map((outcome) => ({ value: outcome, label: outcome }));
 
 export function StoreControls({ platform }: { platform: FakePlatform }): ReactNode {
   const { adNetwork, appLifecycle, billing } = platform;
@@ -19,16 +22,12 @@ export function StoreControls({ platform }: { platform: FakePlatform }): ReactNo
   return (
     <details>
       <summary>Google Play and ads</summary>
-      {PAYMENT_OUTCOMES.map((outcome) => (
-        <label key={outcome}>
-          Next payment: {outcome}
-          <input
-            type="radio"
-            checked={outcome === paymentOutcome}
-            onChange={() => billing.store.setState({ paymentOutcome: outcome })}
-          />
-        </label>
-      ))}
+      <SelectField
+        label="Next payment"
+        value={paymentOutcome}
+        options={PAYMENT_OPTIONS}
+        onChange={(value) => billing.store.setState({ paymentOutcome: value })}
+      />
       {purchases.map(({ productId, state, isAcknowledged }) => (
         <p key={productId}>
           {productId}: {state}, {isAcknowledged ? 'acknowledged' : 'not acknowledged'}
