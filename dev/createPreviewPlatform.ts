@@ -22,7 +22,7 @@ function persistStore<State>(key: string, store: StoreApi<State>): void {
   store.subscribe((state) => localStorage.setItem(key, JSON.stringify(state)));
 }
 
-/** Returns the fake device, with the state that a phone keeps across restarts kept across reloads. */
+/** Returns the fake device. State that is persistent on a phone is stored in `localStorage`. */
 export async function createPreviewPlatform(): Promise<FakePlatform> {
   const platform = createFakePlatform(await openPersistedDatabase());
   persistStore('adNetwork', platform.adNetwork.store);

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DockSignals, DockWatcher, DockWatchOptions, NotificationText } from '../../src/platform/DockWatcher';
-import type { Unsubscribe } from '../../src/platform/Unsubscribe';
 
+import { createEventRelay } from './createEventRelay';
 import type { FakeBluetoothDevices } from './createFakeBluetoothDevices';
 import type { FakeMagnetometer } from './createFakeMagnetometer';
 
@@ -23,34 +23,7 @@ export interface FakeDockWatcher extends DockWatcher {
   isWakeLockHeld: () => boolean;
 }
 
-interface EventRelay<Event> {
-  setListener: (listener: (event: Event) => void) => Unsubscribe;
-  emitEvent: (event: Event) => void;
-}
-
-/** Keeps the latest event while JavaScript is not running, and delivers it shortly after the subscription. */
-function createEventRelay<Event>(): EventRelay<Event> {
-  let listener: ((event: Event) => void) | null = null;
-  let pendingEvents: Event[] = [];
-
-  function emitEvent(event: Event): void {
-    pendingEvents = listener ? [] : [event];
-    listener?.(event);
-  }
-
-  return {
-    setListener(newListener) {
-      listener = newListener;
-      void Promise.resolve().then(() => pendingEvents.forEach(emitEvent));
-      return () => {
-        listener = null;
-      };
-    },
-    emitEvent,
-  };
-}
-
-/** Like the real service, it reports nothing while stopped and only what its options ask for. */
+/** Like the real service, it reports nothing while stopped and only the signals that its options enable. */
 export function createFakeDockWatcher(
   bluetooth: FakeBluetoothDevices,
   magnetometer: FakeMagnetometer,
@@ -83,7 +56,7 @@ export function createFakeDockWatcher(
   return {
     store,
     async startWatching(options) {
-      // The real service answers from another thread, never during the call.
+      // The real service responds from another thread, never during the call.
       await Promise.resolve();
       store.setState({ options });
     },

@@ -9,7 +9,7 @@ import type { FakeAudioModeSource } from './createFakeAudioModeSource';
 export interface FakeTelephony extends Telephony {
   store: StoreApi<{ phoneState: PhoneState }>;
   receiveCall: () => void;
-  /** The user dials, or answers by hand. */
+  /** The user dials, or answers manually. */
   startCall: () => void;
   endCall: () => void;
   /** Returns how often the app has called `answerRingingCall`. */

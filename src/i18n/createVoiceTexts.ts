@@ -8,7 +8,7 @@ import { getButtonLabel } from './getButtonLabel';
 export function createVoiceTexts(i18n: I18n): VoiceTexts {
   return {
     getButtonLabel: (button, defaultSpeedUnit) => getButtonLabel(button, defaultSpeedUnit, i18n),
-    // The microphone picks this up, so no translation may contain a command word.
+    // The recognizer may transcribe this, so no translation may contain a command word.
     getDialAnnouncement: (name) => i18n.t(msg`Calling ${name}`),
     getNotification: () => ({
       channelName: i18n.t(msg`Voice control`),

@@ -10,7 +10,7 @@ export interface StorePurchase {
 export interface Billing {
   /** Returns the localized price, or null if the store is unreachable or does not sell `productId`. */
   getPrice: (productId: string) => Promise<string | null>;
-  /** Lists the account's purchases, without refunded ones. Null if the store gives no answer. */
+  /** Lists the account's purchases, without refunded ones. Null if the store does not respond. */
   listPurchases: () => Promise<StorePurchase[] | null>;
   /** Resolves once the store's payment sheet has closed. `refused` covers a cancellation and every store error. */
   requestPurchase: (productId: string) => Promise<StorePurchase | 'alreadyOwned' | 'refused'>;

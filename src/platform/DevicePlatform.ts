@@ -39,7 +39,7 @@ import type { SystemBars } from './SystemBars';
 import type { Telephony } from './Telephony';
 import type { WidgetHost, WidgetView } from './WidgetHost';
 
-/** Everything that the app needs from the device. An entry point creates one and hands it to `createServices`. */
+/** Everything that the app needs from the device. An entry point creates one and passes it to `createServices`. */
 export interface DevicePlatform {
   adNetwork: AdNetwork;
   alertTone: AlertTone;

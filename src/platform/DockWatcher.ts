@@ -35,7 +35,7 @@ export interface DockWatcher {
   subscribeToSignals: (listener: (signals: DockSignals) => void) => Unsubscribe;
   /** Reports presses of the notification's Stop button, including one from before JavaScript was running. */
   subscribeToStopPresses: (listener: () => void) => Unsubscribe;
-  /** Increases with each boot. It tells a reboot from a restart of the process. */
+  /** Increases with each boot. It distinguishes a reboot from a process restart. */
   getBootCount: () => number;
   /** Keeps the CPU running for `timeoutMs`, because `Scheduler` timeouts pause in deep sleep. Replaces an earlier lock. */
   acquireWakeLock: (timeoutMs: number) => void;

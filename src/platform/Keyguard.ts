@@ -1,7 +1,7 @@
 import type { Unsubscribe } from './Unsubscribe';
 
 /**
- * - `dismissible`: the lock screen is up, but has no PIN or is in a trusted state.
+ * - `dismissible`: the phone is locked, but has no PIN or is in a trusted state.
  * - `secured`: unlocking needs the PIN, pattern, password or a biometric.
  */
 export type KeyguardStatus = 'unlocked' | 'dismissible' | 'secured';

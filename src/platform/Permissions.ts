@@ -30,9 +30,9 @@ export type PermissionStatus = 'granted' | 'denied' | 'blocked' | 'approximate' 
 export interface Permissions {
   /** Never shows a dialog, and works without an activity. */
   getStatus: (name: PermissionName) => Promise<PermissionStatus>;
-  /** Shows the system dialog, or the settings page where Android has no dialog. Resolves once the user has left it. */
+  /** Shows the system dialog, or the settings page where Android has no dialog. Resolves when it closes. */
   requestPermission: (name: PermissionName) => Promise<void>;
-  /** Opens the system settings page that controls the permission. Resolves once the user has left it. */
+  /** Opens the system settings page that controls the permission. Resolves when it closes. */
   openSettings: (name: PermissionName) => Promise<void>;
   /** Reports that a status may have changed although the activity was not paused, as in Quick Settings. */
   subscribeToChanges: (listener: () => void) => Unsubscribe;

@@ -11,7 +11,7 @@ export interface ShortcutKey {
   shortcutId: string;
 }
 
-/** A ready-made shortcut that an app publishes. */
+/** A predefined shortcut that an app publishes. */
 export interface AppShortcut extends ShortcutKey {
   name: string;
   appName: string;
@@ -26,7 +26,7 @@ export type ProviderResult =
 
 export interface ShortcutHost {
   listProviders: () => Promise<ShortcutProvider[]>;
-  /** Resolves once the user has left the provider's activity. */
+  /** Resolves when the provider's activity finishes. */
   runProvider: (provider: ShortcutProvider) => Promise<ProviderResult>;
   /** Empty without the home role. */
   listAppShortcuts: () => Promise<AppShortcut[]>;

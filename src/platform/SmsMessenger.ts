@@ -20,6 +20,6 @@ export interface SmsMessenger {
   subscribeToMessages: (listener: (message: IncomingSms) => void) => Unsubscribe;
   /** Returns the ISO 3166 alpha-2 code of the SIM's home country, or null if it is unknown. */
   getSimCountryCode: (subscriptionId: number) => Promise<string | null>;
-  /** Splits a long text into parts. Resolves once Android has taken the message, which does not confirm delivery. */
+  /** Splits a long text into parts. Resolves once Android has queued the message, which does not confirm delivery. */
   sendMessage: (message: OutgoingSms) => Promise<void>;
 }

@@ -10,7 +10,7 @@ export interface RecognitionOptions {
   /** A BCP 47 tag. */
   locale: string;
   isOnDevice: boolean;
-  /** The locales between which Android 14 and later may switch by what it hears. Empty for no switching. */
+  /** The locales between which Android 14 and later may switch by language detection. Empty for no switching. */
   switchLocales: readonly string[];
   biasingPhrases: readonly string[];
 }

@@ -17,7 +17,7 @@ export const VERSION_1_TEXT = readFileSync(require.resolve('../fixtures/backup-v
 
 export const EMBEDDED_PHOTO = { kind: 'gallery', base64: SAMPLE_PHOTO_BASE64 };
 
-/** Returns a backup file with default values. `buttons` are partial, and fill the first page unless they say otherwise. */
+/** Returns a backup file with default values. `buttons` are partial, and by default fill the first page. */
 export function createBackupText({ settings = {}, buttons = [], ...fields } = {}) {
   return JSON.stringify({
     format: 'car-dock-launcher-backup',

@@ -7,7 +7,7 @@ import { createTestPlatform } from './createTestPlatform';
 
 const PAGE_SIZE_BYTES = 4096;
 
-/** Where `VERSION_1_DATABASE` keeps each part. Page numbers start at 1. */
+/** The page of each part of `VERSION_1_DATABASE`. Page numbers start at 1. */
 const PAGE_NUMBERS = { header: 1, settings: 2, buttons: 3, buttonIndex: 4 };
 
 /** Has every action type and device value, and no setting or colour at its default. */

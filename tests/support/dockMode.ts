@@ -24,7 +24,7 @@ export async function startInBackground(setup: TestSetup = {}) {
   });
   await jest.advanceTimersByTimeAsync(0);
 
-  /** Returns a function that changes a signal and then lets `durationMs` pass. */
+  /** Returns a function that changes a signal and then advances the clock by `durationMs`. */
   function createSignalSetter(setSignal) {
     return async (value, durationMs = 0) => {
       setSignal(value);

@@ -3,7 +3,7 @@ import type { TestSetup } from './startTestServices';
 
 /** Starts the services with the Dock in front and the microphone granted, and records each pressed button's number. */
 export async function startVoiceServices(setup: TestSetup = {}) {
-  const { platform, services } = await startCheckedServices({
+  const { platform, services, getNoticeCode } = await startCheckedServices({
     ...setup,
     permissions: { microphone: 'granted', ...setup.permissions },
   });
@@ -14,7 +14,7 @@ export async function startVoiceServices(setup: TestSetup = {}) {
     services,
     recognizer: platform.speechRecognizer,
     getStatus: () => services.voice.store.getState().status,
-    getNoticeCode: () => services.notices.store.getState().notice?.code,
+    getNoticeCode,
     getPressedNumbers: () => pressButton.mock.calls.map(([button]) => button.slotIndex + 1),
   };
 }
