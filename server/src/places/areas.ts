@@ -61,8 +61,8 @@ export async function publishStagedAreas(
     ) AS town ON true`,
     [precedence, source],
   );
-  // A piece's size combines those of its polygon and of the whole area. The first lets an exclave (Campione) win against
-  // the country around it. The second lets a territory (Mayotte) win against a state that includes the same polygon.
+  // A piece's size combines those of its polygon and of the whole area. The first lets an exclave (Campione) win
+  // against the country around it. The second lets a territory (Mayotte) win against a state with the same polygon.
   await client.query(
     `INSERT INTO area_pieces (area_id, precedence, size_deg2, country_code, main_language, name, translations, geom)
     SELECT id, precedence, sqrt(size_deg2 * part_size_deg2), country_code, main_language, name, translations, piece

@@ -54,7 +54,7 @@ function selectCandidates(towns: LocatedTown[], cell: Cell, splitDepth: number):
   return [...new Set(splitCell(cell).flatMap((quarter) => selectCandidates(candidates, quarter, splitDepth - 1)))];
 }
 
-/** A town is dominated if its best score in `cell` is worse than the worst score of a town in range of all of `cell`. */
+/** A town is dominated if its best score in `cell` is worse than the worst score of a town in range of all of it. */
 function removeDominatedTowns(towns: LocatedTown[], cell: Cell): LocatedTown[] {
   const center = getUnitVector(cell);
   const radiusKm = getCellRadiusKm(cell);

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { AdConsent, AdNetwork } from '../../platform/AdNetwork';
-import type { Scheduler } from '../../platform/Scheduler';
+import type { CancelTimeout, Scheduler } from '../../platform/Scheduler';
 import type { ProService } from '../billing/createProService';
 import { hasPaid } from '../billing/entitlement';
 import type { LifecycleService } from '../lifecycle/createLifecycleService';
@@ -12,16 +12,15 @@ import type { NavigationService } from '../navigation/createNavigationService';
 import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { NoticeCode } from '../notices/Notice';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
-import { runStoreEffect } from '../state/runStoreEffect';
+import { runWhile } from '../state/runWhile';
 
-/** Long enough for a first GPS fix, which tells whether the car is moving. */
+import { createStopTracker } from './createStopTracker';
+
+/** Long enough for a first GPS fix, which shows whether the car is moving. */
 const CONSENT_FORM_DELAY_MS = 5_000;
 
 /** Longer than a red light or most tunnels, so that the consent form does not open during a drive. */
 const MIN_STOP_DURATION_MS = 5 * 60_000;
-
-/** Above the drift of a stationary GPS receiver. */
-const MIN_MOVING_SPEED_MPS = 1.5;
 
 interface AdState extends AdConsent {
   isSdkStarted: boolean;
@@ -56,13 +55,13 @@ export function createAdService(dependencies: Dependencies): AdService {
     hasPrivacyOptions: false,
     isSdkStarted: false,
   }));
+  const stopTracker = createStopTracker(dependencies);
   let isFormOpen = false;
-  let stoppedAtMs = -Infinity;
 
   /** Waits for the first purchase check, because after a reinstallation only the store knows about Pro. */
   function canUseAdNetwork(): boolean {
     const { isChecked, status } = pro.store.getState();
-    const isAppUsable = lifecycle.store.getState().isForeground && !lockScreen.store.getState().isLocked;
+    const isAppUsable = lifecycle.isForeground() && !lockScreen.store.getState().isLocked;
     return isChecked && !hasPaid(status) && isAppUsable;
   }
 
@@ -71,21 +70,9 @@ export function createAdService(dependencies: Dependencies): AdService {
     return !canRequestAds && !isFormRequired && canUseAdNetwork();
   }
 
-  function isMoving(): boolean {
-    return (location.store.getState().reading?.speedMps ?? 0) >= MIN_MOVING_SPEED_MPS;
-  }
-
-  function recordStop(): void {
-    stoppedAtMs = scheduler.getElapsedMs();
-  }
-
-  function getFormDelayMs(): number {
-    return Math.max(CONSENT_FORM_DELAY_MS, stoppedAtMs + MIN_STOP_DURATION_MS - scheduler.getElapsedMs());
-  }
-
   function needsConsentForm(): boolean {
     const isDockUncovered = navigation.store.getState().screenKind === 'dock' && !locationAccess.needsIntro();
-    return store.getState().isFormRequired && isDockUncovered && !isMoving() && canUseAdNetwork();
+    return store.getState().isFormRequired && isDockUncovered && !stopTracker.isMoving() && canUseAdNetwork();
   }
 
   function needsSdkStart(): boolean {
@@ -105,29 +92,24 @@ export function createAdService(dependencies: Dependencies): AdService {
     }
   }
 
+  function scheduleConsentForm(): CancelTimeout {
+    const delayMs = Math.max(CONSENT_FORM_DELAY_MS, MIN_STOP_DURATION_MS - stopTracker.getStopDurationMs());
+    return scheduler.scheduleTimeout(() => void showConsentForm(), delayMs);
+  }
+
   async function startSdk(): Promise<void> {
     await adNetwork.startSdk();
     store.setState({ isSdkStarted: true });
   }
 
-  /** A step that fails is repeated when the app next comes to the front. */
+  /** A step that fails is repeated when the app next enters the foreground. */
   function startService(): void {
     const stores = [store, lifecycle.store, lockScreen.store, pro.store];
-    runStoreEffect(stores, needsConsentUpdate, (isNeeded) => {
-      if (isNeeded) {
-        void storeConsent(adNetwork.updateConsent);
-      }
-    });
-    // Registered before the form's effect, whose delay depends on `stoppedAtMs`.
-    runStoreEffect([location.store], isMoving, (isCarMoving) => (isCarMoving ? recordStop : undefined));
-    runStoreEffect([...stores, location.store, navigation.store], needsConsentForm, (isNeeded) =>
-      isNeeded ? scheduler.scheduleTimeout(() => void showConsentForm(), getFormDelayMs()) : undefined,
-    );
-    runStoreEffect(stores, needsSdkStart, (isNeeded) => {
-      if (isNeeded) {
-        void errors.runGuarded(startSdk);
-      }
-    });
+    runWhile(stores, needsConsentUpdate, () => void storeConsent(adNetwork.updateConsent));
+    // Subscribes first, so that `scheduleConsentForm` reads a current stop duration.
+    stopTracker.startTracking();
+    runWhile([...stores, location.store, navigation.store], needsConsentForm, scheduleConsentForm);
+    runWhile(stores, needsSdkStart, () => void errors.runGuarded(startSdk));
   }
 
   return { store, startService, showPrivacyOptions: () => storeConsent(adNetwork.showPrivacyOptions, 'actionFailed') };

@@ -10,6 +10,7 @@ import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { PermissionService } from '../permissions/createPermissionService';
 import type { SettingsService } from '../settings/createSettingsService';
 import { runStoreEffect } from '../state/runStoreEffect';
+import { runWhile } from '../state/runWhile';
 import type { TripService } from '../trip/createTripService';
 
 /** In dock mode, keeps the location watch running behind other apps while the trip or the speed alert needs it. */
@@ -56,7 +57,7 @@ export function createBackgroundLocationService(dependencies: Dependencies): Bac
   /** Android starts the session only while the activity is resumed. A new language updates its notification. */
   function selectStartInput(): { canStart: boolean; language: string } {
     return {
-      canStart: isSessionNeeded() && lifecycle.store.getState().isForeground,
+      canStart: isSessionNeeded() && lifecycle.isForeground(),
       language: settings.store.getState().language,
     };
   }
@@ -68,11 +69,11 @@ export function createBackgroundLocationService(dependencies: Dependencies): Bac
         void errors.runGuarded(() => runInOrder(startSession), 'backgroundServiceFailed');
       }
     });
-    runStoreEffect(stores, isSessionNeeded, (isNeeded) => {
-      if (!isNeeded) {
-        void errors.runGuarded(() => runInOrder(stopSession));
-      }
-    });
+    runWhile(
+      stores,
+      () => !isSessionNeeded(),
+      () => void errors.runGuarded(() => runInOrder(stopSession)),
+    );
   }
 
   return { startService };

@@ -4,7 +4,7 @@ import type { LifecycleService } from '../lifecycle/createLifecycleService';
 import type { NavigationService } from '../navigation/createNavigationService';
 import type { NoticeService } from '../notices/createNoticeService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
-import { runStoreEffect } from '../state/runStoreEffect';
+import { runWhile } from '../state/runWhile';
 
 import { createEntitlementTracker, type ProState, type TrackerDependencies } from './createEntitlementTracker';
 import { PRO_PRODUCT_ID, type ProStatus } from './entitlement';
@@ -43,8 +43,12 @@ export function createProService(dependencies: Dependencies): ProService {
     return store.getState().status;
   }
 
+  function isUnverified(): boolean {
+    return getStatus() === 'unverified';
+  }
+
   function isAppVisible(): boolean {
-    return lifecycle.store.getState().isForeground && navigation.store.getState().screenKind !== null;
+    return lifecycle.isForeground() && navigation.store.getState().screenKind !== null;
   }
 
   function startBilling(): void {
@@ -66,18 +70,10 @@ export function createProService(dependencies: Dependencies): ProService {
   }
 
   function startService(): void {
-    runStoreEffect([lifecycle.store, navigation.store], isAppVisible, (isVisible) =>
-      isVisible ? requestCheck() : undefined,
-    );
-    runStoreEffect(
-      [store, lifecycle.store, navigation.store],
-      () => getStatus() === 'unverified' && isAppVisible(),
-      (needsRetries) => (needsRetries ? scheduleRetries() : undefined),
-    );
-    runStoreEffect([store], getStatus, (status) => {
-      if (status === 'unverified') {
-        notices.showNotice({ code: 'proUnverified' });
-      }
+    runWhile([lifecycle.store, navigation.store], isAppVisible, requestCheck);
+    runWhile([store, lifecycle.store, navigation.store], () => isUnverified() && isAppVisible(), scheduleRetries);
+    runWhile([store], isUnverified, () => {
+      notices.showNotice({ code: 'proUnverified' });
     });
   }
 

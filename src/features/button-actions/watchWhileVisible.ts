@@ -5,7 +5,7 @@ import type { ButtonService } from '../buttons/createButtonService';
 import type { LifecycleService } from '../lifecycle/createLifecycleService';
 import type { NavigationService } from '../navigation/createNavigationService';
 import type { SettingsService } from '../settings/createSettingsService';
-import { runStoreEffect } from '../state/runStoreEffect';
+import { runWhile } from '../state/runWhile';
 
 export interface VisibilityDependencies {
   buttons: ButtonService;
@@ -22,7 +22,7 @@ export function watchWhileVisible(
 ): void {
   function hasVisibleButton(): boolean {
     const { screenKind, pageIndex } = navigation.store.getState();
-    if (screenKind !== 'dock' || !lifecycle.store.getState().isForeground) {
+    if (screenKind !== 'dock' || !lifecycle.isForeground()) {
       return false;
     }
     return buttons.store
@@ -33,7 +33,5 @@ export function watchWhileVisible(
       .some((button) => actionTypes.includes(button.action.type));
   }
 
-  runStoreEffect([buttons.store, lifecycle.store, navigation.store, settings.store], hasVisibleButton, (isVisible) =>
-    isVisible ? startWatch() : undefined,
-  );
+  runWhile([buttons.store, lifecycle.store, navigation.store, settings.store], hasVisibleButton, startWatch);
 }

@@ -1,4 +1,4 @@
-/** Spaces, brackets, dashes, dots and slashes, and the direction marks around a number that is copied from a contact. */
+/** Spaces, brackets, dashes, dots and slashes, and the direction marks around a number copied from a contact. */
 const SEPARATOR_PATTERN = /[\s()./\-\u2010-\u2015\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 
 /** A comma and a semicolon are the dialer's pause and wait. */

@@ -1,4 +1,4 @@
-import { formatDate, formatTime } from './clockFormats';
+import { formatDate, formatDayAndMonth, formatTime } from './clockFormats';
 
 test.each([
   { time: '00:05', clockFormat: '24', expected: '00:05' },
@@ -16,4 +16,11 @@ test.each([
   { dateStyle: 'eu', expected: '08.01.2027' },
 ])('formatDate shows 8 January 2027 as $expected in $dateStyle style', ({ dateStyle, expected }) => {
   expect(formatDate(new Date('2027-01-08T12:00'), dateStyle)).toBe(expected);
+});
+
+test.each([
+  { dateStyle: 'us', expected: '01/08' },
+  { dateStyle: 'eu', expected: '08.01.' },
+])('formatDayAndMonth shows 8 January as $expected in $dateStyle style', ({ dateStyle, expected }) => {
+  expect(formatDayAndMonth(new Date('2027-01-08T12:00'), dateStyle)).toBe(expected);
 });

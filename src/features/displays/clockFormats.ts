@@ -13,9 +13,15 @@ export function formatTime(date: Date, clockFormat: ClockFormat): string {
   return `${hours % 12 || 12}:${minutes} ${hours < 12 ? 'AM' : 'PM'}`;
 }
 
-export function formatDate(date: Date, dateStyle: DateStyle): string {
+/** Returns, for example, `01/08` or `08.01.`. */
+export function formatDayAndMonth(date: Date, dateStyle: DateStyle): string {
   const day = padToTwoDigits(date.getDate());
   const month = padToTwoDigits(date.getMonth() + 1);
+  return dateStyle === 'us' ? `${month}/${day}` : `${day}.${month}.`;
+}
+
+export function formatDate(date: Date, dateStyle: DateStyle): string {
+  const dayAndMonth = formatDayAndMonth(date, dateStyle);
   const year = date.getFullYear();
-  return dateStyle === 'us' ? `${month}/${day}/${year}` : `${day}.${month}.${year}`;
+  return dateStyle === 'us' ? `${dayAndMonth}/${year}` : `${dayAndMonth}${year}`;
 }

@@ -8,7 +8,7 @@ import type { LocationService } from '../location/createLocationService';
 import type { NavigationService } from '../navigation/createNavigationService';
 import type { SettingsService } from '../settings/createSettingsService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
-import { runStoreEffect } from '../state/runStoreEffect';
+import { runWhile } from '../state/runWhile';
 
 export const LOCK_SPEED_KMH = 10;
 
@@ -50,7 +50,7 @@ export function createDrivingLockService(dependencies: Dependencies): DrivingLoc
   function refreshState(): void {
     const remainingMs = movingUntilMs - scheduler.getElapsedMs();
     cancelExpiry?.();
-    if (remainingMs > 0 && lifecycle.store.getState().isForeground) {
+    if (remainingMs > 0 && lifecycle.isForeground()) {
       cancelExpiry = scheduler.scheduleTimeout(refreshState, remainingMs);
     }
     store.setState({ isMoving: remainingMs > 0 });
@@ -78,13 +78,9 @@ export function createDrivingLockService(dependencies: Dependencies): DrivingLoc
   }
 
   function startService(): void {
-    runStoreEffect([settings.store], isEnabled, (isOn) => (isOn ? watchSpeed() : undefined));
+    runWhile([settings.store], isEnabled, watchSpeed);
     // Set-up screens need the speed too, to lock when the car starts moving and to unlock when it stops.
-    runStoreEffect(
-      [lifecycle.store, settings.store],
-      () => isEnabled() && lifecycle.store.getState().isForeground,
-      (needsSpeed) => (needsSpeed ? location.retainWatch() : undefined),
-    );
+    runWhile([lifecycle.store, settings.store], () => isEnabled() && lifecycle.isForeground(), location.retainWatch);
     lifecycle.store.subscribe(refreshState);
     navigation.store.subscribe(({ screenKind }) => {
       if (screenKind !== 'setup') {

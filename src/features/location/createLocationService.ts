@@ -8,6 +8,7 @@ import { isDrivingScreen, type NavigationService } from '../navigation/createNav
 import type { ErrorReporter } from '../notices/createErrorReporter';
 import type { PermissionService } from '../permissions/createPermissionService';
 import type { SettingsService } from '../settings/createSettingsService';
+import { createRetainCounter } from '../state/createRetainCounter';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { runStoreEffect } from '../state/runStoreEffect';
 
@@ -47,7 +48,7 @@ interface Dependencies {
 export function createLocationService(dependencies: Dependencies): LocationService {
   const { scheduler, errors, lifecycle, navigation, permissions, settings } = dependencies;
   const store = createStore<LocationState>(() => ({ reading: null, isWatching: false }));
-  const retainCountStore = createStore<number>(() => 0);
+  const watchCounter = createRetainCounter();
   let cancelExpiry: CancelTimeout | undefined;
 
   function clearReading(): void {
@@ -67,17 +68,12 @@ export function createLocationService(dependencies: Dependencies): LocationServi
   }
 
   function isDisplayed(): boolean {
-    return lifecycle.store.getState().isForeground && isDrivingScreen(navigation.store.getState().screenKind);
-  }
-
-  function retainWatch(): Unsubscribe {
-    retainCountStore.setState((count) => count + 1);
-    return () => retainCountStore.setState((count) => count - 1);
+    return lifecycle.isForeground() && isDrivingScreen(navigation.store.getState().screenKind);
   }
 
   /** Returns null while no watch should run. */
   function selectWatchAccuracy(): LocationAccuracy | null {
-    const isNeeded = isDisplayed() || retainCountStore.getState() > 0;
+    const isNeeded = isDisplayed() || watchCounter.isRetained();
     const isAvailable = getLocationAccess(permissions.store.getState()) === 'available';
     return isNeeded && isAvailable ? settings.store.getState().locationAccuracy : null;
   }
@@ -94,11 +90,11 @@ export function createLocationService(dependencies: Dependencies): LocationServi
 
   function startService(): void {
     runStoreEffect(
-      [lifecycle.store, navigation.store, permissions.store, retainCountStore, settings.store],
+      [lifecycle.store, navigation.store, permissions.store, watchCounter.store, settings.store],
       selectWatchAccuracy,
       (accuracy) => (accuracy ? startWatch(accuracy) : undefined),
     );
   }
 
-  return { store, startService, isDisplayed, retainWatch };
+  return { store, startService, isDisplayed, retainWatch: watchCounter.retainResource };
 }

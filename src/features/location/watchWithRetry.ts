@@ -9,7 +9,7 @@ interface Dependencies {
   scheduler: Scheduler;
 }
 
-/** Replaces a failed watch, which delivers no further fix. Of consecutive failures, `onError` receives only the first. */
+/** Replaces a failed watch, which delivers no further fix. `onError` receives only the first of consecutive errors. */
 export function watchWithRetry(
   { locationSource, scheduler }: Dependencies,
   { accuracy, onFix, onError }: LocationWatchOptions,

@@ -10,7 +10,7 @@ const FLAG_ACTIVITY_CLEAR_TASK = 0x0000_8000;
 const FLAG_ACTIVITY_CLEAR_TOP = 0x0400_0000;
 const FLAG_ACTIVITY_SINGLE_TOP = 0x2000_0000;
 
-/** The flags with which a shortcut reaches an app that is already open. All others, URI grants included, are dropped. */
+/** The flags with which a shortcut reaches a running app. All others, URI grants included, are dropped. */
 const ALLOWED_FLAGS = FLAG_ACTIVITY_CLEAR_TASK | FLAG_ACTIVITY_CLEAR_TOP | FLAG_ACTIVITY_SINGLE_TOP;
 
 /** Its activities, such as the app chooser, forward an intent with the identity of the calling app. */

@@ -16,7 +16,7 @@ export function parseColorRow(row: SqlRow): ColorEntry {
   const hexColor = String(row.hex_color);
   if (!themeName || !element || !/^#[0-9A-F]{6}$/i.test(hexColor)) {
     throw new TypeError(
-      `A theme_colors row needs a known theme_name and element and a #RRGGBB hex_color, received  ${JSON.stringify(row)}`,
+      `theme_colors row has an invalid theme_name, element or hex_color, received  ${JSON.stringify(row)}`,
     );
   }
   return { themeName, element, hexColor };

@@ -97,7 +97,7 @@ export function createAutomaticThemeService(dependencies: Dependencies): Automat
       unsubscribe?.();
       stopFallback();
       hysteresis.cancelPendingChange();
-      wasPausedAtNight = !lifecycle.store.getState().isForeground && store.getState().themeName === 'night';
+      wasPausedAtNight = !lifecycle.isForeground() && store.getState().themeName === 'night';
       store.setState({ illuminanceLux: null });
     };
   }
@@ -114,7 +114,7 @@ export function createAutomaticThemeService(dependencies: Dependencies): Automat
 
   /** Returns null in the background. */
   function selectWatchOptions(): WatchOptions | null {
-    if (!lifecycle.store.getState().isForeground) {
+    if (!lifecycle.isForeground()) {
       return null;
     }
     const { themeMode, luxThreshold, dayStart, nightStart } = settings.store.getState();

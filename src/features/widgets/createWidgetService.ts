@@ -8,6 +8,7 @@ import type { NavigationService } from '../navigation/createNavigationService';
 import type { NoticeService } from '../notices/createNoticeService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { runStoreEffect } from '../state/runStoreEffect';
+import { runWhile } from '../state/runWhile';
 
 import { createWidgetBinder, type BinderDependencies } from './createWidgetBinder';
 import { getWidgetId, isWidgetButton, type WidgetAction, type WidgetButton } from './WidgetButton';
@@ -43,7 +44,7 @@ export function createWidgetService(dependencies: Dependencies): WidgetService {
 
   function needsUpdates(): boolean {
     const isPro = pro.store.getState().status === 'active';
-    return isPro && lifecycle.store.getState().isForeground && listWidgetActions().length > 0;
+    return isPro && lifecycle.isForeground() && listWidgetActions().length > 0;
   }
 
   function listenForUpdates(): () => void {
@@ -68,9 +69,7 @@ export function createWidgetService(dependencies: Dependencies): WidgetService {
     appLauncher.subscribeToAppChanges(requestRefresh);
     // Android may report a package change before it has updated its widget providers.
     lifecycle.addResumeListener(requestRefresh);
-    runStoreEffect([buttons.store, lifecycle.store, pro.store], needsUpdates, (isNeeded) =>
-      isNeeded ? listenForUpdates() : undefined,
-    );
+    runWhile([buttons.store, lifecycle.store, pro.store], needsUpdates, listenForUpdates);
   }
 
   async function listProviders(): Promise<WidgetProvider[]> {

@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { parseBackup } from '../../../src/features/backup/format/parseBackup';
 import { exportText } from '../../support/backups';
 import { renderApp } from '../../support/renderApp';
-import { pressButton, selectMenuItem } from '../../support/userActions';
+import { renderSettings } from '../../support/settingsActions';
+import { pressButton } from '../../support/userActions';
 
 test.each([
   ['Direct dial', 'Phone number'],
@@ -23,8 +24,7 @@ test.each([
   ['minimumValue', 24],
   ['maximumValue', 249],
 ])('the %s of the speed limit slider in mph imports as %i km/h', async (propName, expectedKmh) => {
-  const app = await renderApp({ settings: { speedAlert: true, speedUnit: 'mph' } });
-  await selectMenuItem('Settings');
+  const app = await renderSettings({ settings: { speedAlert: true, speedUnit: 'mph' } });
   const slider = screen.getByLabelText('Warn above');
   await fireEvent(slider, 'slidingComplete', slider.props[propName]);
 

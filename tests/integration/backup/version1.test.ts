@@ -1,6 +1,7 @@
 import { SAMPLE_PHOTO_BASE64 } from '../../../dev/fakes/createFakeImageStore';
 import { importText, readPortableSetup, VERSION_1_TEXT } from '../../support/backups';
 import { createRestartedPlatform, startTestServices } from '../../support/startTestServices';
+import { EXPECTED_COLORS, EXPECTED_SETTINGS } from '../../support/version1Setup';
 
 /** Reads the setup after a restart, so that it comes from the database. */
 async function importFixture() {
@@ -12,68 +13,13 @@ async function importFixture() {
 test('restores every setting of a version 1 file', async () => {
   const { settings } = await importFixture();
 
-  expect(settings).toEqual({
-    speedUnit: 'mph',
-    altitudeUnit: 'ft',
-    directionLanguage: 'de',
-    clockFormat: '12',
-    dateStyle: 'us',
-    language: 'de',
-    placeLanguage: 'fr',
-    locationAccuracy: 'balanced',
-    pageCount: 3,
-    buttonsPerPage: 9,
-    imageScale: 5,
-    clickSound: true,
-    clickVibration: true,
-    triggerOnPower: true,
-    triggerBluetoothIds: ['00:00:5E:00:53:01'],
-    triggerOnMagnet: true,
-    triggerOnStart: true,
-    unlockOnStart: true,
-    dockingVolume: 0.6,
-    dockingApp: { packageName: 'com.example.radio', name: 'Radio' },
-    resumeMusicOnDocking: true,
-    pauseMusicOnLeaving: true,
-    autoAnswer: true,
-    autoAnswerDelaySec: 3,
-    smsReply: true,
-    smsReplyText: 'Ich fahre gerade. Bis später!',
-    themeMode: 'time',
-    dayStart: '06:30',
-    nightStart: '21:15',
-    luxThreshold: 45,
-    dayBrightness: 1,
-    nightBrightness: 0.15,
-    orientation: 'landscape',
-    mirrorCockpit: true,
-    speedAlert: true,
-    speedAlertLimitKmh: 112.65,
-    drivingLock: true,
-  });
+  expect(settings).toEqual({ ...EXPECTED_SETTINGS, themeMode: 'time' });
 });
 
 test('restores every colour of a version 1 file', async () => {
   const { colors } = await importFixture();
 
-  expect(colors).toEqual({
-    day: {
-      background: '#FFF4E0',
-      button: '#FFFDF8',
-      label: '#2B1D0E',
-      topBar: '#F6E2BD',
-      cockpitValue: '#8A3B00',
-      badge: '#9C2F00',
-    },
-    night: {
-      background: '#050A05',
-      button: '#122012',
-      label: '#BFE3BF',
-      topBar: '#0A140A',
-      cockpitValue: '#6BE36B',
-      badge: '#8FE38F',
-    },
-  });
+  expect(colors).toEqual(EXPECTED_COLORS);
 });
 
 test('restores every action of a version 1 file in its slot', async () => {

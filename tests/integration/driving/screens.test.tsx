@@ -4,6 +4,7 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 import { CALCULATOR_ACTION, createButtons } from '../../support/createButton';
 import { emitFixAfter, getPositionAt, holdSpeed } from '../../support/driving';
 import { advanceTime, renderApp } from '../../support/renderApp';
+import { renderSettings } from '../../support/settingsActions';
 import { longPressButton, pressButton, pressRow, selectMenuItem } from '../../support/userActions';
 import { sayPhrase, swipeDown } from '../../support/voiceActions';
 
@@ -18,8 +19,7 @@ test('marks and colours only the speed display during a warning', async () => {
 });
 
 test('stores a limit chosen in mph as km/h', async () => {
-  const { services } = await renderApp({ settings: { speedUnit: 'mph' } });
-  await selectMenuItem('Settings');
+  const { services } = await renderSettings({ settings: { speedUnit: 'mph' } });
   await pressRow('Speed alert', 'switch');
 
   await fireEvent(screen.getByLabelText('Warn above'), 'slidingComplete', 65);
