@@ -2,6 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Keyguard, KeyguardStatus } from '../../src/platform/Keyguard';
 
+import type { FakeDockWatcher } from './createFakeDockWatcher';
+
 interface KeyguardState {
   status: KeyguardStatus;
   isShownWhenLocked: boolean;
@@ -14,13 +16,17 @@ export interface FakeKeyguard extends Keyguard {
   setStatus: (status: KeyguardStatus) => void;
 }
 
-export function createFakeKeyguard(): FakeKeyguard {
+export function createFakeKeyguard(dockWatcher: FakeDockWatcher): FakeKeyguard {
   const store = createStore<KeyguardState>(() => ({ status: 'unlocked', isShownWhenLocked: false, entersPin: true }));
 
   return {
     store,
     getStatus: () => store.getState().status,
-    subscribeToChanges: store.subscribe,
+    isScreenOn: () => dockWatcher.store.getState().isScreenOn,
+    subscribeToChanges(listener) {
+      const subscriptions = [store.subscribe(listener), dockWatcher.store.subscribe(listener)];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
     async requestDismissal() {
       const { status, entersPin } = store.getState();
       if (status === 'dismissible' || entersPin) {

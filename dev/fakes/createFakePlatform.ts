@@ -92,6 +92,7 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
   const permissions = createFakePermissions(appLifecycle);
   const bluetoothDevices = createFakeBluetoothDevices(appLifecycle, permissions);
   const magnetometer = createFakeMagnetometer();
+  const dockWatcher = createFakeDockWatcher(bluetoothDevices, magnetometer);
   const connectivity = createFakeConnectivity();
   const widgetHost = createFakeWidgetHost(appLauncher);
 
@@ -110,13 +111,13 @@ export function createFakePlatform(sqlDriver: SqlDriver): FakePlatform {
     connectivity,
     deviceInfo: createFakeDeviceInfo(),
     dialer: createFakeDialer(appLifecycle),
-    dockWatcher: createFakeDockWatcher(bluetoothDevices, magnetometer),
+    dockWatcher,
     documentExchange: createFakeDocumentExchange(),
     homeScreen: createFakeHomeScreen(appLifecycle),
     imageStore: createFakeImageStore(),
     intentLauncher: createFakeIntentLauncher(appLifecycle),
     keepAwake: createFakeKeepAwake(),
-    keyguard: createFakeKeyguard(),
+    keyguard: createFakeKeyguard(dockWatcher),
     lightSensor: createFakeLightSensor(),
     locationSession: createFakeLocationSession(appLifecycle),
     locationSource: createFakeLocationSource(),

@@ -10,6 +10,8 @@ export function createAndroidKeyguard(): Keyguard {
       return keyguardModule.isDeviceLocked() ? 'secured' : 'dismissible';
     },
 
+    isScreenOn: () => keyguardModule.isScreenOn(),
+
     subscribeToChanges(listener) {
       const subscription = keyguardModule.addListener('onKeyguardChange', () => listener());
       return () => subscription.remove();

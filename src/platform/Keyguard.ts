@@ -9,7 +9,8 @@ export type KeyguardStatus = 'unlocked' | 'dismissible' | 'secured';
 /** The system's lock screen. */
 export interface Keyguard {
   getStatus: () => KeyguardStatus;
-  /** Reports that the status may have changed. */
+  isScreenOn: () => boolean;
+  /** Reports that the status or the screen state may have changed. */
   subscribeToChanges: (listener: () => void) => Unsubscribe;
   /** Dismisses a `dismissible` lock and asks for the credential of a `secured` one. Has no effect without an activity. */
   requestDismissal: () => Promise<void>;

@@ -18,7 +18,7 @@ export interface AppShortcut extends ShortcutKey {
 }
 
 export type ProviderResult =
-  | { kind: 'cancelled' }
+  | { kind: 'canceled' }
   // The provider returned nothing, or a shortcut that only the home app can accept.
   | { kind: 'unusable' }
   | { kind: 'pinned'; name: string | null; packageName: string; shortcutId: string }

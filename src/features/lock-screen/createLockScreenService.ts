@@ -7,6 +7,7 @@ import { runUnlockOnStart, type UnlockOnStartDependencies } from './runUnlockOnS
 interface LockScreenState {
   /** Also true while the Dock covers the lock screen. */
   isLocked: boolean;
+  isScreenOn: boolean;
 }
 
 /** No method rejects. */
@@ -19,10 +20,12 @@ export interface LockScreenService {
 
 export function createLockScreenService(dependencies: UnlockOnStartDependencies): LockScreenService {
   const { keyguard, errors, lifecycle } = dependencies;
-  const store = createStore<LockScreenState>(() => ({ isLocked: false }));
+  const store = createStore<LockScreenState>(() => ({ isLocked: false, isScreenOn: true }));
 
   function refreshState(): void {
-    void errors.runGuarded(() => store.setState({ isLocked: keyguard.getStatus() !== 'unlocked' }));
+    void errors.runGuarded(() =>
+      store.setState({ isLocked: keyguard.getStatus() !== 'unlocked', isScreenOn: keyguard.isScreenOn() }),
+    );
   }
 
   function startService(): void {

@@ -41,7 +41,7 @@ export async function runShortcutProvider(
 ): Promise<ButtonAction | null> {
   const { shortcutHost, notices, permissions } = dependencies;
   const result = await shortcutHost.runProvider(provider);
-  if (result.kind === 'cancelled') {
+  if (result.kind === 'canceled') {
     return null;
   }
   if (result.kind === 'unusable') {

@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 import type { MicrophoneService } from '../../platform/MicrophoneService';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { CallService } from '../calls/createCallService';
-import type { DockModeService } from '../dock-mode/createDockModeService';
 import type { ReadonlyStore } from '../state/ReadonlyStore';
 import { runStoreEffect } from '../state/runStoreEffect';
 import { runWhile } from '../state/runWhile';
@@ -13,6 +12,7 @@ import type { CommandDependencies } from './executeCommand';
 import { prepareListening } from './prepareListening';
 import type { VoiceFailure } from './recognition/VoiceFailure';
 import { reportFailure, type FailureDependencies } from './reportFailure';
+import { runScreenOffTimeout, type ScreenOffDependencies } from './runScreenOffTimeout';
 import { IDLE_STATE, isVoiceActive, type VoiceState } from './VoiceState';
 import { waitForForeground } from './waitForForeground';
 import { watchUtterances, type ListeningDependencies } from './watchUtterances';
@@ -25,10 +25,14 @@ export interface VoiceService {
   stopListening: () => void;
 }
 
-interface Dependencies extends Omit<CommandDependencies, 'stopListening'>, FailureDependencies, ListeningDependencies {
+interface Dependencies
+  extends
+    Omit<CommandDependencies, 'stopListening'>,
+    FailureDependencies,
+    ListeningDependencies,
+    ScreenOffDependencies {
   microphoneService: MicrophoneService;
   calls: CallService;
-  dockMode: DockModeService;
 }
 
 /** The methods only change `status`. The microphone, the foreground service and the timers follow from it. */
@@ -74,6 +78,7 @@ export function createVoiceService(dependencies: Dependencies): VoiceService {
     const subscriptions = [
       runStoreEffect([settings.store], () => settings.store.getState().language, startMicrophoneService),
       microphoneService.subscribeToStopRequests(stopListening),
+      runScreenOffTimeout(stopListening, dependencies),
       calls.watchCalls((hasCall) => store.setState({ status: hasCall ? 'paused' : 'listening' })),
     ];
     return () => {

@@ -105,7 +105,7 @@ describe('a provider', () => {
 
   test('that is cancelled leaves the list open without a notice', async () => {
     const { platform } = await openShortcutList();
-    platform.shortcutHost.store.setState({ providerResult: { kind: 'cancelled' } });
+    platform.shortcutHost.store.setState({ providerResult: { kind: 'canceled' } });
 
     await pressRow('Playlist');
 

@@ -61,6 +61,7 @@ export const FAILURE_CASES: [string, keyof typeof scenarios, NoticeCode | null][
   ['intentLauncher.openUri', 'DESTINATION_PRESS', 'actionFailed'],
   ['keepAwake.setKeepAwake', 'START', null],
   ['keyguard.getStatus', 'START', null],
+  ['keyguard.isScreenOn', 'START', null],
   ['keyguard.requestDismissal', 'UNLOCK_REQUEST', 'actionFailed'],
   ['keyguard.setShowWhenLocked', 'START', null],
   ['lightSensor.isAvailable', 'START', null],
