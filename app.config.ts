@@ -22,7 +22,7 @@ const UNUSED_PERMISSIONS = [
 const SMS_PERMISSIONS = ['android.permission.RECEIVE_SMS', 'android.permission.SEND_SMS'];
 
 function isSmsAutoReplyEnabled(): boolean {
-  const value = process.env.SMS_AUTO_REPLY_ENABLED ?? 'true';
+  const value = process.env.SMS_AUTO_REPLY_ENABLED || 'true';
   if (value !== 'true' && value !== 'false') {
     throw new Error(`SMS_AUTO_REPLY_ENABLED must be "true" or "false", received "${value}"`);
   }
