@@ -8,6 +8,7 @@ import type { NoticeService } from '../notices/createNoticeService';
 
 import type { VoiceCommand } from './commands/VoiceCommand';
 import type { DialCountdown } from './createDialCountdown';
+import { getCalleeName } from './getCalleeName';
 import { mayPlaceCall } from './mayPlaceCall';
 import { listPageButtons, type PageDependencies } from './pageButtons';
 
@@ -33,7 +34,8 @@ function pressNumberedButton(buttonNumber: number, dependencies: CommandDependen
   if (!button) {
     notices.showNotice({ code: 'voiceButtonEmpty', values: { buttonNumber } });
   } else if ('name' in button.action && mayPlaceCall(button.action)) {
-    dialCountdown.startCountdown({ name: button.action.name, onElapsed: () => void buttonActions.pressButton(button) });
+    const name = getCalleeName(button.label, button.action.name);
+    dialCountdown.startCountdown({ name, onElapsed: () => void buttonActions.pressButton(button) });
   } else {
     void buttonActions.pressButton(button);
   }
