@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 import { AboutScreen } from './screens/about/AboutScreen';
 import { AppPickerScreen } from './screens/assign/AppPickerScreen';
 import { AssignScreen } from './screens/assign/AssignScreen';
@@ -22,37 +24,38 @@ import { DockingAppPickerScreen } from './screens/dock-mode/DockingAppPickerScre
 import { MagnetTriggerScreen } from './screens/dock-mode/MagnetTriggerScreen';
 import { TriggersScreen } from './screens/dock-mode/TriggersScreen';
 import { ProScreen } from './screens/pro/ProScreen';
+import type { ScreenProps, SetupRouteName } from './screens/routes';
 import { SettingsScreen } from './screens/settings/SettingsScreen';
 import { UnitSettingsScreen } from './screens/settings/UnitSettingsScreen';
 import { VoiceHelpScreen } from './screens/voice-help/VoiceHelpScreen';
 
 /** The screens that the Dock does not need. A static import of this file would evaluate them at start. */
-export const SETUP_SCREENS = {
-  AboutScreen,
-  AppPickerScreen,
-  AssignScreen,
-  AutoAnswerScreen,
-  BackupScreen,
-  BluetoothTriggerScreen,
-  ButtonEditorScreen,
-  ButtonOrderScreen,
-  ColorEditorScreen,
-  ColorsScreen,
-  DayNightScreen,
-  DestinationFormScreen,
-  DiagnosticsScreen,
-  DialFormScreen,
-  DockingActionsScreen,
-  DockingAppPickerScreen,
-  ImportSummaryScreen,
-  MagnetTriggerScreen,
-  MediaAccessScreen,
-  ProScreen,
-  SettingsScreen,
-  ShortcutPickerScreen,
-  SmsReplyScreen,
-  TriggersScreen,
-  UnitSettingsScreen,
-  VoiceHelpScreen,
-  WidgetPickerScreen,
+export const SETUP_SCREENS: { [Name in SetupRouteName]: ComponentType<ScreenProps<Name>> } = {
+  About: AboutScreen,
+  AppPicker: AppPickerScreen,
+  Assign: AssignScreen,
+  AutoAnswer: AutoAnswerScreen,
+  Backup: BackupScreen,
+  BluetoothTrigger: BluetoothTriggerScreen,
+  ButtonEditor: ButtonEditorScreen,
+  ButtonOrder: ButtonOrderScreen,
+  ColorEditor: ColorEditorScreen,
+  Colors: ColorsScreen,
+  DayNight: DayNightScreen,
+  DestinationForm: DestinationFormScreen,
+  Diagnostics: DiagnosticsScreen,
+  DialForm: DialFormScreen,
+  DockingActions: DockingActionsScreen,
+  DockingAppPicker: DockingAppPickerScreen,
+  ImportSummary: ImportSummaryScreen,
+  MagnetTrigger: MagnetTriggerScreen,
+  MediaAccess: MediaAccessScreen,
+  Pro: ProScreen,
+  Settings: SettingsScreen,
+  ShortcutPicker: ShortcutPickerScreen,
+  SmsReply: SmsReplyScreen,
+  Triggers: TriggersScreen,
+  UnitSettings: UnitSettingsScreen,
+  VoiceHelp: VoiceHelpScreen,
+  WidgetPicker: WidgetPickerScreen,
 };

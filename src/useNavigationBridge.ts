@@ -48,7 +48,8 @@ export function useNavigationBridge(): ContainerProps {
   useEffect(() => navigation.registerNavigator(), [navigation]);
 
   function reportScreenKind(): void {
-    navigation.setScreenKind(DRIVING_SCREEN_KINDS[containerRef.getCurrentRoute()?.name ?? 'Dock'] ?? 'setup');
+    const routeName = containerRef.getCurrentRoute()?.name ?? 'Dock';
+    navigation.setScreenKind(DRIVING_SCREEN_KINDS[routeName] ?? 'setup');
   }
 
   return {

@@ -5,42 +5,60 @@ import type { Button, SlotPosition } from '../features/buttons/Button';
 import type { CockpitParams } from '../features/navigation/createNavigationService';
 import type { ColorElement, ThemeName } from '../features/theme/ThemeColors';
 
-/** The routes on which the user chooses the target of a new button. */
-export type PickerRouteName =
-  'AppPicker' | 'ShortcutPicker' | 'WidgetPicker' | 'DialForm' | 'DestinationForm' | 'MediaAccess';
+/** The routes behind `SetupGate`. `SETUP_SCREENS` has a component for each. */
+export const SETUP_ROUTE_NAMES = [
+  'About',
+  'AppPicker',
+  'Assign',
+  'AutoAnswer',
+  'Backup',
+  'BluetoothTrigger',
+  'ButtonEditor',
+  'ButtonOrder',
+  'ColorEditor',
+  'Colors',
+  'DayNight',
+  'DestinationForm',
+  'Diagnostics',
+  'DialForm',
+  'DockingActions',
+  'DockingAppPicker',
+  'ImportSummary',
+  'MagnetTrigger',
+  'MediaAccess',
+  'Pro',
+  'Settings',
+  'ShortcutPicker',
+  'SmsReply',
+  'Triggers',
+  'UnitSettings',
+  'VoiceHelp',
+  'WidgetPicker',
+] as const;
 
-/** The parameters of each route. */
-export type RouteParams = Record<PickerRouteName, SlotPosition> & {
-  Dock: undefined;
-  Cockpit: CockpitParams;
-  Trip: undefined;
+export type SetupRouteName = (typeof SETUP_ROUTE_NAMES)[number];
 
+type RouteName = 'Dock' | 'Cockpit' | 'Trip' | SetupRouteName;
+
+/** A route that is not listed here has no parameters. */
+interface ParamsByRouteName {
+  AppPicker: SlotPosition;
   Assign: SlotPosition;
   ButtonEditor: { button: Button };
-  ButtonOrder: undefined;
-
-  Settings: undefined;
-  Triggers: undefined;
-  BluetoothTrigger: undefined;
-  MagnetTrigger: undefined;
-  DockingActions: undefined;
-  DockingAppPicker: undefined;
-  Diagnostics: undefined;
-  AutoAnswerSettings: undefined;
-  SmsReplySettings: undefined;
-  UnitSettings: undefined;
-  Backup: undefined;
-  ImportSummary: PickedBackup;
-  About: undefined;
-
-  VoiceHelp: undefined;
-
-  /** With `widgetPosition`, the screen leads on to the widget picker once Pro is active. */
-  Pro: { widgetPosition: SlotPosition } | undefined;
-
-  DayNight: undefined;
-  Colors: undefined;
+  Cockpit: CockpitParams;
   ColorEditor: { themeName: ThemeName; element: ColorElement };
+  DestinationForm: SlotPosition;
+  DialForm: SlotPosition;
+  ImportSummary: PickedBackup;
+  MediaAccess: SlotPosition;
+  /** With `widgetPosition`, the screen offers the widget picker once Pro is active. */
+  Pro: { widgetPosition: SlotPosition } | undefined;
+  ShortcutPicker: SlotPosition;
+  WidgetPicker: SlotPosition;
+}
+
+export type RouteParams = {
+  [Name in RouteName]: Name extends keyof ParamsByRouteName ? ParamsByRouteName[Name] : undefined;
 };
 
-export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;

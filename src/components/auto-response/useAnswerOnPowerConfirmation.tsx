@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { Settings } from '../../features/settings/Settings';
 import { useServices } from '../../services/ServicesContext';
-import { ConfirmDialog } from '../dialogs/ConfirmDialog';
+import { useConfirmation } from '../dialogs/useConfirmation';
 
 type SettingChange = Pick<Settings, 'autoAnswer'> | Pick<Settings, 'triggerOnPower'>;
 
@@ -17,29 +17,20 @@ interface AnswerOnPowerConfirmation {
 export function useAnswerOnPowerConfirmation(): AnswerOnPowerConfirmation {
   const { t } = useLingui();
   const { settings } = useServices();
-  const [pendingChange, setPendingChange] = useState<{ applyChange: () => void } | null>(null);
+  const { requestConfirmation, confirmationDialog } = useConfirmation({
+    title: t`Answer calls on any charger?`,
+    message: t`When power starts dock mode, every charger counts as your car. Calls are then also answered at your desk or bedside, and the caller hears the room.`,
+    confirmLabel: t`Switch on`,
+  });
 
   function confirmChange(change: SettingChange, applyChange: () => void): void {
     const { autoAnswer, triggerOnPower } = { ...settings.store.getState(), ...change };
     if (autoAnswer && triggerOnPower) {
-      setPendingChange({ applyChange });
+      requestConfirmation(applyChange);
     } else {
       applyChange();
     }
   }
-
-  const confirmationDialog = pendingChange && (
-    <ConfirmDialog
-      title={t`Answer calls on any charger?`}
-      message={t`When power starts dock mode, every charger counts as your car. Calls are then also answered at your desk or bedside, and the caller hears the room.`}
-      confirmLabel={t`Switch on`}
-      onConfirm={() => {
-        setPendingChange(null);
-        pendingChange.applyChange();
-      }}
-      onCancel={() => setPendingChange(null)}
-    />
-  );
 
   return { confirmChange, confirmationDialog };
 }

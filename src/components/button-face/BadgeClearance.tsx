@@ -1,9 +1,9 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 
 import type { Size } from '../../features/buttons/gridLayout';
+import { useIsVoiceActive } from '../state/useIsVoiceActive';
 import { ValueClearanceContext } from '../text/ValueClearanceContext';
 import { calculateBadgeClearance } from '../voice/badgeLayout';
-import { useIsVoiceActive } from '../voice/useIsVoiceActive';
 
 import { LABEL_GAP, type FaceLayout } from './faceLayout';
 

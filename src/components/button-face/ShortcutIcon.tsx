@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { formatShortcutKey } from '../../features/shortcuts/createShortcutIcons';
 import type { ShortcutKey } from '../../platform/ShortcutHost';
 import { useServices } from '../../services/ServicesContext';
+import { useIsHomeApp } from '../state/useIsHomeApp';
 
 import { AppIcon } from './AppIcon';
 
@@ -18,15 +19,15 @@ interface Props {
 
 /** An app shortcut's icon with its app's icon in the corner, or the app's icon alone if the shortcut has none. */
 export function ShortcutIcon({ shortcutKey, size }: Props): ReactNode {
-  const { permissions, shortcuts } = useServices();
+  const { shortcuts } = useServices();
   const { packageName, shortcutId } = shortcutKey;
   const iconUri = useStore(shortcuts.iconStore, (iconUris) => iconUris[formatShortcutKey(shortcutKey)]);
   // Android provides the icon only to the home app, so a change of the role loads it again.
-  const homeRoleStatus = useStore(permissions.store, (statuses) => statuses.homeRole);
+  const isHomeApp = useIsHomeApp();
 
   useEffect(() => {
     void shortcuts.loadIcon({ packageName, shortcutId });
-  }, [shortcuts, packageName, shortcutId, homeRoleStatus]);
+  }, [shortcuts, packageName, shortcutId, isHomeApp]);
 
   if (iconUri === undefined) {
     return <View style={{ width: size, height: size }} />;

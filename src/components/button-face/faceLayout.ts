@@ -15,6 +15,9 @@ const LARGE_LABEL_FONT_SIZE = 24;
 const MAX_LABEL_FONT_SIZE = 34;
 const LABEL_LINE_HEIGHT_EM = 1.2;
 
+/** A label exceeds its minimum font size only while the tile measures at least this many em. */
+const MIN_TILE_SIZE_EM = { width: 8, height: 6 };
+
 /** Up to this many buttons a page, labels have at least `LARGE_LABEL_FONT_SIZE`. */
 const MAX_LARGE_LABEL_BUTTON_COUNT = 8;
 
@@ -62,7 +65,8 @@ export interface FaceLayout {
 
 function getBaseFontSize({ smallestTileSize: { width, height }, buttonsPerPage }: FaceInput): number {
   const minFontSize = buttonsPerPage <= MAX_LARGE_LABEL_BUTTON_COUNT ? LARGE_LABEL_FONT_SIZE : MIN_LABEL_FONT_SIZE;
-  return clamp(Math.floor(Math.min(width / 8, height / 6)), minFontSize, MAX_LABEL_FONT_SIZE);
+  const fontSize = Math.min(width / MIN_TILE_SIZE_EM.width, height / MIN_TILE_SIZE_EM.height);
+  return clamp(Math.floor(fontSize), minFontSize, MAX_LABEL_FONT_SIZE);
 }
 
 /** The sizes are evenly spaced, and the one at `MAX_IMAGE_SCALE` is `maxSize`. */
@@ -84,7 +88,8 @@ export function calculateFaceLayout(input: FaceInput): FaceLayout {
   const labelLineHeight = Math.floor(labelFontSize * LABEL_LINE_HEIGHT_EM);
 
   const isWrapped = 2 * labelLineHeight <= maxLabelHeight && needsSecondLine(label, innerWidth / labelFontSize);
-  const labelLineCount = label === '' ? 0 : 1 + Number(isWrapped);
+  const textLineCount = isWrapped ? 2 : 1;
+  const labelLineCount = label === '' ? 0 : textLineCount;
 
   const maxContentHeight = Math.max(0, innerHeight - labelLineCount * labelLineHeight);
   // Based on a one-line label, so that neighbouring images have the same size.

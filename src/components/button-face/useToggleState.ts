@@ -6,7 +6,13 @@ import { useServices } from '../../services/ServicesContext';
 /** Returns whether the phone's state that a button of `actionType` toggles is on, or undefined if it toggles none. */
 export function useToggleState(actionType: ActionType): boolean | undefined {
   return useStore(useServices().audio.store, ({ isMuted, isSpeakerOn }) => {
-    const statesByType: Partial<Record<ActionType, boolean>> = { mute: isMuted, speaker: isSpeakerOn };
-    return statesByType[actionType];
+    switch (actionType) {
+      case 'mute':
+        return isMuted;
+      case 'speaker':
+        return isSpeakerOn;
+      default:
+        return undefined;
+    }
   });
 }

@@ -1,18 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { TextButton } from '../controls/TextButton';
-import { AppText } from '../text/AppText';
-import { SPACING } from '../theme/tokens';
 
 import { Dialog } from './Dialog';
+import { DialogParagraph } from './DialogParagraph';
 
-interface Props {
+export interface ConfirmationTexts {
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+}
+
+interface Props extends ConfirmationTexts {
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -30,13 +31,7 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, onCon
         </>
       }
     >
-      <AppText color="secondaryText" style={styles.message}>
-        {message}
-      </AppText>
+      <DialogParagraph color="secondaryText">{message}</DialogParagraph>
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.sm },
-});

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Surface, usePalette } from '../theme/PaletteProvider';
-import { CORNER_RADIUS, SPACING } from '../theme/tokens';
+import { CORNER_RADIUS, MAX_POPUP_WIDTH, SPACING } from '../theme/tokens';
 
 interface Props extends PropsWithChildren {
   position: 'center' | 'topRight';
@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS.dialog,
     overflow: 'hidden',
   },
-  wideCard: { width: 560 },
+  wideCard: { width: MAX_POPUP_WIDTH },
 });

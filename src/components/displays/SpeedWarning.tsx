@@ -7,8 +7,8 @@ import type { Size } from '../../features/buttons/gridLayout';
 import { FittedValue } from '../text/FittedValue';
 import { usePalette } from '../theme/PaletteProvider';
 
-const MARK_WIDTH_RATIO = 0.24;
-const MARK_HEIGHT_RATIO = 0.6;
+const ICON_WIDTH_RATIO = 0.24;
+const ICON_HEIGHT_RATIO = 0.6;
 
 interface Props {
   text: string;
@@ -16,17 +16,17 @@ interface Props {
   maxSize: Size;
 }
 
-/** A speed above the alert's limit. The mark tells it apart whatever colours the user has chosen. */
+/** A speed above the alert's limit. The icon distinguishes it in any colour scheme. */
 export function SpeedWarning({ text, sizingText, maxSize }: Props): ReactNode {
   const { t } = useLingui();
   const palette = usePalette();
-  const markSize = Math.min(maxSize.width * MARK_WIDTH_RATIO, maxSize.height * MARK_HEIGHT_RATIO);
-  const maxValueSize = { ...maxSize, width: maxSize.width - markSize };
+  const iconSize = Math.min(maxSize.width * ICON_WIDTH_RATIO, maxSize.height * ICON_HEIGHT_RATIO);
+  const maxValueSize = { ...maxSize, width: maxSize.width - iconSize };
 
   return (
     <View style={styles.row}>
       <View collapsable={false} role="img" aria-label={t`Too fast`}>
-        <TriangleAlert color={palette.errorText} size={markSize} strokeWidth={2.5} />
+        <TriangleAlert color={palette.errorText} size={iconSize} strokeWidth={2.5} />
       </View>
       <View style={styles.value}>
         <FittedValue text={text} sizingText={sizingText} maxSize={maxValueSize} color="errorText" />

@@ -3,7 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { useServices } from '../../services/ServicesContext';
 
-/** For a part that its screen can do without: shows nothing while `children` load, or after they have thrown. */
+/** Renders nothing while `children` load, or after they have thrown. */
 export function OptionalContent({ children }: PropsWithChildren): ReactNode {
   const { errors } = useServices();
   return (

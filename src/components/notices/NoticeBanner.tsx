@@ -9,10 +9,10 @@ import type { Notice } from '../../features/notices/Notice';
 import { useServices } from '../../services/ServicesContext';
 import { PressableArea } from '../controls/PressableArea';
 import { useKeyboardHeight } from '../layout/useKeyboardHeight';
+import { useIsVoiceActive } from '../state/useIsVoiceActive';
 import { AppText } from '../text/AppText';
 import { usePalette } from '../theme/PaletteProvider';
-import { CONTROL_SIZE, CORNER_RADIUS, SPACING } from '../theme/tokens';
-import { useIsVoiceActive } from '../voice/useIsVoiceActive';
+import { CONTROL_SIZE, CORNER_RADIUS, MAX_POPUP_WIDTH, SPACING } from '../theme/tokens';
 
 import { NOTICE_MESSAGES } from './noticeMessages';
 
@@ -64,7 +64,13 @@ export function NoticeBanner(): ReactNode {
 const styles = StyleSheet.create({
   container: { position: 'absolute', alignItems: 'center', paddingHorizontal: SPACING.sm, pointerEvents: 'box-none' },
   besideStopButton: { paddingRight: '25%' },
-  banner: { width: '100%', maxWidth: 560, flexDirection: 'row', borderRadius: CORNER_RADIUS.tile, overflow: 'hidden' },
+  banner: {
+    width: '100%',
+    maxWidth: MAX_POPUP_WIDTH,
+    flexDirection: 'row',
+    borderRadius: CORNER_RADIUS.tile,
+    overflow: 'hidden',
+  },
   message: {
     flex: 1,
     minHeight: CONTROL_SIZE,

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { getLocationAccess } from '../../features/location/createLocationAccessService';
 import { useServices } from '../../services/ServicesContext';
 import { FittedTitle } from '../layout/FittedTitle';
+import { useLocationAccess } from '../state/useLocationAccess';
 import { SPACING } from '../theme/tokens';
 
 interface Props {
@@ -14,11 +14,11 @@ interface Props {
   textAlign?: 'left' | 'center';
 }
 
-/** The town, or else the country. Renders nothing before the first answer and without location access. */
+/** The town, or else the country. Renders nothing before the first lookup result and without location access. */
 export function PlaceName({ maxFontSize = 24, textAlign = 'left' }: Props): ReactNode {
   const { t } = useLingui();
-  const { permissions, place } = useServices();
-  const access = useStore(permissions.store, getLocationAccess);
+  const { place } = useServices();
+  const access = useLocationAccess();
   const name = useStore(place.store, (state) => state.townName ?? state.countryName);
   const isStale = useStore(place.store, (state) => state.isStale);
 

@@ -12,7 +12,7 @@ interface Props extends Omit<RowProps, 'icon'> {
   onRemedy: () => void;
 }
 
-/** A row that names something missing, with the button that fixes it. */
+/** A row that names an unmet requirement, with the button that fixes it. */
 export function ProblemRow({ remedyLabel, onRemedy, ...rowProps }: Props): ReactNode {
   return (
     <View collapsable={false} role="group" aria-label={rowProps.title}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useSafeAreaSize } from '../layout/useSafeAreaSize';
+import { useIsLandscape } from '../layout/useIsLandscape';
 import { SPACING } from '../theme/tokens';
 
 import { DialogRow } from './DialogRow';
@@ -19,8 +19,7 @@ interface Props<Value> extends Omit<RowProps, 'valueText'> {
 
 /** A row that shows the selected choice and opens a dialog with all of them. */
 export function ChoiceRow<Value>({ choices, value, onChange, ...rowProps }: Props<Value>): ReactNode {
-  const { width, height } = useSafeAreaSize();
-  const hasTwoColumns = width > height && choices.length > MAX_LANDSCAPE_ROW_COUNT;
+  const hasTwoColumns = useIsLandscape() && choices.length > MAX_LANDSCAPE_ROW_COUNT;
 
   return (
     <DialogRow

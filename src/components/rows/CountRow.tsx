@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { PressableArea } from '../controls/PressableArea';
+import { useDialogCellWidth } from '../dialogs/useDialogCellWidth';
 import { AppText } from '../text/AppText';
 import { usePalette } from '../theme/PaletteProvider';
 import { CONTROL_SIZE, CORNER_RADIUS, SPACING } from '../theme/tokens';
@@ -19,8 +19,7 @@ interface CountProps {
 
 function CountGrid({ count, maxCount, onChange }: CountProps): ReactNode {
   const palette = usePalette();
-  const frame = useSafeAreaFrame();
-  const cellWidth = frame.width > frame.height ? '12.5%' : '25%';
+  const cellWidth = useDialogCellWidth();
 
   return (
     <View role="radiogroup" style={styles.grid}>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { PressableArea } from '../controls/PressableArea';
 import { usePalette } from '../theme/PaletteProvider';
+import { ICON_SIZE } from '../theme/tokens';
 
 import { RowContent, type RowProps } from './RowContent';
 
@@ -16,7 +17,7 @@ export function LinkRow({ onPress, ...rowProps }: Props): ReactNode {
   return (
     <PressableArea onPress={onPress}>
       <RowContent {...rowProps}>
-        <ChevronRight color={palette.secondaryText} size={20} />
+        <ChevronRight color={palette.secondaryText} size={ICON_SIZE.small} />
       </RowContent>
     </PressableArea>
   );

@@ -3,13 +3,16 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 
 import { createSearchIndex, type SearchItem } from '../../features/search/createSearchIndex';
-import { SetupScreenFrame } from '../layout/SetupScreen';
+import { SetupScreenFrame } from '../layout/SetupScreenFrame';
 import { AppText } from '../text/AppText';
 import { usePalette } from '../theme/PaletteProvider';
-import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
+import { CONTENT_COLUMN_STYLE, LIST_WINDOW_SIZE, SPACING } from '../theme/tokens';
 
 import { SearchField } from './SearchField';
 import { RESULT_ICON_SIZE, RESULT_ROW_HEIGHT, SearchResultRow } from './SearchResultRow';
+
+/** One portrait screen of rows. Each rendered row loads an icon. */
+const INITIAL_ROW_COUNT = 12;
 
 interface Props<Item> {
   searchLabel: string;
@@ -57,8 +60,8 @@ export function SearchScreen<Item extends SearchItem>(props: Props<Item>): React
         )}
         ListEmptyComponent={emptyContent}
         ListFooterComponent={footer}
-        initialNumToRender={12}
-        windowSize={5}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={LIST_WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
@@ -68,7 +71,7 @@ export function SearchScreen<Item extends SearchItem>(props: Props<Item>): React
 }
 
 const styles = StyleSheet.create({
-  list: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  list: CONTENT_COLUMN_STYLE,
   emptyMessage: { padding: SPACING.xl, textAlign: 'center' },
   spinner: { padding: SPACING.xl },
 });

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../../services/ServicesContext';
 import { TextButton } from '../controls/TextButton';
 import { AppText } from '../text/AppText';
 import { usePalette } from '../theme/PaletteProvider';
@@ -15,18 +16,22 @@ interface Props {
   message: string;
   confirmLabel: string;
   onConfirm: () => void;
-  onCancel: () => void;
 }
 
 /** Covers the whole window. It is a modal so that it also covers a dialog that the screen behind it has open. */
-export function GateScreen({ icon: Icon, title, message, confirmLabel, onConfirm, onCancel }: Props): ReactNode {
+export function GateScreen({ icon: Icon, title, message, confirmLabel, onConfirm }: Props): ReactNode {
   const { t } = useLingui();
+  const { navigation } = useServices();
   const palette = usePalette();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safeAreaPadding = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
 
+  function showDock(): void {
+    navigation.requestRoute({ name: 'Dock' });
+  }
+
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onCancel}>
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={showDock}>
       <View style={[styles.screen, safeAreaPadding, { backgroundColor: palette.background }]}>
         <ScrollView contentContainerStyle={styles.content}>
           <Icon color={palette.label} size={CONTROL_SIZE} />
@@ -37,7 +42,7 @@ export function GateScreen({ icon: Icon, title, message, confirmLabel, onConfirm
             {message}
           </AppText>
           <View style={styles.actions}>
-            <TextButton variant="outlined" label={t`Cancel`} onPress={onCancel} />
+            <TextButton variant="outlined" label={t`Cancel`} onPress={showDock} />
             <TextButton label={confirmLabel} onPress={onConfirm} />
           </View>
         </ScrollView>

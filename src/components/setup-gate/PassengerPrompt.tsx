@@ -8,7 +8,7 @@ import { GateScreen } from './GateScreen';
 
 export function PassengerPrompt(): ReactNode {
   const { t } = useLingui();
-  const { drivingLock, navigation } = useServices();
+  const { drivingLock } = useServices();
   return (
     <GateScreen
       icon={CarFront}
@@ -16,7 +16,6 @@ export function PassengerPrompt(): ReactNode {
       message={t`The car is moving. If you are driving, make changes once you have stopped.`}
       confirmLabel={t`I am a passenger`}
       onConfirm={drivingLock.confirmPassenger}
-      onCancel={() => navigation.requestRoute({ name: 'Dock' })}
     />
   );
 }

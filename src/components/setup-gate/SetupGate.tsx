@@ -1,37 +1,18 @@
-import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useServices } from '../../services/ServicesContext';
+import { useIsDrivingLocked } from '../state/useIsDrivingLocked';
+import { useIsPhoneLocked } from '../state/useIsPhoneLocked';
 
-import { GateScreen } from './GateScreen';
 import { PassengerPrompt } from './PassengerPrompt';
-import { useIsDrivingLocked } from './useIsDrivingLocked';
+import { UnlockPrompt } from './UnlockPrompt';
 
-function UnlockPrompt(): ReactNode {
-  const { t } = useLingui();
-  const { lockScreen, navigation } = useServices();
-  return (
-    <GateScreen
-      icon={Lock}
-      title={t`The phone is locked`}
-      message={t`Unlock it to change buttons or settings.`}
-      confirmLabel={t`Unlock`}
-      onConfirm={() => void lockScreen.requestUnlock()}
-      onCancel={() => navigation.requestRoute({ name: 'Dock' })}
-    />
-  );
-}
-
-/** Returns the prompt of the first condition that bars set-up, or null if none does. */
+/** Returns the prompt of the first condition that blocks set-up, or null if none does. */
 function useGatePrompt(): ReactNode {
-  const { lockScreen } = useServices();
-  const isLocked = useStore(lockScreen.store, (state) => state.isLocked);
+  const isPhoneLocked = useIsPhoneLocked();
   const isDrivingLocked = useIsDrivingLocked();
-  if (isLocked) {
+  if (isPhoneLocked) {
     return <UnlockPrompt />;
   }
   return isDrivingLocked ? <PassengerPrompt /> : null;

@@ -2,5 +2,5 @@ import { createContext } from 'react';
 
 import type { Size } from '../../features/buttons/gridLayout';
 
-/** Makes each `FittedValue` below keep to either this width or this glyph height, to stay clear of a covered corner. */
+/** Limits each descendant `FittedValue` to either this width or this glyph height, so that a badge does not overlap it. */
 export const ValueClearanceContext = createContext<Size | null>(null);

@@ -5,7 +5,7 @@ const GLYPH_HEIGHT_EM = 0.75;
 /** Rather than shrink below this size, a value moves down. */
 const MIN_CLEAR_FONT_SIZE = 16;
 
-/** Returns the font size and downward offset, in dp, at which centred text of `widthEm` keeps to `clearance`. */
+/** Returns the font size and downward offset, in dp, at which centred text of `widthEm` fits `clearance`. */
 export function applyClearance(
   maxFontSize: number,
   widthEm: number,

@@ -9,10 +9,16 @@ extend([mixPlugin]);
 /** WCAG's minimum for large text and for graphics. */
 const MIN_GRAPHIC_CONTRAST = 3;
 
-/** A replaced label colour aims well above the minimum, at which it would look disabled. */
+/** Higher than `MIN_TEXT_CONTRAST`, at which a replaced label colour would look disabled. */
 const REPLACED_LABEL_CONTRAST = 10;
 
-const MIX_RATIOS = [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9];
+/** How far a derived colour is mixed from its source colour towards its target colour. */
+const DERIVED_MIX_RATIO = { secondaryText: 0.3, outline: 0.45, tintedSurface: 0.12 };
+
+const PRESSED_OVERLAY_ALPHA = 0.14;
+const ERROR_COLOR = { onDark: '#FF8A80', onLight: '#B3261E' };
+
+const CONTRAST_MIX_RATIOS = [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9];
 
 /** The user's six colours as one surface shows them, and every other colour of the app derived from them. */
 export interface Palette extends ThemeColors {
@@ -54,7 +60,9 @@ function raiseContrast(color: string, targetColor: string, otherColors: string[]
   if (hasContrast(color, otherColors, minRatio)) {
     return color;
   }
-  const mixRatio = MIX_RATIOS.find((ratio) => hasContrast(mixColors(color, targetColor, ratio), otherColors, minRatio));
+  const mixRatio = CONTRAST_MIX_RATIOS.find((ratio) =>
+    hasContrast(mixColors(color, targetColor, ratio), otherColors, minRatio),
+  );
   return mixRatio === undefined ? targetColor : mixColors(color, targetColor, mixRatio);
 }
 
@@ -67,10 +75,15 @@ function derivePalette(colors: ThemeColors, fillColors: string[]): Palette {
     accent,
     accentText: pickBlackOrWhite(accent),
     badgeText: pickBlackOrWhite(colors.badge),
-    secondaryText: raiseContrast(mixColors(label, button, 0.3), label, fillColors),
-    errorText: raiseContrast(isDarkColor(button) ? '#FF8A80' : '#B3261E', label, fillColors),
-    outline: raiseContrast(mixColors(label, background, 0.45), label, fillColors, MIN_GRAPHIC_CONTRAST),
-    pressedOverlay: colord(label).alpha(0.14).toRgbString(),
+    secondaryText: raiseContrast(mixColors(label, button, DERIVED_MIX_RATIO.secondaryText), label, fillColors),
+    errorText: raiseContrast(isDarkColor(button) ? ERROR_COLOR.onDark : ERROR_COLOR.onLight, label, fillColors),
+    outline: raiseContrast(
+      mixColors(label, background, DERIVED_MIX_RATIO.outline),
+      label,
+      fillColors,
+      MIN_GRAPHIC_CONTRAST,
+    ),
+    pressedOverlay: colord(label).alpha(PRESSED_OVERLAY_ALPHA).toRgbString(),
     scrim: 'rgba(0, 0, 0, 0.6)',
   };
 }
@@ -80,7 +93,9 @@ function createReadablePalette(colors: ThemeColors, surfaceColor: string): Palet
   const label = hasContrast(colors.label, [surfaceColor])
     ? colors.label
     : raiseContrast(colors.label, pickBlackOrWhite(surfaceColor), [surfaceColor], REPLACED_LABEL_CONTRAST);
-  const tintedSurface = raiseContrast(mixColors(surfaceColor, label, 0.12), surfaceColor, [label]);
+  const tintedSurface = raiseContrast(mixColors(surfaceColor, label, DERIVED_MIX_RATIO.tintedSurface), surfaceColor, [
+    label,
+  ]);
   const background = hasContrast(colors.background, [label]) ? colors.background : tintedSurface;
   const button = hasContrast(colors.button, [label]) ? colors.button : tintedSurface;
 

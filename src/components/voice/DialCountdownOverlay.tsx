@@ -17,6 +17,8 @@ const DIGIT_HEIGHT_RATIO = 0.25;
 /** Everything must fit a landscape phone without scrolling. */
 const MAX_FONT_SCALE = 1.2;
 
+const MAX_TITLE_LINE_COUNT = { portrait: 4, landscape: 2 };
+
 function CountdownModal({ name, remainingSec }: PendingDial): ReactNode {
   const { t } = useLingui();
   const { cancelCountdown } = useServices().dialCountdown;
@@ -34,7 +36,7 @@ function CountdownModal({ name, remainingSec }: PendingDial): ReactNode {
       >
         <AppText
           variant="driving"
-          numberOfLines={width > height ? 2 : 4}
+          numberOfLines={width > height ? MAX_TITLE_LINE_COUNT.landscape : MAX_TITLE_LINE_COUNT.portrait}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.title}
         >

@@ -18,7 +18,7 @@ export function calculateBadgeLayout({ width, height }: Size): { diameter: numbe
   return { diameter, inset: INSET_RANGE.min + fraction * (INSET_RANGE.max - INSET_RANGE.min) };
 }
 
-/** A centred value is clear of the badge if it keeps to either the returned width or the returned height. */
+/** A centred value does not overlap the badge if it fits either the returned width or the returned height. */
 export function calculateBadgeClearance(tileSize: Size, valueCenterY: number): Size {
   const { diameter, inset } = calculateBadgeLayout(tileSize);
   const cornerSize = inset + diameter + VALUE_GAP;

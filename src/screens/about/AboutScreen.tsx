@@ -22,8 +22,8 @@ export function AboutScreen(): ReactNode {
         <PrivacyPolicyRow />
       </Section>
       <Section title={t`Data sources`}>
-        {CREDITS.map(({ title, attribution, address }) => (
-          <RowContent key={address} title={t(title)} description={`${attribution}\n${address}`} />
+        {CREDITS.map(({ title, attribution, url }) => (
+          <RowContent key={url} title={t(title)} description={`${attribution}\n${url}`} />
         ))}
       </Section>
     </SetupScreen>

@@ -1,19 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { AppIcon } from '../../components/button-face/AppIcon';
 import { ShortcutIcon } from '../../components/button-face/ShortcutIcon';
-import { TextButton } from '../../components/controls/TextButton';
 import { SearchScreen } from '../../components/search/SearchScreen';
-import { AppText } from '../../components/text/AppText';
-import { SPACING } from '../../components/theme/tokens';
+import { useIsHomeApp } from '../../components/state/useIsHomeApp';
 import type { AppShortcut, ShortcutProvider } from '../../platform/ShortcutHost';
 import { useServices } from '../../services/ServicesContext';
 import type { ScreenProps } from '../routes';
 
 import { DialIcon } from './DialIcon';
+import { HomeRoleHint } from './HomeRoleHint';
 import { useAssignAction } from './useAssignAction';
 
 interface ShortcutItem {
@@ -43,26 +40,11 @@ function useShortcutItems(isHomeApp: boolean): ShortcutItem[] | null {
   return useMemo(() => items && [{ key: 'dial', name: dialName, shortcut: null }, ...items], [items, dialName]);
 }
 
-function HomeRoleHint(): ReactNode {
-  const { t } = useLingui();
-  const { permissions } = useServices();
-  return (
-    <View style={styles.hint}>
-      <AppText color="secondaryText">{t`Android shows most app shortcuts only to the home app.`}</AppText>
-      <TextButton
-        variant="outlined"
-        label={t`Use as home app`}
-        onPress={() => void permissions.requestPermission('homeRole')}
-      />
-    </View>
-  );
-}
-
 export function ShortcutPickerScreen({ navigation, route }: ScreenProps<'ShortcutPicker'>): ReactNode {
   const { t } = useLingui();
-  const { permissions, shortcuts } = useServices();
+  const { shortcuts } = useServices();
   const assignAction = useAssignAction(route.params);
-  const isHomeApp = useStore(permissions.store, (statuses) => statuses.homeRole === 'granted');
+  const isHomeApp = useIsHomeApp();
   const items = useShortcutItems(isHomeApp);
 
   async function selectItem({ name, shortcut }: ShortcutItem): Promise<void> {
@@ -102,7 +84,3 @@ export function ShortcutPickerScreen({ navigation, route }: ScreenProps<'Shortcu
     />
   );
 }
-
-const styles = StyleSheet.create({
-  hint: { gap: SPACING.md, padding: SPACING.lg },
-});

@@ -31,13 +31,13 @@ export function AutoResponseRows(): ReactNode {
         icon={PhoneIncoming}
         title={t`Answer calls`}
         valueText={getValueText(autoAnswer, t(getAnswerDelayMessage(delaySec)))}
-        onPress={() => navigation.navigate('AutoAnswerSettings')}
+        onPress={() => navigation.navigate('AutoAnswer')}
       />
       <LinkRow
         icon={MessageSquareReply}
         title={t`Reply to SMS`}
         valueText={getValueText(smsReply, t`On`)}
-        onPress={() => navigation.navigate('SmsReplySettings')}
+        onPress={() => navigation.navigate('SmsReply')}
       />
     </>
   );

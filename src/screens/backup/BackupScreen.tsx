@@ -4,6 +4,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { usePendingTask } from '../../components/controls/usePendingTask';
 import { SetupScreen } from '../../components/layout/SetupScreen';
 import { Section } from '../../components/rows/Section';
 import type { BackupProblem } from '../../features/backup/format/Backup';
@@ -13,7 +14,6 @@ import type { ScreenProps } from '../routes';
 import { InvalidBackupDialog } from './InvalidBackupDialog';
 import { LastImportSection } from './LastImportSection';
 import { TaskRow } from './TaskRow';
-import { usePendingTask } from './usePendingTask';
 
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
   const { t } = useLingui();

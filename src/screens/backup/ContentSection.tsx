@@ -5,12 +5,11 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactNode } from 'react';
 
 import { ACTION_ICONS } from '../../components/button-face/actionIcons';
+import { useTimestampText } from '../../components/displays/useTimestampText';
 import { RowContent } from '../../components/rows/RowContent';
 import { Section } from '../../components/rows/Section';
 import type { Backup } from '../../features/backup/format/Backup';
 import { isVisiblePosition } from '../../features/buttons/buttonLayout';
-
-import { useTimestampText } from './useTimestampText';
 
 export function ContentSection({ backup: { buttons, exportedAt, settings } }: { backup: Backup }): ReactNode {
   const { t } = useLingui();

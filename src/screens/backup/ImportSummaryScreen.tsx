@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TextButton } from '../../components/controls/TextButton';
+import { usePendingTask } from '../../components/controls/usePendingTask';
 import { SetupScreen } from '../../components/layout/SetupScreen';
 import { AppText } from '../../components/text/AppText';
 import { SPACING } from '../../components/theme/tokens';
@@ -18,7 +19,6 @@ import { CompatibilitySection } from './CompatibilitySection';
 import { ContentSection } from './ContentSection';
 import { InvalidBackupDialog } from './InvalidBackupDialog';
 import { TargetSection } from './TargetSection';
-import { usePendingTask } from './usePendingTask';
 
 /** The confirmation comes last, so that the user scrolls past every warning to reach it. */
 export function ImportSummaryScreen({ navigation, route }: ScreenProps<'ImportSummary'>): ReactNode {

@@ -13,7 +13,7 @@ interface Props {
   targets: ButtonTarget[];
 }
 
-/** Shows each target beside its button's name, because a label can say anything. */
+/** Shows each target beside its button's name, because a label need not match its target. */
 export function TargetSection({ icon, title, targets }: Props): ReactNode {
   const buttonNames = useButtonNames(targets.map(({ button }) => button));
 

@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 
 import { TextButton } from '../../components/controls/TextButton';
 import { DiscardChangesDialog } from '../../components/dialogs/DiscardChangesDialog';
-import { SetupScreen } from '../../components/layout/SetupScreen';
 import { LinkRow } from '../../components/rows/LinkRow';
 import { Section } from '../../components/rows/Section';
 import { isDisplayType } from '../../features/displays/DisplayType';
@@ -16,6 +15,7 @@ import type { ScreenProps } from '../routes';
 
 import { hasInvalidTarget } from './actionTarget';
 import { ButtonPreview } from './ButtonPreview';
+import { EditorLayout } from './EditorLayout';
 import { FormatSection } from './FormatSection';
 import { ImageSection } from './ImageSection';
 import { LabelField } from './LabelField';
@@ -36,7 +36,7 @@ export function ButtonEditorScreen({ navigation, route }: ScreenProps<'ButtonEdi
   }
 
   return (
-    <SetupScreen
+    <EditorLayout
       title={t(ACTION_TITLES[button.action.type])}
       preview={<ButtonPreview button={button} />}
       action={
@@ -67,6 +67,6 @@ export function ButtonEditorScreen({ navigation, route }: ScreenProps<'ButtonEdi
         onPress={() => void closeAfterWrite(buttonEditor.clearButton(button.id))}
       />
       <DiscardChangesDialog hasChanges={!isEqual(button, draft.store.getInitialState().button)} />
-    </SetupScreen>
+    </EditorLayout>
   );
 }

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { BUILT_IN_ICONS } from '../../components/button-face/builtInIcons';
 import { PressableArea } from '../../components/controls/PressableArea';
 import { Dialog } from '../../components/dialogs/Dialog';
-import { useSafeAreaSize } from '../../components/layout/useSafeAreaSize';
+import { useDialogCellWidth } from '../../components/dialogs/useDialogCellWidth';
 import { usePalette } from '../../components/theme/PaletteProvider';
-import { CORNER_RADIUS, SPACING } from '../../components/theme/tokens';
+import { CORNER_RADIUS, ICON_SIZE, SPACING } from '../../components/theme/tokens';
 import { ICON_NAMES, type IconName } from '../../features/buttons/IconName';
 
 interface Props {
@@ -19,8 +19,7 @@ interface Props {
 export function IconPickerDialog({ selectedIconName, onSelect, onDismiss }: Props): ReactNode {
   const { t } = useLingui();
   const palette = usePalette();
-  const { width, height } = useSafeAreaSize();
-  const cellWidth = width > height ? '12.5%' : '25%';
+  const cellWidth = useDialogCellWidth();
 
   return (
     <Dialog title={t`Built-in icon`} onDismiss={onDismiss}>
@@ -37,7 +36,7 @@ export function IconPickerDialog({ selectedIconName, onSelect, onDismiss }: Prop
               onPress={() => onSelect(iconName)}
               style={[styles.cell, { width: cellWidth }, isSelected && { backgroundColor: palette.accent }]}
             >
-              <Icon color={isSelected ? palette.accentText : palette.label} size={36} />
+              <Icon color={isSelected ? palette.accentText : palette.label} size={ICON_SIZE.large} />
             </PressableArea>
           );
         })}

@@ -6,14 +6,12 @@ import ReorderableList, {
   type ReorderableListReorderEvent,
 } from 'react-native-reorderable-list';
 
-import { SetupScreenFrame, SetupHeader } from '../../components/layout/SetupScreen';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../components/theme/tokens';
+import { SetupHeader } from '../../components/layout/SetupHeader';
+import { SetupScreenFrame } from '../../components/layout/SetupScreenFrame';
+import { CONTENT_COLUMN_STYLE, LIST_WINDOW_SIZE, SPACING } from '../../components/theme/tokens';
 
 import { SlotRow } from './SlotRow';
 import { useSlotList, type Slot } from './useSlotList';
-
-/** The visible rows, and two screens of rows above and below them. */
-const RENDERED_SCREEN_COUNT = 5;
 
 function getSlotKey({ button }: Slot, index: number): string {
   return button?.id ?? `empty-${index}`;
@@ -44,7 +42,7 @@ export function ButtonOrderScreen(): ReactNode {
         keyExtractor={getSlotKey}
         renderItem={renderRow}
         onReorder={handleReorder}
-        windowSize={RENDERED_SCREEN_COUNT}
+        windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={styles.content}
       />
     </SetupScreenFrame>
@@ -52,5 +50,5 @@ export function ButtonOrderScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', padding: SPACING.sm },
+  content: { ...CONTENT_COLUMN_STYLE, padding: SPACING.sm },
 });

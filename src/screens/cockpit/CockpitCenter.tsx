@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CAPTION_MAX_FONT_SCALE, useCaptionFont } from '../../components/displays/useCaptionFont';
 import { PlaceName } from '../../components/place/PlaceName';
 import { CONTROL_SIZE, SPACING } from '../../components/theme/tokens';
 import type { Size } from '../../features/buttons/gridLayout';
@@ -8,7 +9,6 @@ import type { CockpitParams } from '../../features/navigation/createNavigationSe
 
 import { CockpitDisplay } from './CockpitDisplay';
 import { CockpitStatus } from './CockpitStatus';
-import { CAPTION_MAX_FONT_SCALE, useCaptionFont } from './useCaptionFont';
 
 interface Props extends CockpitParams {
   size: Size;

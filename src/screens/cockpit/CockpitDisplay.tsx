@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useButtonLabel } from '../../components/button-face/useButtonLabel';
+import { DisplayCaption } from '../../components/displays/DisplayCaption';
 import { DisplayValue } from '../../components/displays/DisplayValue';
 import type { Size } from '../../features/buttons/gridLayout';
 import type { DisplayType } from '../../features/displays/DisplayType';
 import type { DisplayFormats } from '../../features/settings/Settings';
-
-import { CockpitCaption } from './CockpitCaption';
 
 interface Props {
   type: DisplayType;
@@ -34,7 +33,7 @@ export function CockpitDisplay({
       <View style={[styles.display, { minHeight: minValueHeight }]}>
         <DisplayValue type={type} formatOverrides={formatOverrides} maxSize={maxValueSize} />
       </View>
-      <CockpitCaption text={caption} />
+      <DisplayCaption text={caption} />
     </View>
   );
 }

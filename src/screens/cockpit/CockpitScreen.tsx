@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
   displays: { padding: GRID_GAP, gap: GRID_GAP, pointerEvents: 'box-none' },
   tilePair: { gap: GRID_GAP, pointerEvents: 'none' },
   row: { flexDirection: 'row' },
-  // The windscreen swaps top and bottom of a phone that lies flat with its top edge pointing forwards.
+  // The reflection swaps top and bottom of a phone that lies flat with its top edge pointing forwards.
   mirrored: { transform: [{ scaleY: -1 }] },
 });

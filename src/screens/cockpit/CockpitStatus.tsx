@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
+import { useHasGpsFix } from '../../components/state/useHasGpsFix';
+import { useIsVoiceActive } from '../../components/state/useIsVoiceActive';
 import { SPACING } from '../../components/theme/tokens';
 import { ListeningIndicator } from '../../components/voice/ListeningIndicator';
-import { useIsVoiceActive } from '../../components/voice/useIsVoiceActive';
 import { VoiceStatusText } from '../../components/voice/VoiceStatusText';
-import { useServices } from '../../services/ServicesContext';
 
 import { GpsStatus } from './GpsStatus';
 
 /** The line below the main display. While voice control runs it shows the microphone, and with a fix the last phrase. */
 export function CockpitStatus(): ReactNode {
   const isVoiceActive = useIsVoiceActive();
-  const hasFix = useStore(useServices().location.store, (state) => state.reading !== null);
+  const hasFix = useHasGpsFix();
 
   if (!isVoiceActive) {
     return <GpsStatus />;

@@ -1,20 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
+import { DisplayCaption } from '../../components/displays/DisplayCaption';
 import { LocationPrompt } from '../../components/displays/LocationPrompt';
-import { getLocationAccess } from '../../features/location/createLocationAccessService';
-import { useServices } from '../../services/ServicesContext';
+import { useHasGpsFix } from '../../components/state/useHasGpsFix';
+import { useLocationAccess } from '../../components/state/useLocationAccess';
 
-import { CockpitCaption } from './CockpitCaption';
-
-/** Says why the GPS displays have no value. Renders nothing while they have one. */
+/** Shows why the GPS displays have no value. Renders nothing while they have one. */
 export function GpsStatus(): ReactNode {
   const { t } = useLingui();
-  const { location, permissions } = useServices();
-  const access = useStore(permissions.store, getLocationAccess);
-  const hasFix = useStore(location.store, (state) => state.reading !== null);
+  const access = useLocationAccess();
+  const hasFix = useHasGpsFix();
 
   if (access !== 'available') {
     return <LocationPrompt access={access} />;
@@ -22,7 +19,7 @@ export function GpsStatus(): ReactNode {
   return (
     !hasFix && (
       <View style={styles.caption}>
-        <CockpitCaption text={t`No GPS fix`} color="secondaryText" />
+        <DisplayCaption text={t`No GPS fix`} color="secondaryText" />
       </View>
     )
   );

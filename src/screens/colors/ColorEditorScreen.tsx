@@ -5,7 +5,8 @@ import { TextButton } from '../../components/controls/TextButton';
 import { TextField } from '../../components/controls/TextField';
 import { DiscardChangesDialog } from '../../components/dialogs/DiscardChangesDialog';
 import { OptionalContent } from '../../components/layout/OptionalContent';
-import { SetupHeader, SetupScreenFrame } from '../../components/layout/SetupScreen';
+import { SetupHeader } from '../../components/layout/SetupHeader';
+import { SetupScreenFrame } from '../../components/layout/SetupScreenFrame';
 import { parseHexColor } from '../../features/theme/parseHexColor';
 import { DEFAULT_COLORS } from '../../features/theme/ThemeColors';
 import { useServices } from '../../services/ServicesContext';
@@ -26,14 +27,14 @@ export function ColorEditorScreen({ navigation, route }: ScreenProps<'ColorEdito
   const { colors } = useServices();
   const [initialColors] = useState(colors.store.getState()[themeName]);
   const draft = useColorDraft(initialColors[element]);
-  // Incomplete text is normal while typing, so it is an error only once Save has refused it.
-  const [refusedText, setRefusedText] = useState<string | null>(null);
+  // Incomplete text is normal while typing, so it is an error only once Save has rejected it.
+  const [rejectedText, setRejectedText] = useState<string | null>(null);
   const draftColors = { ...initialColors, [element]: draft.hexColor };
   const defaultColor = DEFAULT_COLORS[themeName][element];
 
   async function saveColor(): Promise<void> {
     if (!parseHexColor(draft.hexText)) {
-      setRefusedText(draft.hexText);
+      setRejectedText(draft.hexText);
     } else if (await colors.updateColors(themeName, { [element]: draft.hexColor })) {
       navigation.popTo('Colors');
     }
@@ -55,7 +56,7 @@ export function ColorEditorScreen({ navigation, route }: ScreenProps<'ColorEdito
           label={t`Hex code`}
           value={draft.hexText}
           errorMessage={
-            draft.hexText === refusedText ? t`Enter 3 or 6 characters from 0–9 and A–F, such as #FFB347.` : undefined
+            draft.hexText === rejectedText ? t`Enter 3 or 6 characters from 0–9 and A–F, such as #FFB347.` : undefined
           }
           autoCapitalize="characters"
           autoComplete="off"

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { PressableArea } from '../../components/controls/PressableArea';
 import { RowContent } from '../../components/rows/RowContent';
 import { usePalette } from '../../components/theme/PaletteProvider';
+import { ICON_SIZE } from '../../components/theme/tokens';
 import type { ColorElement, ThemeColors } from '../../features/theme/ThemeColors';
 
 import { ColorSwatch } from './ColorSwatch';
@@ -26,7 +27,7 @@ export function ColorRow({ colors, element, onPress }: Props): ReactNode {
   return (
     <PressableArea onPress={onPress}>
       <RowContent title={t(ELEMENT_TITLES[element])} valueText={colors[element]} description={warningText}>
-        {warningText !== undefined && <TriangleAlert color={palette.errorText} size={20} />}
+        {warningText !== undefined && <TriangleAlert color={palette.errorText} size={ICON_SIZE.small} />}
         <ColorSwatch hexColor={colors[element]} />
       </RowContent>
     </PressableArea>

@@ -1,13 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useSafeAreaSize } from '../../components/layout/useSafeAreaSize';
+import { useIsLandscape } from '../../components/layout/useIsLandscape';
 import { SPACING } from '../../components/theme/tokens';
 
 /** Keeps `preview` in view while the controls scroll: above them in portrait, and beside them in landscape. */
 export function PreviewLayout({ preview, children }: PropsWithChildren<{ preview: ReactNode }>): ReactNode {
-  const { width, height } = useSafeAreaSize();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
 
   return (
     <View style={[styles.fill, isLandscape && styles.row]}>

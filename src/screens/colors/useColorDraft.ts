@@ -13,7 +13,7 @@ interface ColorDraft {
   changeSliderColor: (hexColor: string) => void;
 }
 
-/** Keeps the hex field and the sliders in step while a colour is edited. */
+/** Synchronizes the hex field and the sliders while a colour is edited. */
 export function useColorDraft(initialColor: string): ColorDraft {
   const [hexColor, setHexColor] = useState(initialColor);
   const [hexText, setHexText] = useState(initialColor);

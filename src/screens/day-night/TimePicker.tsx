@@ -5,13 +5,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/controls/IconButton';
-import { useSafeAreaSize } from '../../components/layout/useSafeAreaSize';
+import { useIsLandscape } from '../../components/layout/useIsLandscape';
 import { AppText } from '../../components/text/AppText';
 import { usePalette } from '../../components/theme/PaletteProvider';
 import { CORNER_RADIUS, SPACING } from '../../components/theme/tokens';
 import type { ClockFormat } from '../../features/settings/Settings';
 import { formatTimeOfDay, shiftTimeOfDay } from '../../features/theme/switchHours';
 
+const MINUTES_PER_HOUR = 60;
 const MINUTE_STEP = 5;
 const MAX_FONT_SCALE = 1.2;
 
@@ -25,8 +26,7 @@ interface StepperProps {
 /** Horizontal in landscape, where a dialog has little height. */
 function Stepper({ valueText, decreaseLabel, increaseLabel, onStep }: StepperProps): ReactNode {
   const palette = usePalette();
-  const { width, height } = useSafeAreaSize();
-  const flexDirection = width > height ? 'row' : 'column-reverse';
+  const flexDirection = useIsLandscape() ? 'row' : 'column-reverse';
 
   return (
     <View style={[styles.stepper, { flexDirection, backgroundColor: palette.background }]}>
@@ -56,7 +56,7 @@ export function TimePicker({ timeOfDay, clockFormat, onChange }: Props): ReactNo
         valueText={hourText}
         decreaseLabel={t`1 hour earlier`}
         increaseLabel={t`1 hour later`}
-        onStep={(direction) => onChange(shiftTimeOfDay(timeOfDay, direction * 60))}
+        onStep={(direction) => onChange(shiftTimeOfDay(timeOfDay, direction * MINUTES_PER_HOUR))}
       />
       <AppText aria-hidden variant="driving">
         :

@@ -17,11 +17,11 @@ export function DeviceProblemSection(): ReactNode {
   const hasMagnetometer = useHasMagnetometer();
   const navigation = useStackNavigation();
   const pairedDevices = usePairedDevices();
-  const [chosenIds] = useSetting('triggerBluetoothIds');
+  const [selectedIds] = useSetting('triggerBluetoothIds');
   const [triggerOnMagnet, setTriggerOnMagnet] = useSetting('triggerOnMagnet');
 
-  const isBluetoothOff = chosenIds.length > 0 && pairedDevices === null;
-  const unpairedIds = pairedDevices ? listUnpairedDeviceIds(chosenIds, pairedDevices) : [];
+  const isBluetoothOff = selectedIds.length > 0 && pairedDevices === null;
+  const unpairedIds = pairedDevices ? listUnpairedDeviceIds(selectedIds, pairedDevices) : [];
   const isMagnetometerMissing = triggerOnMagnet && !hasMagnetometer;
   if (!isBluetoothOff && unpairedIds.length === 0 && !isMagnetometerMissing) {
     return null;

@@ -5,12 +5,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useTimestampText } from '../../components/displays/useTimestampText';
 import { RowContent } from '../../components/rows/RowContent';
 import { Section } from '../../components/rows/Section';
-import { formatDate, formatTime } from '../../features/displays/clockFormats';
 import type { DockLogEntry } from '../../features/dock-mode/createDockEventLog';
 import { useServices } from '../../services/ServicesContext';
-import { useSetting } from '../../services/useSetting';
 
 const CAUSE_TEXTS: Record<DockLogEntry['cause'], MessageDescriptor> = {
   power: msg`Power connected`,
@@ -42,14 +41,11 @@ const OUTCOME_TEXTS: Record<DockLogEntry['outcome'], MessageDescriptor> = {
 
 function DockEventRow({ cause, outcome, timestampMs }: DockLogEntry): ReactNode {
   const { t } = useLingui();
-  const [clockFormat] = useSetting('clockFormat');
-  const [dateStyle] = useSetting('dateStyle');
-  const date = useServices().platform.deviceInfo.getLocalDate(timestampMs);
-  const dateText = `${formatDate(date, dateStyle)}, ${formatTime(date, clockFormat)}`;
+  const timestampText = useTimestampText(timestampMs);
 
   return (
     <View accessible role="listitem">
-      <RowContent title={t(CAUSE_TEXTS[cause])} description={`${t(OUTCOME_TEXTS[outcome])}\n${dateText}`} />
+      <RowContent title={t(CAUSE_TEXTS[cause])} description={`${t(OUTCOME_TEXTS[outcome])}\n${timestampText}`} />
     </View>
   );
 }

@@ -3,7 +3,6 @@ import { sortBy, union, without } from 'es-toolkit/array';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { SetupScreen } from '../../components/layout/SetupScreen';
 import { RequirementRow } from '../../components/requirements/RequirementRow';
@@ -12,6 +11,7 @@ import { LinkRow } from '../../components/rows/LinkRow';
 import { RowContent } from '../../components/rows/RowContent';
 import { Section } from '../../components/rows/Section';
 import { SwitchRow } from '../../components/rows/SwitchRow';
+import { usePermissionStatus } from '../../components/state/usePermissionStatus';
 import { listUnpairedDeviceIds } from '../../features/diagnostics/requirements';
 import type { PairedDevice } from '../../platform/BluetoothDevices';
 import { useServices } from '../../services/ServicesContext';
@@ -22,15 +22,15 @@ import { useTriggerPermissionPrompts } from './useTriggerPermissionPrompts';
 function DeviceSection({ pairedDevices }: { pairedDevices: PairedDevice[] }): ReactNode {
   const { t } = useLingui();
   const { updateTriggers, permissionDialog } = useTriggerPermissionPrompts();
-  const [chosenIds] = useSetting('triggerBluetoothIds');
-  const unpairedIds = listUnpairedDeviceIds(chosenIds, pairedDevices);
+  const [selectedIds] = useSetting('triggerBluetoothIds');
+  const unpairedIds = listUnpairedDeviceIds(selectedIds, pairedDevices);
   const devices = [
     ...sortBy(pairedDevices, [({ name }) => name.toLowerCase()]),
     ...unpairedIds.map((id) => ({ id, name: id })),
   ];
 
-  function setChosen(id: string, isChosen: boolean): void {
-    void updateTriggers({ triggerBluetoothIds: isChosen ? union(chosenIds, [id]) : without(chosenIds, id) });
+  function setDeviceSelected(id: string, isSelected: boolean): void {
+    void updateTriggers({ triggerBluetoothIds: isSelected ? union(selectedIds, [id]) : without(selectedIds, id) });
   }
 
   return (
@@ -43,8 +43,8 @@ function DeviceSection({ pairedDevices }: { pairedDevices: PairedDevice[] }): Re
           key={id}
           title={name}
           description={unpairedIds.includes(id) ? t`Not paired with this phone` : undefined}
-          value={chosenIds.includes(id)}
-          onChange={(isChosen) => setChosen(id, isChosen)}
+          value={selectedIds.includes(id)}
+          onChange={(isSelected) => setDeviceSelected(id, isSelected)}
         />
       ))}
       {permissionDialog}
@@ -55,12 +55,12 @@ function DeviceSection({ pairedDevices }: { pairedDevices: PairedDevice[] }): Re
 /** Lets the user switch the trigger off while its devices cannot be listed. */
 function TriggerSwitchSection(): ReactNode {
   const { t } = useLingui();
-  const [chosenIds, setChosenIds] = useSetting('triggerBluetoothIds');
+  const [selectedIds, setSelectedIds] = useSetting('triggerBluetoothIds');
 
   return (
-    chosenIds.length > 0 && (
+    selectedIds.length > 0 && (
       <Section>
-        <SwitchRow icon={Bluetooth} title={t`Start with Bluetooth`} value onChange={() => setChosenIds([])} />
+        <SwitchRow icon={Bluetooth} title={t`Start with Bluetooth`} value onChange={() => setSelectedIds([])} />
       </Section>
     )
   );
@@ -68,8 +68,8 @@ function TriggerSwitchSection(): ReactNode {
 
 export function BluetoothTriggerScreen(): ReactNode {
   const { t } = useLingui();
-  const { errors, permissions, platform } = useServices();
-  const status = useStore(permissions.store, (statuses) => statuses.bluetooth ?? 'denied');
+  const { errors, platform } = useServices();
+  const status = usePermissionStatus('bluetooth');
   const pairedDevices = usePairedDevices();
 
   if (status !== 'granted') {

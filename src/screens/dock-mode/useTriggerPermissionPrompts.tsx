@@ -28,7 +28,7 @@ interface TriggerPermissionPrompts {
 export function useTriggerPermissionPrompts(): TriggerPermissionPrompts {
   const { t } = useLingui();
   const { permissions, settings } = useServices();
-  const [[prompt, ...laterPrompts], setPrompts] = useState<(typeof PROMPTS)[number][]>([]);
+  const [[prompt, ...remainingPrompts], setPrompts] = useState<(typeof PROMPTS)[number][]>([]);
 
   async function updateTriggers(changes: Partial<Settings>): Promise<void> {
     const previousCount = getEnabledTriggers(settings.store.getState()).length;
@@ -44,8 +44,10 @@ export function useTriggerPermissionPrompts(): TriggerPermissionPrompts {
       message={t(prompt.reason)}
       confirmLabel={t`Continue`}
       cancelLabel={t`Not now`}
-      onConfirm={() => void permissions.requestPermission(prompt.permissionName).then(() => setPrompts(laterPrompts))}
-      onCancel={() => setPrompts(laterPrompts)}
+      onConfirm={() =>
+        void permissions.requestPermission(prompt.permissionName).then(() => setPrompts(remainingPrompts))
+      }
+      onCancel={() => setPrompts(remainingPrompts)}
     />
   );
 

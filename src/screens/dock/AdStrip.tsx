@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { OptionalContent } from '../../components/layout/OptionalContent';
 import { AD_STRIP_HEIGHT } from '../../components/layout/useGridSize';
+import { useIsPhoneLocked } from '../../components/state/useIsPhoneLocked';
 import { AppText } from '../../components/text/AppText';
 import { usePalette } from '../../components/theme/PaletteProvider';
 import { SPACING } from '../../components/theme/tokens';
@@ -37,12 +38,13 @@ function BannerArea(): ReactNode {
 /** Keeps its height with and without an ad, so that neither loading nor unlocking moves a button. */
 export function AdStrip(): ReactNode {
   const palette = usePalette();
-  const isLocked = useStore(useServices().lockScreen.store, (state) => state.isLocked);
+  const isPhoneLocked = useIsPhoneLocked();
+  const proStatus = useProStatus();
 
   return (
-    !hasPaid(useProStatus()) && (
+    !hasPaid(proStatus) && (
       <View testID="ad-strip" style={[styles.strip, { borderColor: palette.outline }]}>
-        {!isLocked && <BannerArea />}
+        {!isPhoneLocked && <BannerArea />}
       </View>
     )
   );

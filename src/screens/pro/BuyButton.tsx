@@ -3,27 +3,22 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TextButton } from '../../components/controls/TextButton';
+import { usePendingTask } from '../../components/controls/usePendingTask';
 import { AppText } from '../../components/text/AppText';
 import { useServices } from '../../services/ServicesContext';
 
 export function BuyButton(): ReactNode {
   const { t } = useLingui();
   const { pro } = useServices();
-  // Undefined while loading, and null if the store named no price.
+  // Undefined while loading, and null if the store returned no price.
   const [price, setPrice] = useState<string | null>();
-  const [isBuying, setIsBuying] = useState(false);
+  const [isBuying, startPurchase] = usePendingTask(pro.buyPro);
 
   useEffect(() => {
     if (price === undefined) {
       void pro.getPrice().then(setPrice);
     }
   }, [price, pro]);
-
-  async function buyPro(): Promise<void> {
-    setIsBuying(true);
-    await pro.buyPro();
-    setIsBuying(false);
-  }
 
   if (price === null) {
     return (
@@ -39,7 +34,7 @@ export function BuyButton(): ReactNode {
     <TextButton
       label={price === undefined ? t`Loading price…` : t`Buy for ${price}`}
       isDisabled={price === undefined || isBuying}
-      onPress={() => void buyPro()}
+      onPress={startPurchase}
     />
   );
 }

@@ -5,11 +5,12 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ACTION_ICONS } from '../../components/button-face/actionIcons';
-import { SetupHeader, SetupScreenFrame } from '../../components/layout/SetupScreen';
-import { useSafeAreaSize } from '../../components/layout/useSafeAreaSize';
+import { SetupHeader } from '../../components/layout/SetupHeader';
+import { SetupScreenFrame } from '../../components/layout/SetupScreenFrame';
+import { useIsLandscape } from '../../components/layout/useIsLandscape';
 import { RowContent } from '../../components/rows/RowContent';
 import { Section } from '../../components/rows/Section';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../components/theme/tokens';
+import { CONTENT_COLUMN_STYLE, SPACING } from '../../components/theme/tokens';
 import type { ScreenProps } from '../routes';
 
 import { ProIllustration } from './ProIllustration';
@@ -45,8 +46,7 @@ function BenefitList(): ReactNode {
 
 export function ProScreen({ navigation, route }: ScreenProps<'Pro'>): ReactNode {
   const { t } = useLingui();
-  const { width, height } = useSafeAreaSize();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const widgetPosition = route.params?.widgetPosition;
 
   return (
@@ -67,7 +67,7 @@ export function ProScreen({ navigation, route }: ScreenProps<'Pro'>): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', gap: SPACING.lg, padding: SPACING.md },
+  content: { ...CONTENT_COLUMN_STYLE, gap: SPACING.lg, padding: SPACING.md },
   columns: { flexGrow: 1, flexDirection: 'row-reverse', alignItems: 'center' },
   column: { flex: 1 },
   benefits: { paddingVertical: SPACING.sm },

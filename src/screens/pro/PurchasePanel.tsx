@@ -27,7 +27,7 @@ const STATUS_TEXTS: Record<ProStatus, { title: MessageDescriptor; message: Messa
 };
 
 interface Props {
-  /** Set if the user came here on the way to a widget. */
+  /** Set if the screen was opened while assigning a widget. */
   onChooseWidget?: () => void;
 }
 

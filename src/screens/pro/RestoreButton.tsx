@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { TextButton } from '../../components/controls/TextButton';
+import { usePendingTask } from '../../components/controls/usePendingTask';
 import { useServices } from '../../services/ServicesContext';
 
 interface Props {
@@ -12,20 +13,14 @@ interface Props {
 export function RestoreButton({ label, variant }: Props): ReactNode {
   const { t } = useLingui();
   const { pro } = useServices();
-  const [isRestoring, setIsRestoring] = useState(false);
-
-  async function restorePurchase(): Promise<void> {
-    setIsRestoring(true);
-    await pro.restorePurchase();
-    setIsRestoring(false);
-  }
+  const [isRestoring, startRestore] = usePendingTask(pro.restorePurchase);
 
   return (
     <TextButton
       variant={variant}
       label={isRestoring ? t`Asking Google Play…` : label}
       isDisabled={isRestoring}
-      onPress={() => void restorePurchase()}
+      onPress={startRestore}
     />
   );
 }

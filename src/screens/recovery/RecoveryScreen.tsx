@@ -41,7 +41,7 @@ interface Props {
   onRetry: () => void;
 }
 
-/** Shown after a start-up or render error. It needs no stored state, and always offers a way to another home app. */
+/** Shown after a start-up or render error. It needs no stored state, and always links to Android's home app setting. */
 export function RecoveryScreen({ databaseProblem, onRetry }: Props): ReactNode {
   const { t } = useLingui();
   const { permissions } = useServices();

@@ -5,21 +5,17 @@ import type { ReactNode } from 'react';
 
 import { ChoiceRow } from '../../components/rows/ChoiceRow';
 import { LinkRow } from '../../components/rows/LinkRow';
-import type { Choice } from '../../components/rows/RadioGroup';
 import { Section } from '../../components/rows/Section';
 import { SPEED_UNIT_SYMBOLS } from '../../features/displays/units';
-import type { Language } from '../../features/settings/Settings';
+import { LANGUAGES } from '../../features/settings/Settings';
 import { useSetting } from '../../services/useSetting';
+import { LANGUAGE_NAMES } from '../languageNames';
 import { useStackNavigation } from '../useStackNavigation';
 
 import { OrientationRows } from './OrientationRows';
 import { ThemeRows } from './ThemeRows';
 
-/** Each language has its own name, so that it can be found from the other one. */
-const LANGUAGE_CHOICES: Choice<Language>[] = [
-  { value: 'en', label: 'English' },
-  { value: 'de', label: 'Deutsch' },
-];
+const LANGUAGE_CHOICES = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function DisplaySection(): ReactNode {
   const { t } = useLingui();

@@ -3,17 +3,15 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Hand from 'lucide-react-native/icons/hand';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { Section } from '../../components/rows/Section';
 import { SliderRow } from '../../components/rows/SliderRow';
 import { SwitchRow } from '../../components/rows/SwitchRow';
+import { useLocationAccess } from '../../components/state/useLocationAccess';
 import { SPEED_UNIT_SYMBOLS } from '../../features/displays/units';
 import { LOCK_SPEED_KMH } from '../../features/driving-lock/createDrivingLockService';
-import { getLocationAccess } from '../../features/location/createLocationAccessService';
 import { SPEED_ALERT_RANGE_KMH } from '../../features/settings/Settings';
 import { convertFromKmh, convertToKmh } from '../../features/speed-alert/speedLimit';
-import { useServices } from '../../services/ServicesContext';
 import { useSetting } from '../../services/useSetting';
 
 /** In the speed unit, as on road signs. */
@@ -40,7 +38,7 @@ function SpeedLimitRow(): ReactNode {
 
 export function DrivingSection(): ReactNode {
   const { t } = useLingui();
-  const access = useStore(useServices().permissions.store, getLocationAccess);
+  const access = useLocationAccess();
   const [accuracy] = useSetting('locationAccuracy');
   const [unit] = useSetting('speedUnit');
   const [isAlertOn, setIsAlertOn] = useSetting('speedAlert');

@@ -1,15 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { SwitchRow } from '../../components/rows/SwitchRow';
+import { useIsHomeApp } from '../../components/state/useIsHomeApp';
 import { useServices } from '../../services/ServicesContext';
 
 export function HomeAppRow(): ReactNode {
   const { t } = useLingui();
   const { permissions } = useServices();
-  const isHomeApp = useStore(permissions.store, (statuses) => statuses.homeRole === 'granted');
+  const isHomeApp = useIsHomeApp();
 
   return (
     <SwitchRow

@@ -2,14 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { LOCATION_REMEDIES } from '../../components/displays/LocationPrompt';
 import { ChoiceRow } from '../../components/rows/ChoiceRow';
 import { LinkRow } from '../../components/rows/LinkRow';
 import type { Choice } from '../../components/rows/RadioGroup';
 import { Section } from '../../components/rows/Section';
-import { getLocationAccess } from '../../features/location/createLocationAccessService';
+import { useLocationAccess } from '../../components/state/useLocationAccess';
 import type { LocationAccuracy } from '../../platform/LocationSource';
 import { useServices } from '../../services/ServicesContext';
 import { useSetting } from '../../services/useSetting';
@@ -18,8 +17,8 @@ import { PlaceLanguageRow } from './PlaceLanguageRow';
 
 export function LocationSection(): ReactNode {
   const { t } = useLingui();
-  const { locationAccess, permissions } = useServices();
-  const access = useStore(permissions.store, getLocationAccess);
+  const { locationAccess } = useServices();
+  const access = useLocationAccess();
   const [accuracy, setAccuracy] = useSetting('locationAccuracy');
 
   const accuracyChoices: Choice<LocationAccuracy>[] = [

@@ -5,20 +5,12 @@ import type { ReactNode } from 'react';
 import { ChoiceRow } from '../../components/rows/ChoiceRow';
 import { PLACE_LANGUAGES, type PlaceLanguage } from '../../features/settings/Settings';
 import { useSetting } from '../../services/useSetting';
+import { LANGUAGE_NAMES } from '../languageNames';
 
 export function PlaceLanguageRow(): ReactNode {
   const { t } = useLingui();
   const [placeLanguage, setPlaceLanguage] = useSetting('placeLanguage');
-  const labels: Record<PlaceLanguage, string> = {
-    auto: t`Local language`,
-    en: 'English',
-    de: 'Deutsch',
-    fr: 'Français',
-    es: 'Español',
-    it: 'Italiano',
-    nl: 'Nederlands',
-    pt: 'Português',
-  };
+  const labels: Record<PlaceLanguage, string> = { auto: t`Local language`, ...LANGUAGE_NAMES };
 
   return (
     <ChoiceRow

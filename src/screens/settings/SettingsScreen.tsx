@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { SetupScreen } from '../../components/layout/SetupScreen';
 
+import { ButtonSection } from './ButtonSection';
 import { DisplaySection } from './DisplaySection';
 import { DockModeSection } from './DockModeSection';
 import { DrivingSection } from './DrivingSection';
 import { GeneralSection } from './GeneralSection';
-import { LayoutSection } from './LayoutSection';
 import { LocationSection } from './LocationSection';
 import { ProSection } from './ProSection';
 
@@ -15,7 +15,7 @@ export function SettingsScreen(): ReactNode {
   const { t } = useLingui();
   return (
     <SetupScreen title={t`Settings`}>
-      <LayoutSection />
+      <ButtonSection />
       <DockModeSection />
       <DisplaySection />
       <LocationSection />

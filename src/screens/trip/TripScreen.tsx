@@ -2,11 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SetupHeader, SetupScreenFrame } from '../../components/layout/SetupScreen';
+import { SetupHeader } from '../../components/layout/SetupHeader';
+import { SetupScreenFrame } from '../../components/layout/SetupScreenFrame';
 import { useSafeAreaSize } from '../../components/layout/useSafeAreaSize';
+import { useIsVoiceActive } from '../../components/state/useIsVoiceActive';
 import { CONTROL_SIZE } from '../../components/theme/tokens';
 import { ListeningIndicator } from '../../components/voice/ListeningIndicator';
-import { useIsVoiceActive } from '../../components/voice/useIsVoiceActive';
 import { GRID_GAP, type Size } from '../../features/buttons/gridLayout';
 import { formatSpeed } from '../../features/displays/gpsFormats';
 import { SPEED_UNIT_SYMBOLS } from '../../features/displays/units';

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { DisplayCaption } from '../../components/displays/DisplayCaption';
 import { FittedValue } from '../../components/text/FittedValue';
 import { Surface, usePalette } from '../../components/theme/PaletteProvider';
 import { CORNER_RADIUS, SPACING } from '../../components/theme/tokens';
 import type { Size } from '../../features/buttons/gridLayout';
 import type { TripTotals } from '../../features/trip/TripTotals';
 import { useServices } from '../../services/ServicesContext';
-import { CockpitCaption } from '../cockpit/CockpitCaption';
 
 const VALUE_HEIGHT_RATIO = 0.5;
 
@@ -27,7 +27,7 @@ export function TripTile({ caption, formatValue, size }: Props): ReactNode {
     <View accessible style={[styles.tile, size, { backgroundColor: palette.button }]}>
       <Surface name="tile">
         <FittedValue text={text} sizingText="000 km/h" maxSize={maxValueSize} />
-        <CockpitCaption text={caption} />
+        <DisplayCaption text={caption} />
       </Surface>
     </View>
   );

@@ -7,14 +7,16 @@ import { useStore } from 'zustand';
 import { LinkRow } from '../../components/rows/LinkRow';
 import { RowContent } from '../../components/rows/RowContent';
 import { Section } from '../../components/rows/Section';
-import type { Language } from '../../features/settings/Settings';
+import { LANGUAGES, type Language } from '../../features/settings/Settings';
 import { chooseLocaleOptions } from '../../features/voice/recognition/speechLocales';
 import { useServices } from '../../services/ServicesContext';
+import { LANGUAGE_NAMES } from '../languageNames';
 
-function OfflinePackRow({ language, title }: { language: Language; title: string }): ReactNode {
+function OfflinePackRow({ language }: { language: Language }): ReactNode {
   const { t } = useLingui();
   const { speechSupport } = useServices();
   const isInstalled = useStore(speechSupport.store, (state) => chooseLocaleOptions(language, state).isOnDevice);
+  const title = LANGUAGE_NAMES[language];
 
   if (isInstalled) {
     return <RowContent icon={Check} title={title} valueText={t`Installed`} />;
@@ -42,8 +44,9 @@ export function OfflinePackSection(): ReactNode {
       title={t`Offline speech packs`}
       footnote={t`Without a pack, voice control needs the internet, and your phone’s speech service may upload what it hears.`}
     >
-      <OfflinePackRow language="en" title="English" />
-      <OfflinePackRow language="de" title="Deutsch" />
+      {LANGUAGES.map((language) => (
+        <OfflinePackRow key={language} language={language} />
+      ))}
     </Section>
   );
 }

@@ -2,17 +2,15 @@ import { useLingui } from '@lingui/react/macro';
 import CarFront from 'lucide-react-native/icons/car-front';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
+import { useIsDockModeActive } from '../../../components/state/useIsDockModeActive';
 import { usePalette } from '../../../components/theme/PaletteProvider';
 import { ICON_SIZE, SPACING } from '../../../components/theme/tokens';
-import { useServices } from '../../../services/ServicesContext';
 
 export function DockModeIndicator(): ReactNode {
   const { t } = useLingui();
-  const { dockMode } = useServices();
   const palette = usePalette();
-  const isActive = useStore(dockMode.store, (state) => state.isActive);
+  const isActive = useIsDockModeActive();
 
   return (
     isActive && (

@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 
 import { LocationPrompt } from '../../../components/displays/LocationPrompt';
 import { PlaceName } from '../../../components/place/PlaceName';
+import { useLocationAccess } from '../../../components/state/useLocationAccess';
 import { isVisiblePosition } from '../../../features/buttons/buttonLayout';
 import { isGpsDisplayType } from '../../../features/displays/DisplayType';
-import { getLocationAccess } from '../../../features/location/createLocationAccessService';
 import { useServices } from '../../../services/ServicesContext';
 import { useSetting } from '../../../services/useSetting';
 
@@ -21,9 +21,9 @@ function useHasGpsButton(): boolean {
   );
 }
 
-/** The place name. Prompts for location access only while a button needs it, so that a user who declined is left alone. */
+/** The place name. It is replaced by a prompt only while a visible button needs the missing location access. */
 export function LocationStatus(): ReactNode {
-  const access = useStore(useServices().permissions.store, getLocationAccess);
+  const access = useLocationAccess();
   const hasGpsButton = useHasGpsButton();
   return access !== 'available' && hasGpsButton ? <LocationPrompt access={access} /> : <PlaceName />;
 }

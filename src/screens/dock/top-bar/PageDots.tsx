@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { range } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { PressableArea } from '../../../components/controls/PressableArea';
+import { usePageIndex } from '../../../components/state/usePageIndex';
 import { usePalette } from '../../../components/theme/PaletteProvider';
 import { CONTROL_SIZE, CORNER_RADIUS, SPACING } from '../../../components/theme/tokens';
 import { useServices } from '../../../services/ServicesContext';
@@ -13,12 +13,19 @@ import { useSetting } from '../../../services/useSetting';
 /** Above this count the dots shrink, to leave room for the place name. */
 const MAX_LARGE_DOT_COUNT = 4;
 
+/** In dp. */
+const DOT_SIZE = { small: 6, large: 9 };
+
+/** Of the dot size. */
+const CURRENT_DOT_WIDTH_RATIO = 2.6;
+const DOT_GAP_RATIO = 0.7;
+
 /** Shows the current page. A tap turns to the next one, for users who cannot swipe. */
 export function PageDots(): ReactNode {
   const { t } = useLingui();
   const { navigation } = useServices();
   const palette = usePalette();
-  const pageIndex = useStore(navigation.store, (state) => state.pageIndex);
+  const pageIndex = usePageIndex();
   const [pageCount] = useSetting('pageCount');
 
   if (pageCount === 1) {
@@ -26,15 +33,15 @@ export function PageDots(): ReactNode {
   }
 
   const pageNumber = pageIndex + 1;
-  const dotSize = pageCount > MAX_LARGE_DOT_COUNT ? 6 : 9;
+  const dotSize = pageCount > MAX_LARGE_DOT_COUNT ? DOT_SIZE.small : DOT_SIZE.large;
   const dotStyle = { width: dotSize, height: dotSize, borderRadius: dotSize, backgroundColor: palette.outline };
-  const currentDotStyle = { ...dotStyle, width: dotSize * 2.6, backgroundColor: palette.badge };
+  const currentDotStyle = { ...dotStyle, width: dotSize * CURRENT_DOT_WIDTH_RATIO, backgroundColor: palette.badge };
 
   return (
     <PressableArea
       aria-label={t`Page ${pageNumber} of ${pageCount}`}
       onPress={() => navigation.showPage((pageIndex + 1) % pageCount)}
-      style={[styles.dots, { gap: dotSize * 0.7 }]}
+      style={[styles.dots, { gap: dotSize * DOT_GAP_RATIO }]}
     >
       {range(pageCount).map((index) => (
         <View key={index} style={index === pageIndex ? currentDotStyle : dotStyle} />

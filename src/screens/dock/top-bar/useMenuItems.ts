@@ -6,8 +6,8 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mic from 'lucide-react-native/icons/mic';
 import Settings from 'lucide-react-native/icons/settings';
-import { useStore } from 'zustand';
 
+import { useIsDockModeActive } from '../../../components/state/useIsDockModeActive';
 import { useServices } from '../../../services/ServicesContext';
 import { useStackNavigation } from '../../useStackNavigation';
 
@@ -21,7 +21,7 @@ export function useMenuItems(): MenuItem[] {
   const { t } = useLingui();
   const { buttonActions, dockMode, voice } = useServices();
   const navigation = useStackNavigation();
-  const isDockModeActive = useStore(dockMode.store, (state) => state.isActive);
+  const isDockModeActive = useIsDockModeActive();
 
   return [
     isDockModeActive

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit/math';
 
-import { useSafeAreaSize } from '../../components/layout/useSafeAreaSize';
+import { useSafeAreaSize } from '../layout/useSafeAreaSize';
 
 /** In sp. Phones get `min`. */
 const FONT_SIZE_RANGE = { min: 24, max: 40 };
@@ -13,7 +13,7 @@ const LINE_HEIGHT_EM = 1.25;
 /** Captions follow the system font scale only up to this factor. */
 export const CAPTION_MAX_FONT_SCALE = 1.2;
 
-/** Returns the font of the Cockpit's captions, in sp. It grows with the screen, as the values do. */
+/** Returns the font of a `DisplayCaption`, in sp. It grows with the screen, as the values do. */
 export function useCaptionFont(): { fontSize: number; lineHeight: number } {
   const { width, height } = useSafeAreaSize();
   const proportionalSize = Math.floor(Math.min(width, height) * FONT_SIZE_RATIO);

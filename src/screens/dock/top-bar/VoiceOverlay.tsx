@@ -10,11 +10,12 @@ import { AppText } from '../../../components/text/AppText';
 import { usePalette } from '../../../components/theme/PaletteProvider';
 import { CONTROL_SIZE, CORNER_RADIUS, ICON_SIZE, SPACING } from '../../../components/theme/tokens';
 import { ListeningIndicator } from '../../../components/voice/ListeningIndicator';
-import { PageNumber } from '../../../components/voice/PageNumber';
 import { VoiceStatusText } from '../../../components/voice/VoiceStatusText';
 import { useServices } from '../../../services/ServicesContext';
 import { useSetting } from '../../../services/useSetting';
-import { PageDots } from '../top-bar/PageDots';
+
+import { PageDots } from './PageDots';
+import { PageNumber } from './PageNumber';
 
 /** In dp. A narrower bar omits the stop button's label, to leave room for the phrase. */
 const MIN_WIDE_BAR_WIDTH = 480;

@@ -1,18 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useServices } from '../../services/ServicesContext';
-import { useSetting } from '../../services/useSetting';
-import { TOP_BAR_MAX_FONT_SCALE } from '../layout/TopBarFrame';
-import { AppText } from '../text/AppText';
-import { SPACING } from '../theme/tokens';
+import { TOP_BAR_MAX_FONT_SCALE } from '../../../components/layout/TopBarFrame';
+import { usePageIndex } from '../../../components/state/usePageIndex';
+import { AppText } from '../../../components/text/AppText';
+import { SPACING } from '../../../components/theme/tokens';
+import { useSetting } from '../../../services/useSetting';
 
 /** The current page as "3/8", which is narrower than the page dots. */
 export function PageNumber(): ReactNode {
   const { t } = useLingui();
-  const pageNumber = useStore(useServices().navigation.store, (state) => state.pageIndex + 1);
+  const pageNumber = usePageIndex() + 1;
   const [pageCount] = useSetting('pageCount');
 
   return (

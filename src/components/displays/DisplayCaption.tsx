@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/text/AppText';
-import type { Palette } from '../../components/theme/createPalette';
+import { AppText } from '../text/AppText';
+import type { Palette } from '../theme/createPalette';
 
 import { CAPTION_MAX_FONT_SCALE, useCaptionFont } from './useCaptionFont';
 
@@ -11,7 +11,7 @@ interface Props {
   color?: keyof Palette;
 }
 
-export function CockpitCaption({ text, color }: Props): ReactNode {
+export function DisplayCaption({ text, color }: Props): ReactNode {
   const font = useCaptionFont();
   return (
     <AppText
