@@ -7,15 +7,14 @@ import { useServices } from '../../services/ServicesContext';
 import { ImportOfferDialog } from '../recovery/ImportOfferDialog';
 
 import { AdStrip } from './AdStrip';
-import { DockHeader } from './DockHeader';
 import { DockPager } from './grid/DockPager';
 import { LocationIntro } from './LocationIntro';
+import { DockHeader } from './top-bar/DockHeader';
 import { useHomeBackHandler } from './useHomeBackHandler';
-import { NumberBadge } from './voice/NumberBadge';
 
 export function DockScreen(): ReactNode {
-  const { importOffer, voice } = useServices();
-  // A start shows one dialog at most. The location question waits for the next start.
+  const { importOffer } = useServices();
+  // A start shows one dialog at most: an import offer defers `LocationIntro` to the next start.
   const [isImportOfferDue] = useState(importOffer.isOfferDue);
   const insets = useSafeAreaInsets();
   const { width, height } = useGridSize();
@@ -25,13 +24,7 @@ export function DockScreen(): ReactNode {
     <View style={styles.screen}>
       <DockHeader />
       <View style={{ width, marginLeft: insets.left }}>
-        <DockPager
-          width={width}
-          height={height}
-          slotOverlay={NumberBadge}
-          onSwipeDown={() => void voice.startListening()}
-          onSwipeUp={voice.stopListening}
-        />
+        <DockPager width={width} height={height} />
         <AdStrip />
       </View>
       {isImportOfferDue ? <ImportOfferDialog /> : <LocationIntro />}

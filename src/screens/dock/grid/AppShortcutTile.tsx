@@ -3,6 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { useIsHomeApp } from '../../../components/state/useIsHomeApp';
 import type { Button } from '../../../features/buttons/Button';
 import type { Frame } from '../../../features/buttons/gridLayout';
 import { formatShortcutKey } from '../../../features/shortcuts/createShortcutIcons';
@@ -21,10 +22,10 @@ interface Props {
 /** An ordinary button, unless its shortcut cannot start until a press has obtained the home role. */
 export function AppShortcutTile({ button, shortcut, frame }: Props): ReactNode {
   const { t } = useLingui();
-  const { permissions, pinRecord } = useServices();
-  const hasHomeRole = useStore(permissions.store, (statuses) => statuses.homeRole === 'granted');
+  const { pinRecord } = useServices();
+  const isHomeApp = useIsHomeApp();
   const isPinned = useStore(pinRecord.store, (pinIds) => pinIds.includes(formatShortcutKey(shortcut)));
-  if (hasHomeRole || isPinned) {
+  if (isHomeApp || isPinned) {
     return <AssignedTile button={button} frame={frame} />;
   }
 

@@ -12,7 +12,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { DragHandle } from './drag/DragHandle';
 import { getLabelAreaTop } from './getLabelAreaTop';
 import { Tile } from './Tile';
-import { EDITOR_DELAY_MS, useButtonEditor } from './useButtonEditor';
+import { EDITOR_DELAY_MS, useOpenEditor } from './useOpenEditor';
 
 interface Props {
   button: Button;
@@ -23,7 +23,7 @@ interface Props {
 
 export function AssignedTile({ button, frame, face }: Props): ReactNode {
   const { buttonActions } = useServices();
-  const { openEditor, accessibilityProps } = useButtonEditor(button);
+  const { openEditor, accessibilityProps } = useOpenEditor(button);
   const defaultLabel = useButtonLabel({ ...button, label: null });
   const isOn = useToggleState(button.action.type);
   const surfaceName = isOn ? 'activeTile' : 'tile';

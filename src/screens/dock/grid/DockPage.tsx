@@ -3,17 +3,15 @@ import { memo, type ReactNode } from 'react';
 import type { Frame } from '../../../features/buttons/gridLayout';
 import { useTileFrames } from '../../../services/useTileFrames';
 
-import { DockSlot, type SlotOverlayComponent } from './DockSlot';
+import { DockSlot } from './DockSlot';
 
 interface Props {
   pageIndex: number;
   slotFrames: readonly Frame[];
-  slotOverlay?: SlotOverlayComponent;
 }
 
-export const DockPage = memo(function DockPage({ pageIndex, slotFrames, slotOverlay }: Props): ReactNode {
+export const DockPage = memo(function DockPage({ pageIndex, slotFrames }: Props): ReactNode {
   return useTileFrames(pageIndex, slotFrames).map(
-    (frame, slotIndex) =>
-      frame && <DockSlot key={slotIndex} position={{ pageIndex, slotIndex }} frame={frame} overlay={slotOverlay} />,
+    (frame, slotIndex) => frame && <DockSlot key={slotIndex} position={{ pageIndex, slotIndex }} frame={frame} />,
   );
 });

@@ -6,23 +6,18 @@ import { GestureDetector, useCompetingGestures } from 'react-native-gesture-hand
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { usePageIndex } from '../../../components/state/usePageIndex';
 import { calculateSlotFrames, type Size } from '../../../features/buttons/gridLayout';
-import { useServices } from '../../../services/ServicesContext';
 import { useSetting } from '../../../services/useSetting';
 
 import { DockPage } from './DockPage';
-import type { SlotOverlayComponent } from './DockSlot';
 import { DragContext, useDragContextValue } from './drag/DragContext';
 import { DragLayer } from './drag/DragLayer';
 import { usePageSwipe } from './usePageSwipe';
-import { useVerticalSwipe, type VerticalSwipeHandlers } from './useVerticalSwipe';
-
-interface Props extends Size, VerticalSwipeHandlers {
-  slotOverlay?: SlotOverlayComponent;
-}
+import { useVoiceSwipe } from './useVoiceSwipe';
 
 /**
- * Returns the current page, and its neighbours one deferred render later, so that a frame costs one page at most.
+ * Returns the current page, and its neighbours one deferred render later, so that a frame renders one page at most.
  * `dragPageIndex` stays mounted because it holds the drag's gesture.
  */
 function useMountedPageIndexes(pageIndex: number, pageCount: number, dragPageIndex: number | undefined): number[] {
@@ -35,8 +30,8 @@ function useMountedPageIndexes(pageIndex: number, pageCount: number, dragPageInd
   );
 }
 
-export function DockPager({ width, height, slotOverlay, onSwipeDown, onSwipeUp }: Props): ReactNode {
-  const pageIndex = useStore(useServices().navigation.store, (state) => state.pageIndex);
+export function DockPager({ width, height }: Size): ReactNode {
+  const pageIndex = usePageIndex();
   const [pageCount] = useSetting('pageCount');
   const [buttonsPerPage] = useSetting('buttonsPerPage');
   const slotFrames = useMemo(
@@ -54,8 +49,8 @@ export function DockPager({ width, height, slotOverlay, onSwipeDown, onSwipeUp }
     pageWidth: width,
     isEnabled: isSwipeEnabled,
   });
-  const verticalSwipe = useVerticalSwipe({ onSwipeDown, onSwipeUp }, isSwipeEnabled);
-  const gesture = useCompetingGestures(pageSwipe, verticalSwipe);
+  const voiceSwipe = useVoiceSwipe(isSwipeEnabled);
+  const gesture = useCompetingGestures(pageSwipe, voiceSwipe);
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -pagePosition.get() * width }] }));
 
   return (
@@ -71,7 +66,7 @@ export function DockPager({ width, height, slotOverlay, onSwipeDown, onSwipeUp }
                 aria-hidden={index !== pageIndex}
                 style={[styles.page, { left: index * width, width, height }]}
               >
-                <DockPage pageIndex={index} slotFrames={slotFrames} slotOverlay={slotOverlay} />
+                <DockPage pageIndex={index} slotFrames={slotFrames} />
               </View>
             ))}
           </Animated.View>

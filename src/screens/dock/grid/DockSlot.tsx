@@ -1,10 +1,10 @@
-import type { ComponentType, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Button, SlotPosition } from '../../../features/buttons/Button';
 import { findButton, isSamePosition } from '../../../features/buttons/buttonLayout';
-import type { Frame, Size } from '../../../features/buttons/gridLayout';
+import type { Frame } from '../../../features/buttons/gridLayout';
 import { isWidgetButton } from '../../../features/widgets/WidgetButton';
 import { useServices } from '../../../services/ServicesContext';
 
@@ -12,22 +12,12 @@ import { AppShortcutTile } from './AppShortcutTile';
 import { AssignedTile } from './AssignedTile';
 import { useDragContext } from './drag/DragContext';
 import { EmptyTile } from './EmptyTile';
+import { NumberBadge } from './NumberBadge';
 import { WidgetTile } from './WidgetTile';
-
-export interface SlotOverlayProps {
-  position: SlotPosition;
-  tileSize: Size;
-  /** Undefined for an empty slot. */
-  button: Button | undefined;
-}
-
-/** Drawn over each slot, where it receives no touches. It subscribes to its own state, so no tile renders with it. */
-export type SlotOverlayComponent = ComponentType<SlotOverlayProps>;
 
 interface Props {
   position: SlotPosition;
   frame: Frame;
-  overlay?: SlotOverlayComponent;
 }
 
 function ButtonTile({ button, frame }: { button: Button; frame: Frame }): ReactNode {
@@ -40,7 +30,7 @@ function ButtonTile({ button, frame }: { button: Button; frame: Frame }): ReactN
   return <AssignedTile button={button} frame={frame} />;
 }
 
-export function DockSlot({ position, frame, overlay: Overlay }: Props): ReactNode {
+export function DockSlot({ position, frame }: Props): ReactNode {
   const button = useStore(useServices().buttons.store, (state) => findButton(state.buttons, position));
   const isDragged = useStore(
     useDragContext().controller.store,
@@ -51,11 +41,7 @@ export function DockSlot({ position, frame, overlay: Overlay }: Props): ReactNod
     // Not collapsable: a change of opacity would otherwise reparent the tile's native view, which cancels its gesture.
     <View collapsable={false} style={[styles.slot, frame, isDragged && styles.dragged]}>
       {button ? <ButtonTile button={button} frame={frame} /> : <EmptyTile position={position} tileSize={frame} />}
-      {Overlay && (
-        <View style={styles.overlay}>
-          <Overlay position={position} tileSize={frame} button={button} />
-        </View>
-      )}
+      <NumberBadge slotIndex={position.slotIndex} tileSize={frame} />
     </View>
   );
 }
@@ -63,5 +49,4 @@ export function DockSlot({ position, frame, overlay: Overlay }: Props): ReactNod
 const styles = StyleSheet.create({
   slot: { position: 'absolute' },
   dragged: { opacity: 0.3 },
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

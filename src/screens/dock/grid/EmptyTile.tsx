@@ -6,13 +6,13 @@ import { useStore } from 'zustand';
 
 import { AppText } from '../../../components/text/AppText';
 import { usePalette } from '../../../components/theme/PaletteProvider';
-import { CORNER_RADIUS, SPACING } from '../../../components/theme/tokens';
+import { CORNER_RADIUS, ICON_SIZE, SPACING } from '../../../components/theme/tokens';
 import type { SlotPosition } from '../../../features/buttons/Button';
 import type { Size } from '../../../features/buttons/gridLayout';
 import { useServices } from '../../../services/ServicesContext';
 import { useStackNavigation } from '../../useStackNavigation';
-import { getSetupHint } from '../getSetupHint';
 
+import { getSetupHint } from './getSetupHint';
 import { Tile } from './Tile';
 
 export function EmptyTile({ position, tileSize }: { position: SlotPosition; tileSize: Size }): ReactNode {
@@ -29,7 +29,7 @@ export function EmptyTile({ position, tileSize }: { position: SlotPosition; tile
   return (
     <Tile accessibilityLabel={t`Empty button ${buttonNumber}`} onPress={openAssignSheet} onLongPress={openAssignSheet}>
       <View style={[styles.outline, { borderColor: palette.outline }]}>
-        <Plus color={hint ? palette.accent : palette.outline} size={36} />
+        <Plus color={hint ? palette.accent : palette.outline} size={ICON_SIZE.large} />
         {hint && (
           <AppText variant="emphasis" color="secondaryText" allowFontScaling={false} style={styles.hint}>
             {t(hint)}

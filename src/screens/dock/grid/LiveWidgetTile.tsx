@@ -15,7 +15,7 @@ import { useServices } from '../../../services/ServicesContext';
 
 import { DragHandle } from './drag/DragHandle';
 import { Tile } from './Tile';
-import { EDITOR_DELAY_MS, useButtonEditor } from './useButtonEditor';
+import { EDITOR_DELAY_MS, useOpenEditor } from './useOpenEditor';
 
 /** In dp. */
 const GRIP_SIZE = 18;
@@ -35,7 +35,7 @@ export function LiveWidgetTile({ button, frame, widgetId }: Props): ReactNode {
   const { buttonActions, platform } = useServices();
   const palette = usePalette('tile');
   const label = useButtonLabel(button);
-  const { openEditor, accessibilityProps } = useButtonEditor(button);
+  const { openEditor, accessibilityProps } = useOpenEditor(button);
   const longPress = useLongPressGesture({
     testID: `widget-long-press-${button.id}`,
     minDuration: EDITOR_DELAY_MS,

@@ -10,6 +10,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { useIsPhoneLocked } from '../../../components/state/useIsPhoneLocked';
 import type { Frame } from '../../../features/buttons/gridLayout';
 import type { WidgetButton } from '../../../features/widgets/WidgetButton';
 import { getBindingStatus, getWidgetStatus, type WidgetStatus } from '../../../features/widgets/widgetStatus';
@@ -38,10 +39,10 @@ interface Props {
 /** The widget itself or, if it cannot be shown, an ordinary button that gives the reason. */
 export function WidgetTile({ button, frame }: Props): ReactNode {
   const { t } = useLingui();
-  const { lockScreen, widgets } = useServices();
+  const { widgets } = useServices();
   const bindingStatus = useStore(widgets.store, (state) => getBindingStatus(button.action, state));
-  const isLocked = useStore(lockScreen.store, (state) => state.isLocked);
-  const status = getWidgetStatus(bindingStatus, useProStatus(), isLocked);
+  const isPhoneLocked = useIsPhoneLocked();
+  const status = getWidgetStatus(bindingStatus, useProStatus(), isPhoneLocked);
 
   if (status === 'ready' || status === 'loading') {
     return (

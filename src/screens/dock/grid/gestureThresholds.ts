@@ -1,2 +1,2 @@
-/** In dp. Larger than Android's touch slop, so that a finger that slips on a bumpy road still taps. */
+/** In dp. Larger than Android's touch slop, so that a tap tolerates movement caused by vibration. */
 export const SWIPE_ACTIVATION_DISTANCE = 24;

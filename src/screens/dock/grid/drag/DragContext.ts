@@ -1,8 +1,8 @@
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
-import { useIsDrivingLocked } from '../../../../components/setup-gate/useIsDrivingLocked';
+import { useIsDrivingLocked } from '../../../../components/state/useIsDrivingLocked';
+import { useIsPhoneLocked } from '../../../../components/state/useIsPhoneLocked';
 import { createDragController, type DragController } from '../../../../features/buttons/createDragController';
 import type { Frame } from '../../../../features/buttons/gridLayout';
 import type { TileFrames } from '../../../../features/widgets/widgetLayout';
@@ -32,8 +32,8 @@ export function useDragContextValue(
   slotFrames: readonly Frame[],
   pageWidth: number,
 ): DragContextValue {
-  const { buttons, lockScreen, navigation, platform } = useServices();
-  const isPhoneLocked = useStore(lockScreen.store, (state) => state.isLocked);
+  const { buttons, navigation, platform } = useServices();
+  const isPhoneLocked = useIsPhoneLocked();
   const isDrivingLocked = useIsDrivingLocked();
   const isEnabled = !isPhoneLocked && !isDrivingLocked;
   const [controller] = useState(() => createDragController({ scheduler: platform.scheduler, buttons, navigation }));
