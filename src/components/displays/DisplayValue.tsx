@@ -7,6 +7,7 @@ import type { DisplayFormats } from '../../features/settings/Settings';
 import { useServices } from '../../services/ServicesContext';
 import { FittedValue } from '../text/FittedValue';
 
+import { DayAndMonth } from './DayAndMonth';
 import { SpeedWarning } from './SpeedWarning';
 import { useDisplayValue } from './useDisplayValue';
 
@@ -22,21 +23,31 @@ const SIZING_TEXTS: Record<DisplayType, string> = {
 /** In dp. In less width, a date with its year would be smaller than 16 sp. */
 const MIN_FULL_DATE_WIDTH = 84;
 
-const YEAR_PATTERN = /\/?\d{4}$/;
-
 interface Props {
   type: DisplayType;
   formatOverrides?: Partial<DisplayFormats>;
   maxSize: Size;
 }
 
-/** The live value of one display. It is a component of its own so that a new value renders nothing else. */
-export function DisplayValue({ type, formatOverrides, maxSize }: Props): ReactNode {
+function PlainValue({ type, formatOverrides, maxSize }: Props): ReactNode {
   const text = useDisplayValue(type, formatOverrides);
-  const isWarning = useStore(useServices().speedAlert.store, (state) => type === 'speed' && state.isWarning);
-  if (type === 'date' && maxSize.width < MIN_FULL_DATE_WIDTH) {
-    return <FittedValue text={text.replace(YEAR_PATTERN, '')} maxSize={maxSize} />;
-  }
+  return <FittedValue text={text} sizingText={SIZING_TEXTS[type]} maxSize={maxSize} />;
+}
+
+function SpeedValue({ formatOverrides, maxSize }: Props): ReactNode {
+  const text = useDisplayValue('speed', formatOverrides);
+  const isWarning = useStore(useServices().speedAlert.store, (state) => state.isWarning);
   const Value = isWarning ? SpeedWarning : FittedValue;
-  return <Value text={text} sizingText={SIZING_TEXTS[type]} maxSize={maxSize} />;
+  return <Value text={text} sizingText={SIZING_TEXTS.speed} maxSize={maxSize} />;
+}
+
+/** The live value of one display. A new value renders nothing outside this component. */
+export function DisplayValue(props: Props): ReactNode {
+  if (props.type === 'speed') {
+    return <SpeedValue {...props} />;
+  }
+  if (props.type === 'date' && props.maxSize.width < MIN_FULL_DATE_WIDTH) {
+    return <DayAndMonth {...props} />;
+  }
+  return <PlainValue {...props} />;
 }

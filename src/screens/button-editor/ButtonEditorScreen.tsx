@@ -8,12 +8,12 @@ import { TextButton } from '../../components/controls/TextButton';
 import { DiscardChangesDialog } from '../../components/dialogs/DiscardChangesDialog';
 import { LinkRow } from '../../components/rows/LinkRow';
 import { Section } from '../../components/rows/Section';
+import { hasInvalidTarget } from '../../features/button-actions/actionTarget';
 import { isDisplayType } from '../../features/displays/DisplayType';
 import { ACTION_TITLES } from '../../i18n/actionTitles';
 import { useServices } from '../../services/ServicesContext';
 import type { ScreenProps } from '../routes';
 
-import { hasInvalidTarget } from './actionTarget';
 import { ButtonPreview } from './ButtonPreview';
 import { EditorLayout } from './EditorLayout';
 import { FormatSection } from './FormatSection';

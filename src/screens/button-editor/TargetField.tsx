@@ -3,9 +3,8 @@ import { useStore } from 'zustand';
 
 import { DestinationField } from '../../components/target-fields/DestinationField';
 import { PhoneNumberField } from '../../components/target-fields/PhoneNumberField';
+import { replaceTarget } from '../../features/button-actions/actionTarget';
 import type { ButtonDraft } from '../../features/buttons/createButtonDraft';
-
-import { replaceTarget } from './actionTarget';
 
 /** The phone number or destination of the draft's action. Renders nothing for other actions. */
 export function TargetField({ draft }: { draft: ButtonDraft }): ReactNode {
