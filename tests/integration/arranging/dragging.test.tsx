@@ -45,7 +45,7 @@ async function renderDrag() {
   };
 }
 
-async function holdFinger(gesture, translation, durationMs = 2 * FRAME_DURATION_MS) {
+async function moveAndHoldPointer(gesture, translation, durationMs = 2 * FRAME_DURATION_MS) {
   await act(() => gesture.update(translation));
   await advanceTime(durationMs);
 }
@@ -53,7 +53,7 @@ async function holdFinger(gesture, translation, durationMs = 2 * FRAME_DURATION_
 test('dropping on another button swaps the two in one transaction', async () => {
   const { platform, gesture, getSlots } = await renderDrag();
   const executeBatch = jest.spyOn(platform.sqlDriver, 'executeBatch');
-  await holdFinger(gesture, TO_SECOND_SLOT);
+  await moveAndHoldPointer(gesture, TO_SECOND_SLOT);
 
   await act(() => gesture.end());
 
@@ -64,7 +64,7 @@ test('dropping on another button swaps the two in one transaction', async () => 
 test('highlights the slot under the finger', async () => {
   const { gesture } = await renderDrag();
 
-  await holdFinger(gesture, TO_SECOND_SLOT);
+  await moveAndHoldPointer(gesture, TO_SECOND_SLOT);
 
   const dropTarget = screen.getByTestId('drop-target', { includeHiddenElements: true });
   expect(getAnimatedStyle(dropTarget)).toMatchObject({ left: 184, top: 8, opacity: 1 });
@@ -88,32 +88,32 @@ test.each([
 ])('holding at the right edge for %i ms shows the page with index %i', async (durationMs, expectedPageIndex) => {
   const { gesture, getPageIndex } = await renderDrag();
 
-  await holdFinger(gesture, TO_RIGHT_EDGE, durationMs);
+  await moveAndHoldPointer(gesture, TO_RIGHT_EDGE, durationMs);
 
   expect(getPageIndex()).toBe(expectedPageIndex);
 });
 
-test('holding at the left edge turns back', async () => {
+test('holding at the left edge shows the previous page', async () => {
   const { gesture, getPageIndex } = await renderDrag();
-  await holdFinger(gesture, TO_RIGHT_EDGE, 1400);
+  await moveAndHoldPointer(gesture, TO_RIGHT_EDGE, 1400);
 
-  await holdFinger(gesture, TO_LEFT_EDGE, 700);
+  await moveAndHoldPointer(gesture, TO_LEFT_EDGE, 700);
 
   expect(getPageIndex()).toBe(1);
 });
 
 test('leaving the edge in time turns no page', async () => {
   const { gesture, getPageIndex } = await renderDrag();
-  await holdFinger(gesture, TO_RIGHT_EDGE, 600);
+  await moveAndHoldPointer(gesture, TO_RIGHT_EDGE, 600);
 
-  await holdFinger(gesture, TO_SECOND_SLOT, 2000);
+  await moveAndHoldPointer(gesture, TO_SECOND_SLOT, 2000);
 
   expect(getPageIndex()).toBe(0);
 });
 
 test('a button can be dropped three pages away', async () => {
   const { gesture, getSlots } = await renderDrag();
-  await holdFinger(gesture, TO_RIGHT_EDGE, 2100);
+  await moveAndHoldPointer(gesture, TO_RIGHT_EDGE, 2100);
 
   await act(() => gesture.end());
 
@@ -122,7 +122,7 @@ test('a button can be dropped three pages away', async () => {
 
 test('a canceled drag changes neither the slots nor the page', async () => {
   const { gesture, getSlots, getPageIndex } = await renderDrag();
-  await holdFinger(gesture, TO_RIGHT_EDGE, 700);
+  await moveAndHoldPointer(gesture, TO_RIGHT_EDGE, 700);
 
   await act(() => gesture.cancel());
   await advanceTime(2000);
@@ -133,7 +133,7 @@ test('a canceled drag changes neither the slots nor the page', async () => {
 
 test('dropping outside the grid changes nothing', async () => {
   const { gesture, getSlots } = await renderDrag();
-  await holdFinger(gesture, TO_TOP_BAR);
+  await moveAndHoldPointer(gesture, TO_TOP_BAR);
 
   await act(() => gesture.end());
 

@@ -34,7 +34,7 @@ describe('a press', () => {
     expect(platform.appLifecycle.getOtherAppName()).toBe('Shortcut: home');
   });
 
-  test('says when the shortcut no longer exists', async () => {
+  test('shows a notice when the shortcut no longer exists', async () => {
     const { pressButton, getNoticeCode } = await startWithButton(createShortcutAction('deleted'), AS_HOME_APP);
 
     await pressButton();
@@ -42,7 +42,7 @@ describe('a press', () => {
     expect(getNoticeCode()).toBe('shortcutMissing');
   });
 
-  test('says when the app is not installed', async () => {
+  test('shows a notice when the app is not installed', async () => {
     const { platform, pressButton, getNoticeCode } = await startWithButton(createShortcutAction('home'));
     platform.appLauncher.uninstallApp('com.example.maps');
 
@@ -59,7 +59,7 @@ describe('a press', () => {
     expect(platform.permissions.getRequestedNames()).toEqual(['homeRole']);
   });
 
-  test('says that the shortcut needs the home role if it is refused', async () => {
+  test('shows a notice when the home role is denied', async () => {
     const { platform, pressButton, getNoticeCode } = await startWithButton(createShortcutAction('home'));
     platform.permissions.setDialogAnswer('homeRole', 'denied');
 

@@ -4,7 +4,7 @@ function startWithDestination(destination) {
   return startWithButton({ type: 'destination', name: 'Work', destination });
 }
 
-test('hands an address with umlauts and an ampersand to the navigation app intact', async () => {
+test('passes an address with umlauts and an ampersand to the navigation app intact', async () => {
   const { platform, pressButton } = await startWithDestination('Müller & Söhne, Hauptstraße 5');
 
   await pressButton();
@@ -37,7 +37,7 @@ test('shows the destination if the app rejects its guidance URI', async () => {
   expect(platform.appLifecycle.getOtherAppName()).toBe('geo:0,0?q=Ulm');
 });
 
-test('says when no navigation app is installed', async () => {
+test('shows a notice when no navigation app is installed', async () => {
   const { platform, pressButton, getNoticeCode } = await startWithDestination('Ulm');
   platform.intentLauncher.store.setState({ uriHandlerPackageName: null });
 
@@ -46,7 +46,7 @@ test('says when no navigation app is installed', async () => {
   expect(getNoticeCode()).toBe('navigationAppMissing');
 });
 
-test('says when imported coordinates are out of range', async () => {
+test('shows a notice when imported coordinates are out of range', async () => {
   const { pressButton, getNoticeCode } = await startWithDestination('148.1, 11.5');
 
   await pressButton();

@@ -53,7 +53,7 @@ describe('without the call permission', () => {
     expect(platform.permissions.getRequestedNames()).toEqual([]);
   });
 
-  test('says when the device has no phone app', async () => {
+  test('shows a notice when the device has no phone app', async () => {
     const { platform, pressButton, getNoticeCode } = await startWithDialButton('030 23125000', 'unsupported');
     platform.dialer.uninstallPhoneApp();
 

@@ -26,7 +26,7 @@ test('blocks an unsafe intent with a notice', async () => {
   expect(getNoticeCode()).toBe('shortcutUnsafe');
 });
 
-test('says when the app no longer has the activity', async () => {
+test('shows a notice when the app no longer has the activity', async () => {
   const { getNoticeCode } = await pressIntentButton({ activities: [] });
 
   expect(getNoticeCode()).toBe('shortcutMissing');

@@ -26,7 +26,7 @@ test('Undo uses the first empty slot if the cleared one was assigned meanwhile',
   ]);
 });
 
-test('Undo on a full page replaces nothing and says so', async () => {
+test('Undo on a full page replaces nothing and shows a notice', async () => {
   const services = await startWithReassignedSlot(1);
 
   await runUndo(services);

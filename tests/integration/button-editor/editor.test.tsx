@@ -16,6 +16,12 @@ test('an accessibility action opens the editor', async () => {
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('Exit');
 });
 
+test('the title names the action of a relabelled button', async () => {
+  await openEditor('Skip', { buttons: [createButton({ type: 'nextTrack' }, { label: 'Skip' })] });
+
+  expect(screen.getByRole('heading', { name: 'Next' })).toBeOnTheScreen();
+});
+
 describe('label', () => {
   test('the preview shows the first 24 typed characters', async () => {
     await openEditor();

@@ -47,7 +47,7 @@ test('keeps only the picked image when the editor closes during the save', async
   expect(await listRemainingImageIds(platform)).toEqual([pickedImageId]);
 });
 
-test('deletes at the next start an image that a killed process left behind', async () => {
+test('deletes at the next start an image that a killed process orphaned', async () => {
   const { platform } = await startWithPickedImage();
 
   const restarted = await startTestServices({ platform: createRestartedPlatform(platform) });

@@ -27,7 +27,7 @@ test('changes the date at midnight', async () => {
   expect(screen.getByText('09.01.2027')).toBeOnTheScreen();
 });
 
-test('is right at once on returning to the app', async () => {
+test('shows the current time on returning to the app', async () => {
   const { platform } = await renderClockAt('14:05:00');
   await act(() => platform.appLifecycle.showOtherApp('Maps'));
   jest.setSystemTime(new Date('2027-01-08T16:30:10'));

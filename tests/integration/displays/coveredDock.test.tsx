@@ -25,7 +25,7 @@ test('a clock behind Settings runs no timer', async () => {
   expect(platform.scheduler.getPendingTimeoutCount()).toBe(0);
 });
 
-test('a clock is right at once on returning from Settings', async () => {
+test('a clock shows the current time on returning from Settings', async () => {
   await renderApp({ buttons: createButtons({ type: 'time' }) });
   await selectMenuItem('Settings');
   await advanceTime(120_000);

@@ -38,7 +38,7 @@ test('accepts a fix stamped earlier than a stale reading, as after a clock corre
   expect(screen.getByText('72')).toBeOnTheScreen();
 });
 
-test('shows no old speed on returning from another app', async () => {
+test('shows no stale speed on returning from another app', async () => {
   const platform = await renderSpeedButtonAt36Kmh();
   await act(() => platform.appLifecycle.showOtherApp('Maps'));
 

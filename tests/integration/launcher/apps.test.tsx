@@ -31,7 +31,7 @@ describe('the app list', () => {
     expect(screen.queryByRole('button', { name: 'Maps' })).not.toBeOnTheScreen();
   });
 
-  test('says when nothing matches', async () => {
+  test('shows a message when nothing matches', async () => {
     await openAppList();
 
     await fireEvent.changeText(screen.getByRole('searchbox'), 'xyz');
@@ -83,7 +83,7 @@ describe('the button of a removed app', () => {
     expect(screen.getByRole('button', { name: 'Calculator' })).toBeOnTheScreen();
   });
 
-  test('gets its icon back when the app is installed again', async () => {
+  test('shows its icon again when the app is installed again', async () => {
     const platform = await renderButtonOfRemovedApp();
 
     await act(() => platform.appLauncher.installApp(CALCULATOR_ACTION));

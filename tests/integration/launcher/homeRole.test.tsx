@@ -1,5 +1,3 @@
-import { act, screen } from '@testing-library/react-native';
-
 import { createButton } from '../../support/createButton';
 import { renderApp } from '../../support/renderApp';
 import { getRow, pressButton, pressRow, selectMenuItem } from '../../support/userActions';
@@ -53,38 +51,4 @@ test('the home app leaves Back to the navigator on other screens', async () => {
   await selectMenuItem('Settings');
 
   expect(platform.backButton.pressBack()).toBe(false);
-});
-
-test('a Home press returns to the Dock', async () => {
-  const platform = await renderWithHomeRole('granted');
-  await selectMenuItem('Settings');
-
-  await act(() => platform.homeScreen.pressHome());
-
-  expect(screen.getByRole('button', { name: 'Menu' })).toBeOnTheScreen();
-});
-
-describe('the screen', () => {
-  test('stays on while the Dock shows', async () => {
-    const platform = await renderWithHomeRole('denied');
-
-    expect(platform.keepAwake.isEnabled()).toBe(true);
-  });
-
-  test.each([
-    { menuItem: 'Cockpit', expected: true },
-    { menuItem: 'Settings', expected: false },
-  ])('stays on in $menuItem: $expected', async ({ menuItem, expected }) => {
-    const platform = await renderWithHomeRole('denied');
-
-    await selectMenuItem(menuItem);
-
-    expect(platform.keepAwake.isEnabled()).toBe(expected);
-  });
-
-  test('may sleep while the Dock shows as the home app outside dock mode', async () => {
-    const platform = await renderWithHomeRole('granted');
-
-    expect(platform.keepAwake.isEnabled()).toBe(false);
-  });
 });

@@ -5,7 +5,7 @@ import { renderApp } from '../../support/renderApp';
 
 const HINT_PATTERN = /^(Tap|Hold|Swipe) /;
 
-function createButtons(slotIndexes: number[]) {
+function createButtonsInSlots(slotIndexes: number[]) {
   return slotIndexes.map((slotIndex) => createButton({ type: 'time' }, { slotIndex }));
 }
 
@@ -15,7 +15,7 @@ test.each([
   { slotIndexes: [0, 1], buttonName: 'Empty button 3', expectedHint: 'Hold a label to move its button' },
   { slotIndexes: [0, 4, 5], buttonName: 'Empty button 2', expectedHint: 'Swipe down for voice control' },
 ])('shows "$expectedHint" on $buttonName', async ({ slotIndexes, buttonName, expectedHint }) => {
-  await renderApp({ buttons: createButtons(slotIndexes) });
+  await renderApp({ buttons: createButtonsInSlots(slotIndexes) });
 
   expect(within(screen.getByRole('button', { name: buttonName })).getByText(expectedHint)).toBeOnTheScreen();
 });
@@ -27,7 +27,7 @@ test('shows one hint on two empty pages', async () => {
 });
 
 test('shows no hint once four buttons are assigned', async () => {
-  await renderApp({ buttons: createButtons([0, 1, 2, 3]) });
+  await renderApp({ buttons: createButtonsInSlots([0, 1, 2, 3]) });
 
   expect(screen.queryByText(HINT_PATTERN)).not.toBeOnTheScreen();
 });

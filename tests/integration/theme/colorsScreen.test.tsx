@@ -1,15 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '../../support/renderApp';
+import { advanceTime } from '../../support/renderApp';
+import { renderSettingsRow } from '../../support/settingsActions';
 import { createRestartedPlatform, startTestServices } from '../../support/startTestServices';
-import { getRow, pressButton, pressControl, pressRow, selectMenuItem } from '../../support/userActions';
-
-async function openColorsScreen() {
-  const app = await renderApp();
-  await selectMenuItem('Settings');
-  await pressRow('Colours');
-  return app;
-}
+import { getRow, pressButton, pressControl, pressRow } from '../../support/userActions';
 
 async function typeColor(elementTitle: string, hexText: string) {
   await pressRow(elementTitle);
@@ -17,7 +11,7 @@ async function typeColor(elementTitle: string, hexText: string) {
 }
 
 test('saves a typed colour in its six-digit form', async () => {
-  await openColorsScreen();
+  await renderSettingsRow('Colours');
   await typeColor('Badge', 'f80');
 
   await pressButton('Save');
@@ -26,7 +20,7 @@ test('saves a typed colour in its six-digit form', async () => {
 });
 
 test('the Night tab edits the night colours only', async () => {
-  const { services } = await openColorsScreen();
+  const { services } = await renderSettingsRow('Colours');
   await pressControl('tab', 'Night');
   await typeColor('Badge', '#00FF00');
 
@@ -36,7 +30,7 @@ test('the Night tab edits the night colours only', async () => {
 });
 
 test('the preview shows a colour before it is saved', async () => {
-  await openColorsScreen();
+  await renderSettingsRow('Colours');
 
   await typeColor('Label', '#006400');
 
@@ -44,7 +38,7 @@ test('the preview shows a colour before it is saved', async () => {
 });
 
 test('a slider changes the hex code', async () => {
-  await openColorsScreen();
+  await renderSettingsRow('Colours');
   await pressRow('Button');
 
   await fireEvent(screen.getByLabelText('Brightness'), 'accessibilityAction', {
@@ -56,7 +50,7 @@ test('a slider changes the hex code', async () => {
 });
 
 test('a suggested colour changes the hex code', async () => {
-  await openColorsScreen();
+  await renderSettingsRow('Colours');
   await pressRow('Top bar');
 
   await pressButton('Navy');
@@ -65,7 +59,7 @@ test('a suggested colour changes the hex code', async () => {
 });
 
 test('the default colour replaces a typed one', async () => {
-  await openColorsScreen();
+  await renderSettingsRow('Colours');
   await typeColor('Badge', 'f80');
 
   await pressButton('Use the default colour');
@@ -74,7 +68,7 @@ test('the default colour replaces a typed one', async () => {
 });
 
 test('warns below a contrast of 4.5:1', async () => {
-  await openColorsScreen();
+  await renderSettingsRow('Colours');
 
   await typeColor('Label', '#777777');
 
@@ -82,7 +76,7 @@ test('warns below a contrast of 4.5:1', async () => {
 });
 
 test('the warning for a dark top bar says that its text is adjusted', async () => {
-  await openColorsScreen();
+  await renderSettingsRow('Colours');
 
   await typeColor('Top bar', '#12294D');
 
@@ -90,7 +84,7 @@ test('the warning for a dark top bar says that its text is adjusted', async () =
 });
 
 test('the list marks a saved colour that is hard to read on buttons', async () => {
-  await openColorsScreen();
+  await renderSettingsRow('Colours');
   await typeColor('Label', '#777777');
 
   await pressButton('Save');
@@ -99,7 +93,7 @@ test('the list marks a saved colour that is hard to read on buttons', async () =
 });
 
 test('refuses an invalid hex code and names the valid forms', async () => {
-  await openColorsScreen();
+  await renderSettingsRow('Colours');
   await typeColor('Badge', '#12');
 
   await pressButton('Save');
@@ -108,7 +102,7 @@ test('refuses an invalid hex code and names the valid forms', async () => {
 });
 
 test('Back discards a changed colour after a confirmation', async () => {
-  await openColorsScreen();
+  await renderSettingsRow('Colours');
   await typeColor('Badge', 'f80');
   await pressButton('Back');
 
@@ -118,7 +112,7 @@ test('Back discards a changed colour after a confirmation', async () => {
 });
 
 test('a failed save keeps the typed colour', async () => {
-  const { platform } = await openColorsScreen();
+  const { platform } = await renderSettingsRow('Colours');
   await typeColor('Badge', 'f80');
   jest.spyOn(platform.sqlDriver, 'executeBatch').mockRejectedValue(new Error('database or disk is full'));
 
@@ -128,7 +122,7 @@ test('a failed save keeps the typed colour', async () => {
 });
 
 test('Reset restores the colours of the selected theme only', async () => {
-  const { services } = await openColorsScreen();
+  const { services } = await renderSettingsRow('Colours');
   await act(() => services.colors.updateColors('day', { badge: '#00FF00' }));
   await act(() => services.colors.updateColors('night', { badge: '#00FF00' }));
   await pressButton('Reset');

@@ -1,20 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../support/renderApp';
-import type { TestSetup } from '../../support/startTestServices';
-import { getRow, pressButton, pressRow, selectMenuItem } from '../../support/userActions';
+import { renderSettingsRow } from '../../support/settingsActions';
+import { getRow, pressButton, pressRow } from '../../support/userActions';
 
 import { createPlatformWithSensor } from './themeSupport';
 
-async function openDayNightScreen(setup?: TestSetup) {
-  const app = await renderApp(setup);
-  await selectMenuItem('Settings');
-  await pressRow('Day and night');
-  return app;
-}
-
 test('shows the live light reading', async () => {
-  const { platform } = await openDayNightScreen();
+  const { platform } = await renderSettingsRow('Day and night');
 
   await act(() => platform.lightSensor.setIlluminance(136.6));
 
@@ -22,7 +14,7 @@ test('shows the live light reading', async () => {
 });
 
 test('without a light sensor, disables that mode with the reason and selects the time', async () => {
-  await openDayNightScreen({ platform: await createPlatformWithSensor({ isAvailable: false }) });
+  await renderSettingsRow('Day and night', { platform: await createPlatformWithSensor({ isAvailable: false }) });
 
   expect(getRow('Light sensor This phone has no light sensor', 'radio')).toBeDisabled();
   expect(getRow('Time of day', 'radio')).toBeChecked();
@@ -32,7 +24,7 @@ test.each([
   ['Night below', 10, { luxThreshold: 50 }],
   ['At night', 15, { nightBrightness: 0.15 }],
 ])('releasing the slider %j at %d stores %j', async (label, sliderValue, expectedSettings) => {
-  const { services } = await openDayNightScreen();
+  const { services } = await renderSettingsRow('Day and night');
 
   await fireEvent(screen.getByLabelText(label), 'slidingComplete', sliderValue);
 
@@ -40,7 +32,7 @@ test.each([
 });
 
 test('shows a threshold that lies between two slider steps', async () => {
-  await openDayNightScreen({ settings: { luxThreshold: 23 } });
+  await renderSettingsRow('Day and night', { settings: { luxThreshold: 23 } });
 
   expect(screen.getByText('23 lux')).toBeOnTheScreen();
 });
@@ -49,7 +41,7 @@ test.each([
   ['Save', 'Night begins 20:05'],
   ['Cancel', 'Night begins 19:00'],
 ])('after changing a switch time, %s leaves %j', async (buttonLabel, expectedRowName) => {
-  await openDayNightScreen({ settings: { themeMode: 'time' } });
+  await renderSettingsRow('Day and night', { settings: { themeMode: 'time' } });
   await pressRow('Night begins');
   await pressButton('1 hour later');
   await pressButton('5 minutes later');
@@ -60,7 +52,7 @@ test.each([
 });
 
 test('the sun mode offers the switch hours until there is a position', async () => {
-  await openDayNightScreen();
+  await renderSettingsRow('Day and night');
 
   await pressRow('Sunrise and sunset', 'radio');
 

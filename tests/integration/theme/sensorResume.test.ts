@@ -1,8 +1,8 @@
-import { HOUR_MS, MINUTE_MS, startTheme } from './themeSupport';
+import { HOUR_MS, MINUTE_MS, startThemeServices } from './themeSupport';
 
 /** Starts at 5 lux, pauses the app, and resumes it at `illuminanceLux`. The threshold is 20 lux. */
 async function resumeAfterNight(illuminanceLux: number) {
-  const app = await startTheme({}, { illuminanceLux: 5 });
+  const app = await startThemeServices({}, { illuminanceLux: 5 });
   app.platform.appLifecycle.showOtherApp('Maps');
   app.platform.lightSensor.setIlluminance(illuminanceLux);
   app.platform.appLifecycle.resumeApp();
@@ -39,7 +39,7 @@ test('after a pause at night, a lower threshold still applies at once', async ()
 });
 
 test('a resume in the dark turns night at once', async () => {
-  const { platform, getThemeName } = await startTheme();
+  const { platform, getThemeName } = await startThemeServices();
   platform.appLifecycle.showOtherApp('Maps');
   platform.lightSensor.setIlluminance(5);
 
@@ -58,7 +58,7 @@ test.each([
   { nightStart: '19:00', pauseMs: HOUR_MS, expectedTheme: 'day', situation: 'a long pause within the day hours' },
   { nightStart: '14:00', pauseMs: MINUTE_MS, expectedTheme: 'day', situation: 'a short pause in the night hours' },
 ])('shows $expectedTheme until the first reading after $situation', async ({ nightStart, pauseMs, expectedTheme }) => {
-  const { platform, pauseApp, getThemeName } = await startTheme({ nightStart });
+  const { platform, pauseApp, getThemeName } = await startThemeServices({ nightStart });
   platform.lightSensor.store.setState({ illuminanceLux: null });
 
   pauseApp(pauseMs);

@@ -1,31 +1,33 @@
 import type { Settings } from '../../../src/features/settings/Settings';
 import { createRestartedPlatform, startTestServices } from '../../support/startTestServices';
 
-import { flushWrites, MINUTE_MS, startTheme } from './themeSupport';
+import { flushWrites, MINUTE_MS, startThemeServices } from './themeSupport';
 
 async function startInBerlin(settings: Partial<Settings> = { themeMode: 'sun' }) {
-  const app = await startTheme(settings);
+  const app = await startThemeServices(settings);
   app.services.navigation.setScreenKind('dock');
   app.platform.locationSource.emitFix({ latitude: 52.51628, longitude: 13.3777 });
   await flushWrites();
   return app;
 }
 
-test('turns night at 16:11 in Berlin on 2027-01-08', async () => {
+test.each([
+  [0, 'day'],
+  [MINUTE_MS, 'night'],
+])('%d ms after 16:10 on 2027-01-08, it is %s in Berlin', async (elapsedMs, expectedTheme) => {
   jest.setSystemTime(new Date('2027-01-08T16:10+01:00'));
   const { getThemeName } = await startInBerlin();
-  expect(getThemeName()).toBe('day');
 
-  jest.advanceTimersByTime(MINUTE_MS);
+  jest.advanceTimersByTime(elapsedMs);
 
-  expect(getThemeName()).toBe('night');
+  expect(getThemeName()).toBe(expectedTheme);
 });
 
 test.each([
   ['14:00', 'night'],
   ['19:00', 'day'],
 ])('without a position and with night from %s, 14:05 is %s', async (nightStart, expectedTheme) => {
-  const { getThemeName } = await startTheme({ themeMode: 'sun', nightStart });
+  const { getThemeName } = await startThemeServices({ themeMode: 'sun', nightStart });
 
   expect(getThemeName()).toBe(expectedTheme);
 });

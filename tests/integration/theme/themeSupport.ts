@@ -19,7 +19,7 @@ export async function createPlatformWithSensor(sensor: SensorSetup) {
 }
 
 /** Starts the services with nothing rendered. Unless a test sets the clock, it is 14:05. */
-export async function startTheme(settings: Partial<Settings> = {}, sensor: SensorSetup = {}) {
+export async function startThemeServices(settings: Partial<Settings> = {}, sensor: SensorSetup = {}) {
   const { platform, services } = await startTestServices({
     platform: await createPlatformWithSensor(sensor),
     settings,

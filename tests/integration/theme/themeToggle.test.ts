@@ -4,7 +4,7 @@ import { renderApp } from '../../support/renderApp';
 import { createRestartedPlatform, startTestServices } from '../../support/startTestServices';
 import { pressButton } from '../../support/userActions';
 
-import { flushWrites, HOUR_MS, startTheme } from './themeSupport';
+import { flushWrites, HOUR_MS, startThemeServices } from './themeSupport';
 
 test('a button assigned to Day/Night shows the night colours', async () => {
   await renderApp();
@@ -17,7 +17,7 @@ test('a button assigned to Day/Night shows the night colours', async () => {
 });
 
 test('a second toggle returns to the automatic theme', async () => {
-  const { services, getThemeName } = await startTheme();
+  const { services, getThemeName } = await startThemeServices();
   services.theme.toggleTheme();
 
   services.theme.toggleTheme();
@@ -25,8 +25,8 @@ test('a second toggle returns to the automatic theme', async () => {
   expect(getThemeName()).toBe('day');
 });
 
-test('the override outlasts readings that cause no automatic change', async () => {
-  const { platform, services, getThemeName } = await startTheme();
+test('the override persists through readings that cause no automatic change', async () => {
+  const { platform, services, getThemeName } = await startThemeServices();
   services.theme.toggleTheme();
 
   platform.lightSensor.setIlluminance(9000);
@@ -36,7 +36,7 @@ test('the override outlasts readings that cause no automatic change', async () =
 });
 
 test('the override ends with the next automatic change', async () => {
-  const { platform, services, getThemeName } = await startTheme();
+  const { platform, services, getThemeName } = await startThemeServices();
   services.theme.toggleTheme();
   platform.lightSensor.setIlluminance(5);
   jest.advanceTimersByTime(10_000);
@@ -49,7 +49,7 @@ test('the override ends with the next automatic change', async () => {
 });
 
 test('the override ends when another mode is chosen', async () => {
-  const { services, getThemeName } = await startTheme();
+  const { services, getThemeName } = await startThemeServices();
   services.theme.toggleTheme();
 
   await services.settings.updateSettings({ themeMode: 'off' });
@@ -64,7 +64,7 @@ test.each([
 ] as const)(
   'in the mode %s, toggling to night and pausing for %d h gives %s',
   async (themeMode, hourCount, expectedTheme) => {
-    const { services, pauseApp, getThemeName } = await startTheme({ themeMode });
+    const { services, pauseApp, getThemeName } = await startThemeServices({ themeMode });
     services.theme.toggleTheme();
 
     pauseApp(hourCount * HOUR_MS);
@@ -77,7 +77,7 @@ test.each([
   ['sensor', 'day'],
   ['off', 'night'],
 ] as const)('in the mode %s, toggling to night and restarting gives %s', async (themeMode, expectedTheme) => {
-  const firstRun = await startTheme({ themeMode });
+  const firstRun = await startThemeServices({ themeMode });
   firstRun.services.theme.toggleTheme();
   await flushWrites();
 

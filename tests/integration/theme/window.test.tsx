@@ -1,8 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
-import { recordRenders } from '../../support/recordRenders';
 import { renderApp } from '../../support/renderApp';
-import { pressButton, pressRow, selectChoice, selectMenuItem } from '../../support/userActions';
+import { selectChoice, selectMenuItem } from '../../support/userActions';
 
 describe('brightness', () => {
   test.each([
@@ -15,7 +14,7 @@ describe('brightness', () => {
     expect(platform.appWindow.store.getState().brightness).toBe(expectedBrightness);
   });
 
-  test('is left to the system after a pause by day', async () => {
+  test('is controlled by the system after a pause by day', async () => {
     const { platform } = await renderApp();
 
     await act(() => platform.appLifecycle.showOtherApp('Maps'));
@@ -34,9 +33,14 @@ describe('brightness', () => {
 });
 
 describe('system bars', () => {
+  test('have dark icons by day', async () => {
+    const { platform } = await renderApp();
+
+    expect(platform.appWindow.store.getState()).toMatchObject({ statusBarStyle: 'dark', navigationBarStyle: 'dark' });
+  });
+
   test('have light icons at night', async () => {
     const { platform, services } = await renderApp();
-    expect(platform.appWindow.store.getState()).toMatchObject({ statusBarStyle: 'dark', navigationBarStyle: 'dark' });
 
     await act(services.theme.toggleTheme);
 
@@ -71,32 +75,4 @@ test.each([
   await selectChoice('Orientation', choiceLabel);
 
   expect(platform.appWindow.store.getState().orientation).toBe(expectedOrientation);
-});
-
-test('the Cockpit is not mirrored by default', async () => {
-  await renderApp();
-
-  await selectMenuItem('Cockpit');
-
-  expect(screen.getByTestId('cockpit-displays')).not.toHaveStyle({ transform: [{ scaleY: -1 }] });
-});
-
-test('the Cockpit is mirrored once its switch is on', async () => {
-  await renderApp();
-  await selectMenuItem('Settings');
-  await pressRow('Mirror the Cockpit', 'switch');
-  await pressButton('Back');
-
-  await selectMenuItem('Cockpit');
-
-  expect(screen.getByTestId('cockpit-displays')).toHaveStyle({ transform: [{ scaleY: -1 }] });
-});
-
-test('a light reading that keeps the theme renders nothing', async () => {
-  const { platform } = await renderApp();
-  const renders = recordRenders();
-
-  await act(() => platform.lightSensor.setIlluminance(800));
-
-  expect(renders.getViewRenderCount()).toBe(0);
 });
