@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { getCenter, startTouch } from './touchInput';
+import { openDock } from './appActions';
+import { getCenter, performSwipe, startTouch } from './touchInput';
 
 const INITIAL_STATE = { screenKind: 'dock', pageIndex: 0, slots: { time: '0/1', date: '1/2' } };
 
@@ -16,13 +17,12 @@ function getDockState(page: Page) {
   });
 }
 
-async function touchLabel(page: Page) {
-  return startTouch(page, await getCenter(page.getByText('Time', { exact: true })));
+function getLabelCenter(page: Page) {
+  return getCenter(page.getByText('Time', { exact: true }));
 }
 
 test.beforeEach(async ({ page }) => {
-  await page.goto('/?panel=off');
-  await page.getByRole('button', { name: 'Continue' }).tap();
+  await openDock(page);
   await page.evaluate(async () => {
     const { buttons, settings } = window.preview.services;
     await settings.updateSettings({ pageCount: 2 });
@@ -33,7 +33,7 @@ test.beforeEach(async ({ page }) => {
 
 test('a button dragged onto the next page is still swapped after a reload', async ({ page }) => {
   const thirdSlotCenter = await getCenter(page.getByRole('button', { name: 'Empty button 3' }));
-  const touch = await touchLabel(page);
+  const touch = await startTouch(page, await getLabelCenter(page));
   await page.getByTestId('drop-target').waitFor();
   await touch.moveTo({ x: 352, y: 300 });
   await page.getByRole('button', { name: 'Date' }).waitFor();
@@ -48,7 +48,7 @@ test('a button dragged onto the next page is still swapped after a reload', asyn
 });
 
 test('a drag that the system cancels changes nothing', async ({ page }) => {
-  const touch = await touchLabel(page);
+  const touch = await startTouch(page, await getLabelCenter(page));
   await page.getByTestId('drop-target').waitFor();
   await touch.moveBy(-180, 0);
 
@@ -59,7 +59,7 @@ test('a drag that the system cancels changes nothing', async ({ page }) => {
 });
 
 test('a tap on the label only presses the button', async ({ page }) => {
-  const { x, y } = await getCenter(page.getByText('Time', { exact: true }));
+  const { x, y } = await getLabelCenter(page);
 
   await page.touchscreen.tap(x, y);
 
@@ -67,29 +67,21 @@ test('a tap on the label only presses the button', async ({ page }) => {
 });
 
 test('a swipe from the label only turns the page', async ({ page }) => {
-  const touch = await touchLabel(page);
-
-  await touch.moveBy(-250, 0);
-  await touch.endTouch();
+  await performSwipe(page, await getLabelCenter(page), -250, 0);
 
   await expect.poll(() => getDockState(page)).toEqual({ ...INITIAL_STATE, pageIndex: 1 });
 });
 
 test('a swipe that passes exactly the 15 px touch slop starts no drag', async ({ page }) => {
-  const { y } = await getCenter(page.getByText('Time', { exact: true }));
-  const touch = await startTouch(page, { x: 300, y });
+  const { y } = await getLabelCenter(page);
 
-  await touch.moveBy(-150, 0);
-  await touch.endTouch();
+  await performSwipe(page, { x: 300, y }, -150, 0);
 
   await expect.poll(() => getDockState(page)).toEqual({ ...INITIAL_STATE, pageIndex: 1 });
 });
 
 test('a slanted swipe down from the label only starts voice control', async ({ page }) => {
-  const touch = await touchLabel(page);
-
-  await touch.moveBy(-150, 300);
-  await touch.endTouch();
+  await performSwipe(page, await getLabelCenter(page), -150, 300);
 
   await expect(page.getByRole('button', { name: /^Stop/ })).toBeVisible();
   expect(await getDockState(page)).toEqual(INITIAL_STATE);

@@ -1,18 +1,19 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { pressButton, selectMenuItem } from './appActions';
+
 async function openBackupScreen(page: Page) {
-  await page.getByLabel('Menu', { exact: true }).click();
-  await page.getByRole('menuitem', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: /^Backup/ }).click();
+  await selectMenuItem(page, 'Settings');
+  await pressButton(page, /^Backup/);
 }
 
 test('a downloaded backup restores a button after the data is cleared', async ({ page }) => {
   await page.addInitScript(() => localStorage.setItem('permissions', JSON.stringify({ location: 'granted' })));
   await page.goto('/');
-  await page.getByRole('button', { name: 'Empty button 1' }).click();
-  await page.getByRole('button', { name: 'Play/Pause' }).click();
+  await pressButton(page, 'Empty button 1');
+  await pressButton(page, 'Play/Pause');
   await openBackupScreen(page);
-  await page.getByRole('button', { name: /^Export/ }).click();
+  await pressButton(page, /^Export/);
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     page.getByRole('link', { name: /^Download/ }).click(),
@@ -22,8 +23,8 @@ test('a downloaded backup restores a button after the data is cleared', async ({
 
   await page.getByLabel('File to import').setInputFiles(await download.path());
   await openBackupScreen(page);
-  await page.getByRole('button', { name: /^Import/ }).click();
-  await page.getByRole('button', { name: 'Replace my setup' }).click();
+  await pressButton(page, /^Import/);
+  await pressButton(page, 'Replace my setup');
   await expect(page.getByText('Backup imported')).toBeVisible();
   await page.reload();
 

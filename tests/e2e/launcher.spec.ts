@@ -1,14 +1,15 @@
 import { expect, test } from '@playwright/test';
 
+import { openDock, pressButton } from './appActions';
+
 test.beforeEach(async ({ page }) => {
-  await page.goto('/?panel=off');
-  await page.getByRole('button', { name: 'Continue' }).tap();
+  await openDock(page);
 });
 
 test('an assigned button is still there after a reload', async ({ page }) => {
-  await page.getByRole('button', { name: 'Empty button 1' }).click();
-  await page.getByRole('button', { name: 'App', exact: true }).click();
-  await page.getByRole('button', { name: 'Calculator' }).click();
+  await pressButton(page, 'Empty button 1');
+  await pressButton(page, /^App$/);
+  await pressButton(page, 'Calculator');
   await page.getByRole('button', { name: 'Menu' }).waitFor();
 
   await page.reload();

@@ -1,20 +1,16 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
+
+import { openDock, pressButton, selectMenuItem } from './appActions';
 
 /** A 360 × 800 dp phone in landscape, without its system bars. */
 test.use({ viewport: { width: 752, height: 336 } });
 
-async function selectMenuItem(page: Page, name: string) {
-  await page.getByRole('button', { name: 'Menu' }).click();
-  await page.getByRole('menuitem', { name }).click();
-}
-
 test.beforeEach(async ({ page }) => {
-  await page.goto('/?panel=off');
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await openDock(page);
 });
 
 test('the menu shows its last item without scrolling', async ({ page }) => {
-  await page.getByRole('button', { name: 'Menu' }).click();
+  await pressButton(page, 'Menu');
 
   await expect(page.getByRole('menuitem', { name: 'Exit' })).toBeInViewport({ ratio: 1 });
 });
@@ -22,21 +18,30 @@ test('the menu shows its last item without scrolling', async ({ page }) => {
 test('the longest choice dialog shows its last choice without scrolling', async ({ page }) => {
   await selectMenuItem(page, 'Settings');
 
-  await page.getByRole('button', { name: 'Place names' }).click();
+  await pressButton(page, 'Place names');
 
   await expect(page.getByRole('radio', { name: 'Português' })).toBeInViewport({ ratio: 1 });
 });
 
 test('a date on a narrow button has no year', async ({ page }) => {
-  await page.getByRole('button', { name: 'Empty button 1' }).click();
-  await page.getByRole('button', { name: 'Date' }).click();
+  await pressButton(page, 'Empty button 1');
+  await pressButton(page, 'Date');
   await selectMenuItem(page, 'Settings');
-  await page.getByRole('button', { name: 'Buttons per page' }).click();
+  await pressButton(page, 'Buttons per page');
 
   await page.getByRole('radio', { name: '16' }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButton(page, /^Back$/);
 
-  await expect(page.getByText(/^\d\d\.\d\d\.$/)).toBeVisible();
+  await expect(page.getByText('08.01.', { exact: true })).toBeVisible();
+});
+
+test('a date on a narrow button follows the date style', async ({ page }) => {
+  await page.evaluate(() => window.preview.services.settings.updateSettings({ buttonsPerPage: 16, dateStyle: 'us' }));
+
+  await pressButton(page, /^Empty button 1$/);
+  await pressButton(page, 'Date');
+
+  await expect(page.getByText('01/08', { exact: true })).toBeVisible();
 });
 
 test('the Cockpit has larger captions on a tablet', async ({ page }) => {

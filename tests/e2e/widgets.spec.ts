@@ -1,12 +1,15 @@
 import { expect, test } from '@playwright/test';
 
+import { openDock, pressButton } from './appActions';
 import { getCenter, startTouch } from './touchInput';
 
 test.beforeEach(async ({ page }) => {
-  await page.goto('/?panel=off');
-  for (const name of ['Continue', 'Empty button 1', 'Widget', 'Buy for', 'Choose a widget', 'Player']) {
-    await page.getByRole('button', { name }).tap();
-  }
+  await openDock(page);
+  await pressButton(page, 'Empty button 1');
+  await pressButton(page, 'Widget');
+  await pressButton(page, 'Buy for');
+  await pressButton(page, 'Choose a widget');
+  await pressButton(page, 'Player');
   await page.getByText('Player widget').waitFor();
 });
 
