@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ProblemRow } from '../../components/requirements/ProblemRow';
 import { usePairedDevices } from '../../components/requirements/usePairedDevices';
 import { useRequirements } from '../../components/requirements/useRequirements';
-import { listUnpairedDeviceIds } from '../../features/diagnostics/requirements';
+import { isSetupPermissionMissing, listUnpairedDeviceIds } from '../../features/diagnostics/requirements';
 import { useSetting } from '../../services/useSetting';
 import { useStackNavigation } from '../useStackNavigation';
 
@@ -13,10 +13,7 @@ export function DiagnosticsOffer(): ReactNode {
   const navigation = useStackNavigation();
   const pairedDevices = usePairedDevices();
   const [selectedIds] = useSetting('triggerBluetoothIds');
-  // Voice control counts as used by the phone's microphone status, which no backup changes.
-  const isPermissionMissing = useRequirements().some(
-    ({ status, features }) => status !== 'granted' && features.some((feature) => feature !== 'voiceControl'),
-  );
+  const isPermissionMissing = isSetupPermissionMissing(useRequirements());
   // While Bluetooth is off, no device is known to be paired.
   const isDeviceMissing =
     pairedDevices !== undefined && listUnpairedDeviceIds(selectedIds, pairedDevices ?? []).length > 0;

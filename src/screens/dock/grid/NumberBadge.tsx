@@ -26,7 +26,7 @@ export function NumberBadge({ slotIndex, tileSize }: Props): ReactNode {
 
   const { diameter, inset } = calculateBadgeLayout(tileSize);
   const frame = { top: inset, left: inset, width: diameter, height: diameter, borderRadius: diameter / 2 };
-  // The outline has the tile's usual colour, so it shows only on a widget and on a toggle that is on.
+  // The outline separates the badge from a widget and from a toggle that is on.
   const colors = { backgroundColor: palette.badge, outlineColor: palette.button };
 
   return (
