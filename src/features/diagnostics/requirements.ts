@@ -4,7 +4,7 @@ import type { PairedDevice } from '../../platform/BluetoothDevices';
 import { PERMISSION_NAMES, type PermissionName, type PermissionStatus } from '../../platform/Permissions';
 import type { Button } from '../buttons/Button';
 import type { ActionType } from '../buttons/ButtonAction';
-import { isVisiblePosition } from '../buttons/buttonLayout';
+import { isVisiblePosition, type SlotCounts } from '../buttons/buttonLayout';
 import { isGpsDisplayType } from '../displays/DisplayType';
 import { getEnabledTriggers } from '../dock-mode/triggerSettings';
 import type { PermissionStatuses } from '../permissions/createPermissionService';
@@ -112,4 +112,18 @@ export function listRequirements({ settings, buttons }: Setup, statuses: Permiss
 export function listUnpairedDeviceIds(chosenIds: readonly string[], pairedDevices: readonly PairedDevice[]): string[] {
   const pairedIds = pairedDevices.map(({ id }) => id);
   return difference(chosenIds, pairedIds);
+}
+
+/** Ignores voice control, which counts as used by the phone's microphone status and not by the setup. */
+export function isSetupPermissionMissing(requirements: readonly Requirement[]): boolean {
+  return requirements.some(
+    ({ status, features }) => status !== 'granted' && features.some((feature) => feature !== 'voiceControl'),
+  );
+}
+
+/** Whether a visible button needs location access. */
+export function hasLocationButton(buttons: readonly Button[], slotCounts: SlotCounts): boolean {
+  return buttons
+    .filter((button) => isVisiblePosition(button, slotCounts))
+    .some(({ action }) => isGpsDisplayType(action.type) || action.type === 'trip');
 }
