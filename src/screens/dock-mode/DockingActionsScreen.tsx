@@ -39,12 +39,12 @@ export function DockingActionsScreen({ navigation }: ScreenProps<'DockingActions
         {volume !== null && (
           <SliderRow
             title={t`Volume`}
-            value={volume}
+            value={Math.round(volume * 100)}
             min={0}
-            max={1}
-            step={0.05}
-            formatValue={(value) => `${Math.round(value * 100)} %`}
-            onChange={setVolume}
+            max={100}
+            step={5}
+            formatValue={(percent) => t`${percent}%`}
+            onChange={(percent) => setVolume(percent / 100)}
           />
         )}
         <SwitchRow icon={Play} title={t`Resume music`} value={resumesMusic} onChange={setResumesMusic} />
