@@ -1,3 +1,8 @@
+/* Otherwise a swipe can trigger the browser's back navigation or reload. */
+html {
+  overscroll-behavior: none;
+}
+
 .simulator {
   display: flex;
   flex: 1;
@@ -31,6 +36,21 @@
   width: 100%;
   height: 100%;
   border-radius: 0;
+}
+
+/* react-native-web appends each modal to `body`, where it would cover the panel too. */
+@supports (anchor-name: --phone) {
+  .phone {
+    anchor-name: --phone;
+  }
+
+  body > div:has([aria-modal]) {
+    position: fixed;
+    position-anchor: --phone;
+    inset: anchor(top) anchor(right) anchor(bottom) anchor(left);
+    /* Makes this the containing block of the modal's fixed elements. */
+    contain: paint;
+  }
 }
 
 /* Android draws no focus ring around a text field. */
@@ -67,6 +87,13 @@
   cursor: pointer;
 }
 
+.panel > summary {
+  position: sticky;
+  top: -4px;
+  color: #4b5563;
+  background: white;
+}
+
 .panel label {
   display: flex;
   gap: 8px;
@@ -83,4 +110,36 @@
 
 .panel button {
   margin: 0 6px 6px 0;
+}
+
+.compact {
+  gap: 1px;
+  align-items: stretch;
+  padding: 0;
+}
+
+.compact .phone {
+  flex: 1;
+  width: auto;
+  height: auto;
+  border-radius: 0;
+}
+
+.compact .panel {
+  border-radius: 0;
+}
+
+.compact .panel:not([open]) {
+  width: auto;
+}
+
+@media (orientation: portrait) {
+  .compact {
+    flex-direction: column;
+  }
+
+  .compact .panel {
+    width: auto;
+    max-height: 35%;
+  }
 }

@@ -13,17 +13,13 @@ test('a downloaded backup restores a button after the data is cleared', async ({
   await pressButton(page, 'Empty button 1');
   await pressButton(page, 'Play/Pause');
   await openBackupScreen(page);
-  await pressButton(page, /^Export/);
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('link', { name: /^Download/ }).click(),
-  ]);
+  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, /^Export/)]);
   await page.evaluate(() => localStorage.clear());
   await page.reload();
 
-  await page.getByLabel('File to import').setInputFiles(await download.path());
   await openBackupScreen(page);
-  await pressButton(page, /^Import/);
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, /^Import/)]);
+  await fileChooser.setFiles(await download.path());
   await pressButton(page, 'Replace my setup');
   await expect(page.getByText('Backup imported')).toBeVisible();
   await page.reload();
