@@ -40,7 +40,14 @@ export function ButtonFace({ button, tileSize }: Props): ReactNode {
           variant="driving"
           allowFontScaling={false}
           numberOfLines={layout.labelLineCount}
-          style={[styles.label, { fontSize: layout.labelFontSize, lineHeight: layout.labelLineHeight }]}
+          style={[
+            styles.label,
+            {
+              fontSize: layout.labelFontSize,
+              lineHeight: layout.labelLineHeight,
+              marginHorizontal: layout.labelMargin,
+            },
+          ]}
         >
           {layout.labelLineCount > 1 ? allowBreakAfterSlash(label) : label}
         </AppText>
@@ -50,7 +57,7 @@ export function ButtonFace({ button, tileSize }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  face: { flex: 1, justifyContent: 'center', gap: LABEL_GAP, padding: FACE_PADDING, pointerEvents: 'none' },
-  content: { alignItems: 'center', justifyContent: 'center' },
+  face: { flex: 1, justifyContent: 'center', gap: LABEL_GAP, paddingVertical: FACE_PADDING, pointerEvents: 'none' },
+  content: { alignItems: 'center', justifyContent: 'center', marginHorizontal: FACE_PADDING },
   label: { textAlign: 'center' },
 });

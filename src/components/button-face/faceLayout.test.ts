@@ -57,6 +57,15 @@ test.each([
   expect(calculateFaceLayout({ ...INPUT, label }).labelLineCount).toBe(expectedLineCount);
 });
 
+test.each([
+  { tileWidth: 70, expectedMargin: 2 },
+  { tileWidth: 109, expectedMargin: 6 },
+])('gives the label a $expectedMargin dp margin on a tile $tileWidth dp wide', ({ tileWidth, expectedMargin }) => {
+  const input = { ...INPUT, ...createTileSizes(tileWidth, 102), buttonsPerPage: 16 };
+
+  expect(calculateFaceLayout(input).labelMargin).toBe(expectedMargin);
+});
+
 test('fits the largest image and a value above the label of the smallest tile', () => {
   const input = { ...INPUT, ...createTileSizes(76, 76), buttonsPerPage: 16, imageScale: 5, isStacked: true };
 

@@ -10,6 +10,9 @@ export const FACE_PADDING = 6;
 /** In dp, between the content and the label. */
 export const LABEL_GAP = 4;
 
+/** In dp. On a tile up to `maxWidth` wide, `FACE_PADDING` would truncate default labels such as "Direction". */
+const NARROW_TILE = { maxWidth: 80, labelMargin: 2 };
+
 const MIN_LABEL_FONT_SIZE = 16;
 const LARGE_LABEL_FONT_SIZE = 24;
 const MAX_LABEL_FONT_SIZE = 34;
@@ -57,6 +60,8 @@ export interface FaceLayout {
   labelLineHeight: number;
   /** 0 for an empty label. */
   labelLineCount: number;
+  /** Between the label and the tile's left and right edges. */
+  labelMargin: number;
   imageSize: number;
   maxValueSize: Size;
   /** The height of the area above the label. */
@@ -87,7 +92,9 @@ export function calculateFaceLayout(input: FaceInput): FaceLayout {
   const labelFontSize = Math.max(baseFontSize, Math.min(baseFontSize * fontScale, maxScaledFontSize));
   const labelLineHeight = Math.floor(labelFontSize * LABEL_LINE_HEIGHT_EM);
 
-  const isWrapped = 2 * labelLineHeight <= maxLabelHeight && needsSecondLine(label, innerWidth / labelFontSize);
+  const labelMargin = tileSize.width <= NARROW_TILE.maxWidth ? NARROW_TILE.labelMargin : FACE_PADDING;
+  const labelWidth = tileSize.width - 2 * labelMargin;
+  const isWrapped = 2 * labelLineHeight <= maxLabelHeight && needsSecondLine(label, labelWidth / labelFontSize);
   const textLineCount = isWrapped ? 2 : 1;
   const labelLineCount = label === '' ? 0 : textLineCount;
 
@@ -110,6 +117,7 @@ export function calculateFaceLayout(input: FaceInput): FaceLayout {
     labelFontSize,
     labelLineHeight,
     labelLineCount,
+    labelMargin,
     imageSize,
     maxValueSize: { width: innerWidth * MAX_VALUE_RATIO.width, height: valueHeight },
     // A value and an image get the same height, so that the labels of one row share a baseline.

@@ -10,6 +10,9 @@ import { AppText } from '../text/AppText';
 import { usePalette } from '../theme/PaletteProvider';
 import { CONTROL_SIZE, SPACING } from '../theme/tokens';
 
+/** In dp. */
+const MAX_ACTIONS_WIDTH = 400;
+
 interface Props {
   icon: LucideIcon;
   title: string;
@@ -42,8 +45,8 @@ export function GateScreen({ icon: Icon, title, message, confirmLabel, onConfirm
             {message}
           </AppText>
           <View style={styles.actions}>
-            <TextButton variant="outlined" label={t`Cancel`} onPress={showDock} />
-            <TextButton label={confirmLabel} onPress={onConfirm} />
+            <TextButton variant="outlined" label={t`Cancel`} onPress={showDock} style={styles.action} />
+            <TextButton label={confirmLabel} onPress={onConfirm} style={styles.action} />
           </View>
         </ScrollView>
       </View>
@@ -55,5 +58,13 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, padding: SPACING.xl },
   text: { textAlign: 'center' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.md, marginTop: SPACING.md },
+  actions: {
+    width: '100%',
+    maxWidth: MAX_ACTIONS_WIDTH,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.md,
+    marginTop: SPACING.md,
+  },
+  action: { flexGrow: 1 },
 });

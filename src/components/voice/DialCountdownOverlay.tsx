@@ -11,6 +11,8 @@ import { FittedValue } from '../text/FittedValue';
 import { usePalette } from '../theme/PaletteProvider';
 import { CORNER_RADIUS, ICON_SIZE, SPACING } from '../theme/tokens';
 
+import { calculateCountdownFont } from './calculateCountdownFont';
+
 /** As a fraction of the window's height. */
 const DIGIT_HEIGHT_RATIO = 0.25;
 
@@ -23,7 +25,9 @@ function CountdownModal({ name, remainingSec }: PendingDial): ReactNode {
   const { t } = useLingui();
   const { cancelCountdown } = useServices().dialCountdown;
   const palette = usePalette();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const title = t`Calling ${name}`;
+  const lineWidthSp = (width - 2 * SPACING.xl) / Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={cancelCountdown}>
@@ -38,9 +42,9 @@ function CountdownModal({ name, remainingSec }: PendingDial): ReactNode {
           variant="driving"
           numberOfLines={width > height ? MAX_TITLE_LINE_COUNT.landscape : MAX_TITLE_LINE_COUNT.portrait}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.title}
+          style={[styles.title, calculateCountdownFont(title, lineWidthSp)]}
         >
-          {t`Calling ${name}`}
+          {title}
         </AppText>
         <FittedValue text={String(remainingSec)} maxSize={{ width, height: height * DIGIT_HEIGHT_RATIO }} />
         <View style={[styles.cancelHint, { backgroundColor: palette.button }]}>
@@ -62,7 +66,7 @@ export function DialCountdownOverlay(): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md, padding: SPACING.xl },
-  title: { fontSize: 32, lineHeight: 40, textAlign: 'center' },
+  title: { textAlign: 'center' },
   cancelHint: {
     maxWidth: '100%',
     flexDirection: 'row',
