@@ -2,10 +2,7 @@ import { isPlainObject } from 'es-toolkit/predicate';
 
 import { DISPLAY_TYPES } from '../displays/DisplayType';
 
-/** The action types that carry no further data. */
-export const SIMPLE_ACTION_TYPES = [
-  ...DISPLAY_TYPES,
-  'trip',
+export const MEDIA_AND_VOLUME_TYPES = [
   'playPause',
   'stopPlayback',
   'nextTrack',
@@ -14,6 +11,13 @@ export const SIMPLE_ACTION_TYPES = [
   'volumeUp',
   'volumeDown',
   'mute',
+] as const;
+
+/** The action types that carry no further data. */
+export const SIMPLE_ACTION_TYPES = [
+  ...DISPLAY_TYPES,
+  'trip',
+  ...MEDIA_AND_VOLUME_TYPES,
   'speaker',
   'voiceCommand',
   'themeToggle',

@@ -1,20 +1,9 @@
-import type { ActionType } from '../buttons/ButtonAction';
+import { MEDIA_AND_VOLUME_TYPES, type ActionType } from '../buttons/ButtonAction';
 import { isDrivingScreen, type ScreenKind } from '../navigation/createNavigationService';
 
 import type { VoiceCommand } from './commands/VoiceCommand';
 
 export type CommandScope = 'driving' | 'setup' | 'background';
-
-const MEDIA_AND_VOLUME_TYPES: readonly ActionType[] = [
-  'playPause',
-  'stopPlayback',
-  'nextTrack',
-  'previousTrack',
-  'nowPlaying',
-  'volumeUp',
-  'volumeDown',
-  'mute',
-];
 
 export function getCommandScope(isForeground: boolean, screenKind: ScreenKind | null): CommandScope {
   if (!isForeground) {
@@ -28,5 +17,5 @@ export function isCommandAllowed(command: VoiceCommand, scope: CommandScope, lab
   if (scope === 'driving' || command.type === 'showDock' || command.type === 'stopListening') {
     return true;
   }
-  return scope === 'background' && labelActionType !== undefined && MEDIA_AND_VOLUME_TYPES.includes(labelActionType);
+  return scope === 'background' && MEDIA_AND_VOLUME_TYPES.some((type) => type === labelActionType);
 }
